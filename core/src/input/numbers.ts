@@ -1,0 +1,38 @@
+import { isWithin, limitMessage, type Limit } from '../limits';
+import { roundHalfUp } from '../numbers';
+import { tidy, type Reading } from './reading';
+
+const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const THOUSANDS = /^[1-9]\d{0,2}([., ']\d{3})+$/;
+
+/** People often type the field's own unit after the number. */
+function withoutUnit(text: string, unit: string): string {
+  const typed = tidy(text).toLowerCase();
+  const suffix = /[a-z]+$/.exec(typed)?.[0];
+  return suffix && unit.toLowerCase().startsWith(suffix) && (suffix.length >= 3 || suffix === unit)
+    ? typed.slice(0, -suffix.length).trim()
+    : typed;
+}
+
+function readNumber(digits: string, limit: Limit, decimals: number): Reading<number> {
+  if (digits === '') return { error: `Enter a number from ${limit.min} to ${limit.max}.` };
+  if (!DECIMAL.test(digits)) return { error: 'Use digits, with at most one comma or point.' };
+  const value = Number(digits.replace(',', '.'));
+  return isWithin(value, limit) ? { value: roundHalfUp(value, decimals) } : { error: limitMessage(limit) };
+}
+
+/** Reads `80,5`, `80.5` and ` 80.5 kg ` alike. */
+export function readDecimal(text: string, limit: Limit): Reading<number> {
+  return readNumber(withoutUnit(text, limit.unit), limit, 2);
+}
+
+/** For kcal, grams and minutes: `1,200` and `1.200` are 1200, and `80,5` rounds to 81. */
+export function readWhole(text: string, limit: Limit): Reading<number> {
+  const digits = withoutUnit(text, limit.unit);
+  return readNumber(THOUSANDS.test(digits) ? digits.replace(/\D/g, '') : digits, limit, 0);
+}
+
+/** Lets a field stay empty, which reads as null. */
+export function readOptional<T>(text: string, read: (text: string) => Reading<T>): Reading<T | null> {
+  return tidy(text) === '' ? { value: null } : read(text);
+}

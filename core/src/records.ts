@@ -1,0 +1,124 @@
+import type {
+  BlockKind,
+  ContentStatus,
+  ContentType,
+  EverydayLevel,
+  Gender,
+  MealSlot,
+  OccupationGroup,
+  Role,
+} from './choices';
+import type { PlainDate } from './time/dates';
+import type { Clock, Instant } from './time/instants';
+
+export interface DiaryRecord {
+  id: string;
+  editedAt: Instant;
+}
+
+export interface Weighing extends DiaryRecord {
+  date: PlainDate;
+  kg: number;
+}
+
+/** Grams per 100 g. */
+export interface Nutrients {
+  proteinG: number | null;
+  fatG: number | null;
+  carbsG: number | null;
+}
+
+export interface Portion {
+  name: string;
+  grams: number;
+}
+
+/** A food of the table (`provider`) or of the driver (`custom`). The first portion is the usual one. */
+export interface Food extends Nutrients {
+  id: string;
+  source: 'provider' | 'custom';
+  providerId: string | null;
+  name: string;
+  kcalPer100g: number;
+  portions: Portion[];
+  /** True where the figures are computed from a recipe or taken from a similar food. */
+  estimate?: boolean;
+}
+
+export interface OwnFood extends Food, DiaryRecord {
+  source: 'custom';
+}
+
+/** Holds its own copy of the food. A kcal-only entry has null for `foodId`, `kcalPer100g` and `grams`. */
+export interface FoodLog extends DiaryRecord, Nutrients {
+  foodId: string | null;
+  foodName: string;
+  kcalPer100g: number | null;
+  grams: number | null;
+  kcal: number;
+  meal: MealSlot;
+  eatenAt: Instant;
+}
+
+export interface Activity extends DiaryRecord {
+  type: string;
+  /** Null when the kcal were typed by hand. */
+  met: number | null;
+  minutes: number;
+  kcal: number;
+  doneAt: Instant;
+}
+
+export interface TimeBlock extends DiaryRecord {
+  kind: BlockKind;
+  start: Instant;
+  end: Instant;
+}
+
+/** The settings behind the target, from a date until the next row. */
+export interface TargetSettings {
+  from: PlainDate;
+  activityLevel: EverydayLevel | null;
+  kcalTargetOverride: number | null;
+}
+
+export interface ProfileFields {
+  heightCm: number | null;
+  birthDate: PlainDate | null;
+  gender: Gender | null;
+  occupationGroup: OccupationGroup | null;
+  activityLevel: EverydayLevel | null;
+  kcalTargetOverride: number | null;
+  tipReminder: Clock | null;
+  newsletterPush: boolean;
+  nightShiftAsOneDay: boolean;
+}
+
+export interface Profile extends ProfileFields {
+  uid: string;
+  email: string;
+  role: Role;
+  dailyKcalTarget: number | null;
+  /** Oldest first. */
+  history: TargetSettings[];
+  createdAt: Instant;
+}
+
+export interface Content {
+  id: string;
+  type: ContentType;
+  title: string;
+  body: string;
+  category: string;
+  imageUrl: string | null;
+  durationSec: number | null;
+  status: ContentStatus;
+  publishedAt: Instant | null;
+  updatedAt: Instant;
+}
+
+export interface ContentMark {
+  contentId: string;
+  readAt: Instant | null;
+  completedAt: Instant | null;
+}

@@ -1,0 +1,50 @@
+import { formatISO } from 'date-fns/formatISO';
+import type { PlainDate } from './dates';
+
+/** ISO 8601 with the UTC offset at which it was logged, so it keeps its wall-clock time for good. */
+export type Instant = string;
+/** A wall-clock time, `HH:mm`. It sorts as text. */
+export type Clock = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+export function epochOf(instant: Instant): number {
+  return Date.parse(instant);
+}
+
+export function dateOf(instant: Instant): PlainDate {
+  return instant.slice(0, 10);
+}
+
+export function clockOf(instant: Instant): Clock {
+  return instant.slice(11, 16);
+}
+
+export function minuteOfDay(clock: Clock): number {
+  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
+}
+
+export function minutesFromTo(start: Instant, end: Instant): number {
+  return (epochOf(end) - epochOf(start)) / MINUTE_MS;
+}
+
+/** A moment as this device's time zone shows it. */
+export function localInstant(moment: Date | number): Instant {
+  return formatISO(moment);
+}
+
+/** A date and wall-clock time in this device's zone, as a `Date` for pickers and formatting. */
+export function localMoment(date: PlainDate, clock: Clock = '12:00'): Date {
+  return new Date(`${date}T${clock}:00`);
+}
+
+export function instantAt(date: PlainDate, clock: Clock): Instant {
+  return localInstant(localMoment(date, clock));
+}
+
+/** Like `instantAt`, but an unchanged time keeps the offset that it was logged with. */
+export function editedInstant(original: Instant | undefined, date: PlainDate, clock: Clock): Instant {
+  const unchanged = original !== undefined && dateOf(original) === date && clockOf(original) === clock;
+  return unchanged ? original : instantAt(date, clock);
+}
