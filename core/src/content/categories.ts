@@ -1,0 +1,13 @@
+/** The categories that an exercise can have, with their headings, in the order that Coach lists them. */
+export const EXERCISE_GROUPS = {
+  seated: 'In the seat',
+  'cab-break': 'On a cab break',
+  stretch: 'Stretches',
+} as const;
+
+export type ExerciseCategory = keyof typeof EXERCISE_GROUPS;
+
+export const EXERCISE_CATEGORIES = Object.keys(EXERCISE_GROUPS) as ExerciseCategory[];
+
+/** How every welfare entry ends until the company fills it in. */
+export const CONTACT_SECTION = '## Contact\n\n- Who:\n- Phone:\n- E-mail:\n- When and where:';
