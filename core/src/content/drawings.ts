@@ -39,8 +39,8 @@ const SHIPPED = {
     head(120, 44, 17),
     chest('M100 75H140L136 156H104Z'),
     line('M81 150L82 112L86 84Q88 76 100 76H140Q152 76 154 84L158 112L159 150', 13),
-    arrow('M66 92A19 19 0 1 1 80 56M79 46L81 57L70 58'),
-    arrow('M174 92A19 19 0 1 0 160 56M161 46L159 57L170 58'),
+    arrow('M62 100A21 21 0 0 1 68 58M60 51L69 58L61 65'),
+    arrow('M178 100A21 21 0 0 0 172 58M180 51L171 58L179 65'),
   ),
   '/images/heel-lifts.svg': drawing(
     'A seated person lifts the heels off the floor',
@@ -49,9 +49,8 @@ const SHIPPED = {
     head(97, 36),
     trunk('M96 62L99 107'),
     leg('M99 111L146 104L145 146L157 160'),
-    farSide(limb('M98 62L118 86L140 92')),
+    limb('M98 61L116 86L138 92'),
     arrow('M176 156V128M169 135L176 127L183 135'),
-    arrow('M133 163H143'),
   ),
   '/images/seated-march.svg': drawing(
     'A seated person lifts one knee',
@@ -61,6 +60,7 @@ const SHIPPED = {
     head(97, 36),
     trunk('M96 62L99 107'),
     leg('M99 111L141 88L157 127L170 124'),
+    limb('M98 60L119 75L137 60'),
     arrow('M174 100V70M167 77L174 69L181 77'),
   ),
   '/images/brisk-walk.svg': drawing(
@@ -95,11 +95,10 @@ const SHIPPED = {
   '/images/neck-stretch.svg': drawing(
     'A person tilts one ear towards the shoulder',
     SEAT_FROM_FRONT,
-    head(135, 48, 17),
-    line('M120 78Q121 64 130 55', 13),
+    head(134, 52, 17),
     chest('M100 82L140 80L136 156H104Z'),
     line('M81 156L82 118L86 92Q88 84 100 83L140 81Q152 81 154 89L158 116L159 152', 13),
-    arrow('M122 18Q160 12 170 46M161 41L170 48L175 37'),
+    arrow('M116 24Q156 14 167 48M158 43L167 50L172 39'),
     arrow('M58 88V116M51 109L58 117L65 109'),
   ),
   '/images/side-reach.svg': drawing(

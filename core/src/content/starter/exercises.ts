@@ -44,7 +44,7 @@ const EXERCISES: readonly Exercise[] = [
     purpose: 'Works your hips and trunk when you cannot leave the cab.',
     steps: [
       'Slide the seat back, so that your legs are clear of the controls.',
-      'Sit tall and hold the sides of the seat.',
+      'Sit tall, with your elbows bent as if you were walking.',
       'Lift one knee, set the foot down softly, then lift the other.',
       'Set the seat back to your driving position when you finish.',
     ],

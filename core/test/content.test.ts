@@ -1,0 +1,149 @@
+import { describe, expect, test } from 'vitest';
+import { CONTACT_SECTION, EXERCISE_CATEGORIES } from '../src/content/categories';
+import { breathAt, elapsedMs, minutesAndSeconds, paused, resumed, UNSTARTED } from '../src/content/countdown';
+import { DRAWINGS } from '../src/content/drawings';
+import { groupedByCategory, publishedInOrder, tipOfTheDay } from '../src/content/lists';
+import { excerptOf, mayOpenLink } from '../src/content/markdown';
+import { STARTER_CONTENT } from '../src/content/starter';
+import { contentWriteSchema } from '../src/schemas/content';
+
+const AT = '2027-01-01T08:00:00Z';
+const starter = (type) =>
+  STARTER_CONTENT.filter((item) => item.type === type).map((item) => ({
+    ...item,
+    publishedAt: AT,
+    updatedAt: AT,
+  }));
+const tips = starter('tip');
+
+describe('starter content', () => {
+  test('is what an editor could have written, under distinct ids', () => {
+    for (const item of STARTER_CONTENT) expect(contentWriteSchema.parse(item)).toEqual(item);
+    expect(new Set(STARTER_CONTENT.map((item) => item.id)).size).toBe(STARTER_CONTENT.length);
+  });
+
+  test('publishes 30 tips, 9 exercises and 4 stress units, and nothing in the company’s name', () => {
+    const counts = ['tip', 'exercise', 'stress', 'welfare', 'newsletter'].map(
+      (type) => publishedInOrder(starter(type)).length,
+    );
+    expect(counts).toEqual([30, 9, 4, 0, 0]);
+  });
+
+  test('gives every exercise steps, its own drawing, a timer and the order to park', () => {
+    const exercises = starter('exercise');
+    expect(exercises.map((item) => item.imageUrl).sort()).toEqual(Object.keys(DRAWINGS).sort());
+    for (const { body, category, durationSec } of exercises) {
+      expect(body).toMatch(/^1\. .*\n2\. /m);
+      expect(body).toContain('must be parked');
+      expect(EXERCISE_CATEGORIES).toContain(category);
+      expect(durationSec).toBeGreaterThan(0);
+    }
+  });
+
+  test('follows every nap with waiting until fully awake', () => {
+    const naps = tips.filter(({ body }) => /\bnap\b|short sleep|sleep only briefly/.test(body));
+    expect(naps).toHaveLength(4);
+    for (const { body } of naps) expect(body).toMatch(/wait until you are fully awake/i);
+  });
+
+  test('leaves welfare contacts for the company to fill in', () => {
+    for (const { body } of starter('welfare')) {
+      expect(body.endsWith(CONTACT_SECTION)).toBe(true);
+      expect(body).not.toMatch(/\d|@/);
+    }
+  });
+});
+
+describe('the daily tip', () => {
+  test.each([
+    ['2027-01-01', 1],
+    ['2027-01-30', 0],
+    ['2027-03-28', 27],
+    ['2027-03-29', 28],
+    ['2028-12-31', 6],
+  ])('on %s is index %i of 30', (date, index) => {
+    expect(tipOfTheDay([...tips].reverse(), date)).toEqual(tips[index]);
+  });
+
+  test('orders by the moment of publishing, whatever its offset, and skips drafts', () => {
+    const first = { ...tips[2], publishedAt: '2027-01-01T09:00:00+05:00' };
+    const draft = { ...tips[0], status: 'draft' };
+    expect(tipOfTheDay([draft, tips[1], first], '2027-01-02')).toBe(first);
+    expect(tipOfTheDay([draft], '2027-01-02')).toBeUndefined();
+  });
+});
+
+test('categories group whatever their case, with the uncategorised last', () => {
+  const items = ['Health', '', 'family', 'health'].map((category, index) => ({ ...tips[index], category }));
+  expect(groupedByCategory(items).map((group) => [group.category, group.items.length])).toEqual([
+    ['family', 1],
+    ['Health', 2],
+    ['', 1],
+  ]);
+});
+
+describe('Markdown', () => {
+  test.each(['https://example.org/a?b=c', 'HTTPS://example.org', 'mailto:team@example.org', 'tel:+49301234'])(
+    'opens %s',
+    (href) => {
+      expect(mayOpenLink(href)).toBe(true);
+    },
+  );
+
+  test.each([
+    'http://example.org',
+    'javascript:alert(1)',
+    ' javascript:https://a',
+    'data:text/html,a',
+    'file:///a',
+    'intent://a',
+    'sms:1',
+    '//example.org',
+    '/delete-account',
+    'https:/delete-account',
+    'tel:',
+    '',
+  ])('does not open "%s"', (href) => {
+    expect(mayOpenLink(href)).toBe(false);
+  });
+
+  test.each([
+    [
+      '## Drink\n\n**Water** is _fine_.\n\n- see [this](https://example.org) ![x](/images/a.svg)',
+      'Drink Water is fine. see this',
+    ],
+    ['2 * 3 * 4 for a snake_case_name', '2 * 3 * 4 for a snake_case_name'],
+  ])('gives a plain excerpt of %j', (body, excerpt) => {
+    expect(excerptOf(body)).toBe(excerpt);
+  });
+
+  test('cuts a long excerpt at a word, and no starter tip', () => {
+    expect(excerptOf('driver '.repeat(7000))).toBe(`${'driver '.repeat(40).trim()}…`);
+    for (const { body } of tips) expect(excerptOf(body)).toBe(body);
+  });
+});
+
+describe('the countdown', () => {
+  test('counts the time between readings, but not a pause', () => {
+    const stopped = paused(resumed(UNSTARTED, 1000), 21_000);
+    expect(elapsedMs(stopped, 500_000)).toBe(20_000);
+    expect(elapsedMs(resumed(stopped, 500_000), 530_000)).toBe(50_000);
+  });
+
+  test('never runs below its start when the clock is set back', () => {
+    expect(elapsedMs(resumed(UNSTARTED, 9000), 2000)).toBe(0);
+  });
+
+  test('reads as minutes and seconds', () => {
+    expect([0, 65, 7200].map(minutesAndSeconds)).toEqual(['0:00', '1:05', '120:00']);
+  });
+
+  test('breathes in for four seconds and out for six', () => {
+    expect([0, 4000, 7000, 12_000].map(breathAt)).toEqual([
+      { direction: 'in', fullness: 0, msToTurn: 4000 },
+      { direction: 'out', fullness: 1, msToTurn: 6000 },
+      { direction: 'out', fullness: 0.5, msToTurn: 3000 },
+      { direction: 'in', fullness: 0.5, msToTurn: 2000 },
+    ]);
+  });
+});
