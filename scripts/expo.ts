@@ -1,0 +1,3 @@
+import { runExpo } from './lib/expo';
+
+runExpo(process.argv.slice(2));
