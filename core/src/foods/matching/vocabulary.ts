@@ -1,0 +1,93 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { SPELLINGS } from './wordLists';
+import { termOf } from './words';
+
+/** Terms that a typed word may mean, each with a quality of up to 1. */
+export type Meanings = Map<string, number>;
+
+const PREFIX_QUALITY = 0.8;
+const LONGER_WORD_QUALITY = 0.6;
+const SWAP_QUALITY = 0.78;
+const TYPO_QUALITY = 0.74;
+const DOUBTFUL_TYPO_QUALITY = 0.55;
+const SHORTEST_TYPO = 3;
+const SHORTEST_DOUBLE_TYPO = 7;
+const LONGEST_WORD = 24;
+const SHORTEST_PART = 3;
+
+function neighbourSwaps(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, i) => word.slice(0, i) + word.charAt(i + 1) + word.charAt(i) + word.slice(i + 2),
+  );
+}
+
+function keepBest(meanings: Meanings, term: string | undefined, quality: number): void {
+  if (term !== undefined && quality > (meanings.get(term) ?? 0)) meanings.set(term, quality);
+}
+
+/** The words of a list of names, in MiniSearch's radix tree for look-up by prefix and by edit distance. */
+export class Vocabulary {
+  private readonly termBySpelling = new SearchableMap<string>();
+  private readonly terms = new Set<string>();
+
+  constructor(spellings: Iterable<string>) {
+    for (const spelling of spellings) {
+      const term = termOf(spelling);
+      this.terms.add(term);
+      this.termBySpelling.set(spelling, term).set(term, term);
+    }
+    for (const group of SPELLINGS) {
+      const term = termOf(group[0] ?? '');
+      if (this.terms.has(term)) for (const spelling of group) this.termBySpelling.set(spelling, term);
+    }
+  }
+
+  has(term: string): boolean {
+    return this.terms.has(term);
+  }
+
+  /** The word itself, and the words that it begins. Those count for less once it is a word of its own. */
+  completions(spelling: string, term: string): Meanings {
+    const isWord = this.has(term);
+    const meanings: Meanings = new Map(isWord ? [[term, 1]] : []);
+    for (const longer of this.termBySpelling.atPrefix(spelling).values()) {
+      keepBest(meanings, longer, isWord ? LONGER_WORD_QUALITY : PREFIX_QUALITY);
+    }
+    return meanings;
+  }
+
+  /** Adds the words that are one slip away. People seldom get the first letter wrong. */
+  addTypos(meanings: Meanings, spelling: string): void {
+    if (spelling.length < SHORTEST_TYPO || spelling.length > LONGEST_WORD) return;
+    for (const swapped of neighbourSwaps(spelling)) {
+      if (this.has(termOf(swapped))) keepBest(meanings, termOf(swapped), SWAP_QUALITY);
+    }
+    for (const typed of new Set([spelling, termOf(spelling)])) {
+      for (const [near, [term]] of this.termBySpelling.fuzzyGet(typed, 1)) {
+        keepBest(meanings, term, near[0] === typed[0] ? TYPO_QUALITY : DOUBTFUL_TYPO_QUALITY);
+      }
+    }
+  }
+
+  /** Adds long words that are two slips away, such as "broccoli" for "brocolli". */
+  addDoubleTypos(meanings: Meanings, spelling: string): void {
+    if (spelling.length < SHORTEST_DOUBLE_TYPO || spelling.length > LONGEST_WORD) return;
+    for (const [near, [term]] of this.termBySpelling.fuzzyGet(spelling, 2)) {
+      if (near.startsWith(spelling.slice(0, 2))) keepBest(meanings, term, DOUBTFUL_TYPO_QUALITY);
+    }
+  }
+
+  /** Two words typed as one ("icecream"), of which the second may be unfinished. */
+  split(spelling: string): [string, string] | undefined {
+    if (spelling.length > LONGEST_WORD) return undefined;
+    let unfinished: [string, string] | undefined;
+    for (let at = spelling.length - SHORTEST_PART; at >= SHORTEST_PART; at--) {
+      const [first, second] = [spelling.slice(0, at), spelling.slice(at)];
+      if (!this.has(termOf(first))) continue;
+      if (this.has(termOf(second))) return [first, second];
+      if (this.termBySpelling.atPrefix(second).size > 0) unfinished ??= [first, second];
+    }
+    return unfinished;
+  }
+}

@@ -1,0 +1,86 @@
+import {
+  DESCRIBING_WORDS,
+  FILLER,
+  MEASURE_WORDS,
+  NUMBER_WORDS,
+  SIDE_OPENERS,
+  SIZE_WORDS,
+  SPELLINGS,
+  UNIT_GRAMS,
+} from './wordLists';
+
+const USUAL_SPELLING = new Map(
+  SPELLINGS.flatMap(([usual = '', ...rest]) => rest.map((word) => [word, usual])),
+);
+
+const MINOR_TERMS = new Set(
+  [...SIZE_WORDS, ...MEASURE_WORDS, ...NUMBER_WORDS.keys(), ...UNIT_GRAMS.keys(), ...DESCRIBING_WORDS].map(
+    termOf,
+  ),
+);
+
+/** Lower case, without accents and apostrophes. */
+export function folded(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’`]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/ł/g, 'l')
+    .replace(/ø/g, 'o')
+    .replace(/ı/g, 'i');
+}
+
+/** "No sugar", "without sugar" and "sugar-free" become the one word `_sugar`, which never finds sugar. */
+export function wordsIn(text: string): string[] {
+  const negated = folded(text)
+    .replace(/\b([a-z]{3,})[ -]?free\b(?![ -]range)/g, '_$1')
+    .replace(/\b(?:no|without|ohne)[ -]+(?:added )?(?=[a-z])/g, '_');
+  return negated.match(/\d+|_?[a-z\u0370-\u1fff\u3040-\ud7ff]+/g) ?? [];
+}
+
+/** Singular and plural give the same result, which need not be a word: "cookies" and "cookie" give "cooky". */
+function singular(word: string): string {
+  if (word.length > 4 && /ies?$/.test(word)) return word.replace(/ies?$/, 'y');
+  if (word.length < 4 || !word.endsWith('s') || /(ss|us)$/.test(word)) return word;
+  return word.slice(0, /(o|ch|sh|ss|x)es$/.test(word) ? -2 : -1);
+}
+
+/** The form under which a word is indexed and looked up. */
+export function termOf(word: string): string {
+  return singular(USUAL_SPELLING.get(word) ?? USUAL_SPELLING.get(word.replace(/s$/, '')) ?? word);
+}
+
+/** Amounts, negations and describing words. */
+export function isMinor(term: string): boolean {
+  return MINOR_TERMS.has(term) || /^[\d_]/.test(term);
+}
+
+export interface PhraseWord {
+  spelling: string;
+  term: string;
+  /** `head` is the thing itself ("pie" in "apple pie with cream"), `side` what comes with it. */
+  role: 'head' | 'modifier' | 'side' | 'minor';
+}
+
+/** Gives each word its role, and drops the filler. */
+export function readPhrase(words: readonly string[]): PhraseWord[] {
+  const phrase: PhraseWord[] = [];
+  let head: PhraseWord | undefined;
+  let isSide = false;
+  for (const spelling of words) {
+    if (SIDE_OPENERS.has(spelling)) isSide = head !== undefined;
+    else if (!FILLER.has(spelling)) {
+      const term = termOf(spelling);
+      const word: PhraseWord = {
+        spelling,
+        term,
+        role: isMinor(term) ? 'minor' : isSide ? 'side' : 'modifier',
+      };
+      if (word.role === 'modifier') head = word;
+      phrase.push(word);
+    }
+  }
+  if (head) head.role = 'head';
+  return phrase;
+}
