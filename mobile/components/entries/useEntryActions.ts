@@ -1,0 +1,84 @@
+import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
+import { useSheetExit } from '@/components/navigation/useSheetExit';
+import { useDiaryActions } from '@/context/DiaryContext';
+import { useToaster } from '@/context/ToasterContext';
+import { newId } from '@/storage/newId';
+import { confirmByTouch } from '@/utils/haptics';
+
+export type Draft<C extends Collection> = Omit<RecordOf[C], 'editedAt'> & Consents;
+
+interface Outcome {
+  /** What the toast says. */
+  text: string;
+  /** Keeps the screen open. Tabs must set it. */
+  stay?: boolean;
+}
+
+interface EntryActions {
+  /** `previous` holds what the save edits or replaces, which Undo brings back. Resolves false on failure. */
+  saveEntries<C extends Collection>(
+    collection: C,
+    drafts: readonly Draft<C>[],
+    outcome: Outcome & { previous?: readonly RecordOf[C][] },
+  ): Promise<boolean>;
+  deleteEntry<C extends Collection>(collection: C, record: RecordOf[C], outcome: Outcome): Promise<boolean>;
+}
+
+/** What was agreed to when a record was first saved holds when it comes back. */
+const RESTORED: Partial<Record<Collection, Consents>> = { 'time-blocks': { confirmOverlap: true } };
+
+/** Saving and deleting as every diary form does it: into the outbox, a toast with Undo, then back. */
+export function useEntryActions(): EntryActions {
+  const { save, remove } = useDiaryActions();
+  const { show, showFailure } = useToaster();
+  const { finish, isFinished } = useSheetExit();
+
+  async function perform(
+    write: () => Promise<void>,
+    undo: () => Promise<void>,
+    outcome: Outcome,
+  ): Promise<boolean> {
+    // The second tap of a double tap can land while the sheet slides away.
+    if (isFinished()) return false;
+    return write().then(
+      () => {
+        confirmByTouch();
+        show({ text: outcome.text, action: { label: 'Undo', onPress: () => undo().catch(showFailure) } });
+        if (!outcome.stay) finish();
+        return true;
+      },
+      (error: unknown) => {
+        showFailure(error);
+        return false;
+      },
+    );
+  }
+
+  function restore<C extends Collection>(collection: C, record: RecordOf[C], id: string): Promise<void> {
+    return save(collection, { ...record, ...RESTORED[collection], id });
+  }
+
+  return {
+    saveEntries(collection, drafts, { previous = [], ...outcome }) {
+      const edited = previous.filter((record) => drafts.some((draft) => draft.id === record.id));
+      const write = async (): Promise<void> => {
+        for (const draft of drafts) await save(collection, draft);
+      };
+      const undo = async (): Promise<void> => {
+        for (const { id } of drafts)
+          if (!edited.some((record) => record.id === id)) await remove(collection, id);
+        for (const record of edited) await restore(collection, record, record.id);
+        // A deleted id stays deleted, so a replaced record comes back under a new one.
+        for (const record of previous)
+          if (!edited.includes(record)) await restore(collection, record, newId());
+      };
+      return perform(write, undo, outcome);
+    },
+    deleteEntry: (collection, record, outcome) =>
+      perform(
+        () => remove(collection, record.id),
+        () => restore(collection, record, newId()),
+        outcome,
+      ),
+  };
+}

@@ -1,0 +1,76 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Fill } from '@/components/ui/Layout';
+import { Txt } from '@/components/ui/Txt';
+import { COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT } from '@/constants/metrics';
+import { themedSheet, usePalette } from '@/context/AppearanceContext';
+import { useDiaryActions } from '@/context/DiaryContext';
+
+interface TabPageProps {
+  title: string;
+  children: ReactNode;
+  /** A control beside the title. */
+  action?: ReactNode;
+  /** Floats above the tab bar, in thumb reach; the content scrolls clear of its height. */
+  dock?: { view: ReactNode; height: number };
+}
+
+/** A tab: a large title over a column of cards. Pulling it down refreshes. */
+export function TabPage({ title, children, action, dock }: TabPageProps): ReactNode {
+  const styles = useStyles();
+  const { accent } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const { refresh } = useDiaryActions();
+  const [refreshing, setRefreshing] = useState(false);
+  const focused = useIsFocused();
+  const aboveTabBar = bottom + TAB_BAR_HEIGHT + 2 * SPACE.sm;
+
+  const pull = (): void => {
+    setRefreshing(true);
+    void refresh().finally(() => setRefreshing(false));
+  };
+  return (
+    // A browser keeps tabs that are out of view in the page, where the keyboard would still reach them.
+    <View style={[styles.page, { paddingTop: top }, !focused && styles.behind]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          <RefreshControl refreshing={refreshing} onRefresh={pull} tintColor={accent} colors={[accent]} />
+        }
+        contentContainerStyle={[
+          styles.column,
+          { paddingBottom: aboveTabBar + (dock?.height ?? 0) + SPACE.md },
+        ]}
+      >
+        <View style={styles.header}>
+          <Fill>
+            <Txt variant="title" role="heading">
+              {title}
+            </Txt>
+          </Fill>
+          <SyncMark />
+          {action}
+        </View>
+        {children}
+      </ScrollView>
+      {dock && <View style={[styles.column, styles.dock, { bottom: aboveTabBar }]}>{dock.view}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedSheet((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  behind: Platform.OS === 'web' ? { display: 'none' } : {},
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.md,
+    gap: SPACE.sm,
+  },
+  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  dock: { position: 'absolute', pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,65 @@
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+
+export interface DialogChoice<K extends string = string> {
+  key: K;
+  label: string;
+  destructive?: boolean;
+}
+
+export interface Question<K extends string = string> {
+  title: string;
+  message?: string;
+  /** The first is the main one. A way out is always added. */
+  choices: DialogChoice<K>[];
+  cancelLabel?: string;
+}
+
+export interface OpenQuestion extends Question {
+  answer(key: string | null): void;
+}
+
+interface Dialog {
+  /** Resolves with the chosen key, or null when the driver backs out. */
+  choose<K extends string>(question: Question<K>): Promise<K | null>;
+  confirm(
+    question: Omit<Question, 'choices'> & { confirmLabel: string; destructive?: boolean },
+  ): Promise<boolean>;
+}
+
+const DialogContext = createContext<Dialog | null>(null);
+const OpenQuestionContext = createContext<OpenQuestion | undefined>(undefined);
+
+export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
+  const [queue, setQueue] = useState<OpenQuestion[]>([]);
+  const dialog = useMemo<Dialog>(() => {
+    const choose: Dialog['choose'] = (question) =>
+      new Promise((resolve) => {
+        const open: OpenQuestion = {
+          ...question,
+          answer(key) {
+            setQueue((waiting) => waiting.filter((other) => other !== open));
+            resolve(question.choices.find((choice) => choice.key === key)?.key ?? null);
+          },
+        };
+        setQueue((waiting) => [...waiting, open]);
+      });
+    return {
+      choose,
+      confirm: async ({ confirmLabel, destructive, ...question }) =>
+        (await choose({ ...question, choices: [{ key: 'yes', label: confirmLabel, destructive }] })) !== null,
+    };
+  }, []);
+  return (
+    <DialogContext value={dialog}>
+      <OpenQuestionContext value={queue[0]}>{children}</OpenQuestionContext>
+    </DialogContext>
+  );
+}
+
+export function useDialog(): Dialog {
+  return useContext(DialogContext)!;
+}
+
+export function useOpenQuestion(): OpenQuestion | undefined {
+  return useContext(OpenQuestionContext);
+}
