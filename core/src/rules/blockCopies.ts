@@ -1,0 +1,35 @@
+import type { BlockKind } from '../choices';
+import type { TimeBlock } from '../records';
+import type { PlainDate } from '../time/dates';
+import { isTaken } from './blockDay';
+import { spansOverlap, type Span } from './blocks';
+import { partsProblem, spansOn, type ClockSpan } from './blockTimes';
+
+/** The same wall-clock times on another day, or null where they would overlap their kind or last too long. */
+export function copyOn(
+  kind: BlockKind,
+  day: PlainDate,
+  parts: readonly ClockSpan[],
+  blocks: readonly TimeBlock[],
+): Span[] | null {
+  const spans = spansOn(kind, day, parts);
+  return partsProblem(spans) || spans.some((span) => isTaken(kind, span, blocks)) ? null : spans;
+}
+
+/**
+ * An order in which changed blocks can be stored one by one, with none landing on the old place of one
+ * that has yet to move. The server checks each write alone, and would refuse that overlap.
+ */
+export function inSafeOrder<T extends Span & { id: string }>(
+  changed: readonly T[],
+  stored: readonly T[],
+): T[] {
+  const waiting = [...changed];
+  return changed.map(() => {
+    const hasRoom = (block: T): boolean =>
+      !stored.some(
+        (old) => old.id !== block.id && waiting.some(({ id }) => id === old.id) && spansOverlap(old, block),
+      );
+    return waiting.splice(Math.max(0, waiting.findIndex(hasRoom)), 1)[0]!;
+  });
+}

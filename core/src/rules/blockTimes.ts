@@ -1,0 +1,92 @@
+import type { BlockKind } from '../choices';
+import { MAX_BLOCK_HOURS } from '../limits';
+import { plusDays, type PlainDate } from '../time/dates';
+import { clockOf, dateOf, editedInstant, epochOf, minuteOfDay, type Clock } from '../time/instants';
+import { spanMinutes, spanProblem, type Span } from './blocks';
+import { dayOfSpan, extentOf } from './duties';
+
+export const DAY_MINUTES = 24 * 60;
+
+/** A start and an end as a roster gives them, without a date. */
+export interface ClockSpan {
+  start: Clock;
+  end: Clock;
+}
+
+export function clocksOf({ start, end }: Span): ClockSpan {
+  return { start: clockOf(start), end: clockOf(end) };
+}
+
+/** The time of day so many minutes after a midnight, or before it. */
+export function clockAtMinute(minute: number): Clock {
+  const inDay = ((minute % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+  return [Math.floor(inDay / 60), inDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+export function crossesMidnight({ start, end }: Span): boolean {
+  return dateOf(end) > dateOf(start) && clockOf(end) !== '00:00';
+}
+
+/**
+ * Puts times on the calendar: a duty starts on `day`, a sleep ends on it. An end at or before its start
+ * is on the next date. Times unchanged from `originals` keep the offset that they were logged with.
+ */
+export function spansOn(
+  kind: BlockKind,
+  day: PlainDate,
+  parts: readonly ClockSpan[],
+  originals: readonly (Span | undefined)[] = [],
+): Span[] {
+  let date = day;
+  return parts.map(({ start, end }, index) => {
+    const before = parts[index - 1];
+    if (before && start < before.start) date = plusDays(date, 1);
+    const nights = end <= start ? 1 : 0;
+    const startDate = kind === 'work' ? date : plusDays(date, -nights);
+    const original = originals[index];
+    // A block logged across zones need not follow the next-date rule, so an untouched one is kept whole.
+    const untouched =
+      original &&
+      clockOf(original.start) === start &&
+      clockOf(original.end) === end &&
+      dayOfSpan(kind, original) === date;
+    if (untouched) return extentOf([original]);
+    return {
+      start: editedInstant(original?.start, startDate, start),
+      end: editedInstant(original?.end, plusDays(startDate, nights), end),
+    };
+  });
+}
+
+export interface PartProblem {
+  part: number;
+  field: keyof ClockSpan;
+  message: string;
+}
+
+/** The first thing wrong with the parts of one entry. */
+export function partsProblem(spans: readonly Span[]): PartProblem | null {
+  for (const [part, span] of spans.entries()) {
+    const before = spans[part - 1];
+    if (before && epochOf(span.start) < epochOf(before.end)) {
+      return { part, field: 'start', message: `This part cannot start before ${clockOf(before.end)}.` };
+    }
+    const message = spanProblem(span);
+    if (message) return { part, field: 'end', message };
+    if (spanMinutes(extentOf(spans.slice(0, part + 1))) > MAX_BLOCK_HOURS * 60) {
+      return { part, field: 'end', message: `All parts must lie within ${MAX_BLOCK_HOURS} hours.` };
+    }
+  }
+  return null;
+}
+
+/** Minutes that a clock change adds to a span (positive) or takes from it (negative). */
+export function clockChangeMinutes(span: Span): number {
+  const onTheWall = (instant: string): number => epochOf(`${instant.slice(0, 16)}Z`);
+  return Math.round(spanMinutes(span) - (onTheWall(span.end) - onTheWall(span.start)) / 60_000);
+}
+
+/** Moves a time to the next multiple of `step` minutes, or with a negative step to the one before. */
+export function steppedClock(clock: Clock, step: number): Clock {
+  return clockAtMinute((Math.floor(minuteOfDay(clock) / step) + 1) * step);
+}
