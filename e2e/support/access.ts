@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { enlargeText, findCutOff, findSmallTargets } from './layoutProbes';
+import { findCutOff, findSmallTargets } from './layoutProbes';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 const MIN_TARGET = 48;
@@ -38,11 +38,12 @@ export async function expectNothingCutOff(page) {
   );
 }
 
-/** Doubles the text now on the screen, as the phone's setting does, for the length of `steps`. */
+/** Doubles the browser's text size for the length of `steps`. */
 export async function withLargeText(page, steps) {
-  const restore = await page.evaluateHandle(enlargeText, 2);
+  const setTextSize = (size) => page.evaluate((to) => (document.documentElement.style.fontSize = to), size);
+  await setTextSize('200%');
   await steps();
-  await restore.evaluate((undo) => undo());
+  await setTextSize('');
 }
 
 export async function expectUsableScreen(page) {

@@ -58,24 +58,3 @@ export function findCutOff() {
     .filter(({ box, holder }) => AXES.some((axis) => isCutOff(box, holder, axis)))
     .map(({ name }) => name);
 }
-
-/** Scales text but not icons or drawings, and returns the function that undoes it. */
-export function enlargeText(factor) {
-  const texts = [...document.querySelectorAll('[dir], [dir] span, input, textarea')]
-    .filter(
-      (element) =>
-        element.matches('input, textarea') || [...element.childNodes].some((node) => node instanceof Text),
-    )
-    .map((element) => {
-      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-      const limit = Number(element.closest('[data-max-text-scale]')?.dataset.maxTextScale ?? factor);
-      const scale = /ionicons/i.test(fontFamily) ? 1 : Math.min(factor, limit);
-      const before = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
-      return { element, fontSize, lineHeight, scale, before };
-    });
-  for (const { element, fontSize, lineHeight, scale } of texts) {
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-  }
-  return () => texts.forEach(({ element, before }) => Object.assign(element.style, before));
-}

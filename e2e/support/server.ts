@@ -19,7 +19,7 @@ async function freePort() {
 }
 
 /** The real server in a process of its own, on a free port and a throwaway database. */
-export async function startServer({ settings = {}, program = FROM_SOURCE } = {}) {
+export async function startServer({ settings = {}, program = FROM_SOURCE, cwd = ROOT } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'driver-health-'));
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
@@ -45,7 +45,7 @@ export async function startServer({ settings = {}, program = FROM_SOURCE } = {})
   async function start() {
     if (isRunning()) return;
     child = spawn(process.execPath, [...program, 'serve'], {
-      cwd: ROOT,
+      cwd,
       env,
       stdio: ['ignore', 'ignore', 'inherit'],
     });
@@ -71,7 +71,7 @@ export async function startServer({ settings = {}, program = FROM_SOURCE } = {})
     /** Runs a `driver-health` command on this server's database, and gives what it printed. */
     async cli(...args) {
       const { stdout } = await promisify(execFile)(process.execPath, [...program, ...args], {
-        cwd: ROOT,
+        cwd,
         env,
       });
       return stdout.trim();

@@ -8,11 +8,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
-    <meta name="description" content="A private health diary for bus, tram and rail drivers" />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f7f8fa" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1c1c1e" />
-    <link rel="icon" href="data:," />
     <style>
       html,
       body,

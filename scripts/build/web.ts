@@ -1,4 +1,12 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { runExpo } from '../lib/expo';
+import { filesUnder } from '../lib/paths';
+import { trimFonts } from './fonts';
+import { writeManifest } from './manifest';
+import { writeWorker } from './worker';
 
 interface WebOptions {
   /** Leaves out the service worker and the compressed copies. */
@@ -6,6 +14,31 @@ interface WebOptions {
   sourceMaps?: boolean;
 }
 
-export async function buildWeb(outDir: string, { sourceMaps }: WebOptions = {}): Promise<void> {
-  runExpo(['export', '--platform', 'web', '--output-dir', outDir, ...(sourceMaps ? ['--source-maps'] : [])]);
+function addToHead(outDir: string, tags: string[]): void {
+  const page = join(outDir, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `  ${tags.join('\n    ')}\n  </head>`));
+}
+
+/** The server sends these copies as they are, so it never compresses a file itself. */
+async function precompress(outDir: string): Promise<void> {
+  const texts = filesUnder(outDir).filter((file) => /\.(js|html|webmanifest)$/.test(file));
+  await Promise.all(
+    texts.map(async (file) => {
+      const text = readFileSync(file);
+      writeFileSync(`${file}.gz`, await promisify(gzip)(text, { level: 9 }));
+      writeFileSync(`${file}.br`, await promisify(brotliCompress)(text));
+    }),
+  );
+}
+
+export async function buildWeb(outDir: string, { quick, sourceMaps }: WebOptions = {}): Promise<void> {
+  runExpo(['export', '--platform', 'web', '--output-dir', outDir, ...(sourceMaps ? ['--source-maps'] : [])], {
+    TRIMMED_FONTS_DIR: await trimFonts(),
+  });
+  rmSync(join(outDir, 'metadata.json'));
+  addToHead(outDir, writeManifest(outDir));
+  if (quick) return;
+  addToHead(outDir, ['<script src="/register-worker.js" defer></script>']);
+  await writeWorker(outDir);
+  await precompress(outDir);
 }

@@ -4,5 +4,4 @@ const lan = require('lan-network');
 const address = process.env.LAN_ADDRESS ?? '127.0.0.1';
 const network = { iname: 'lan', address, gateway: null, internal: address === '127.0.0.1' };
 
-lan.lanNetworkSync = () => network;
-lan.lanNetwork = async () => network;
+Object.assign(lan, { lanNetworkSync: () => network, lanNetwork: async () => network });
