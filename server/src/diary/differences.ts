@@ -1,0 +1,60 @@
+import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
+import { blockConflict } from '@driver-health/core/rules/blocks';
+import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
+import { epochOf, type Instant } from '@driver-health/core/time/instants';
+
+/** A record with the fields that only the server sets. */
+export type Stored<C extends Collection> = RecordOf[C] & {
+  uid: string;
+  createdAt?: Instant;
+  ownerUid?: string;
+};
+
+/** What a write does about its neighbours: it is refused, or one of them gives way. */
+export type Clash = { refusal: ApiErrorDetail } | { replaces: string };
+
+interface Differences<C extends Collection> {
+  /** Lists are in this order. */
+  sortAt(record: RecordOf[C]): number;
+  /** Set when the record is created, and kept through edits. */
+  stamps?(uid: string): Pick<Stored<C>, 'createdAt' | 'ownerUid'>;
+  /** For collections whose records can stand in each other's way. */
+  neighbours?: {
+    withinDays: number;
+    clash(record: RecordOf[C], consents: Consents, others: RecordOf[C][]): Clash | null;
+  };
+}
+
+/** How far apart the local dates of one record can lie: 24 hours, plus the widest gap between two offsets. */
+export const MAX_SPAN_DAYS = 3;
+
+/** All that the server does differently for each collection. */
+export const DIFFERENCES: { [C in Collection]: Differences<C> } = {
+  weights: {
+    sortAt: ({ date }) => Date.parse(date),
+    stamps: () => ({ createdAt: new Date().toISOString() }),
+    neighbours: {
+      withinDays: 0,
+      clash(_weighing, { replace }, [conflict]) {
+        if (!conflict) return null;
+        if (replace) return { replaces: conflict.id };
+        const message = `There is already a weight for this date: ${conflict.kg} kg.`;
+        return { refusal: { code: 'date_taken', message, field: 'date', conflict } };
+      },
+    },
+  },
+  'food-logs': { sortAt: ({ eatenAt }) => epochOf(eatenAt) },
+  activities: { sortAt: ({ doneAt }) => epochOf(doneAt) },
+  'time-blocks': {
+    sortAt: ({ start }) => epochOf(start),
+    neighbours: {
+      // Blocks logged in different zones can overlap without sharing a local date.
+      withinDays: MAX_SPAN_DAYS,
+      clash(block, consents, others) {
+        const refusal = blockConflict({ ...block, ...consents }, others);
+        return refusal && { refusal };
+      },
+    },
+  },
+  foods: { sortAt: ({ editedAt }) => epochOf(editedAt), stamps: (uid) => ({ ownerUid: uid }) },
+};

@@ -1,0 +1,11 @@
+import type { Broadcast } from '../db/engine';
+
+/** What the event streams of every server process need to hear. */
+export type Announcement =
+  | { kind: 'newsletter'; id: string; title: string }
+  /** Without `tokenHash`, all the user's sign-ins have ended. */
+  | { kind: 'signedOut'; uid: string; tokenHash?: string };
+
+export function announce(broadcast: Broadcast, announcement: Announcement): Promise<void> {
+  return broadcast.send(JSON.stringify(announcement));
+}

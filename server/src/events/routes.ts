@@ -1,0 +1,32 @@
+import type { OutgoingHttpHeaders } from 'node:http';
+import { z } from 'zod';
+import type { Api } from '../http/api';
+import { createStreams } from './streams';
+
+const eventStream = {
+  description: '`newsletter` events, each with `{id, title}` as its data.',
+  content: { 'text/event-stream': { schema: z.string() } },
+};
+
+export async function addEventRoutes(app: Api): Promise<void> {
+  const streams = createStreams();
+  app.addHook('preClose', async () => streams.close());
+  // After a gap, ending the streams makes phones reconnect and fetch what they missed.
+  await app.database.broadcast.listen((message) => streams.deliver(JSON.parse(message)), streams.endAll);
+
+  app.get(
+    '/events',
+    {
+      exposeHeadRoute: false,
+      schema: { summary: 'Follow server-sent events', response: { 200: eventStream } },
+    },
+    (request, reply) => {
+      // The last header stops nginx from holding events back.
+      reply
+        .headers({ 'content-type': 'text/event-stream; charset=utf-8', 'x-accel-buffering': 'no' })
+        .hijack();
+      reply.raw.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
+      streams.add(reply.raw, request.session);
+    },
+  );
+}
