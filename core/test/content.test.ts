@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { CONTACT_SECTION, EXERCISE_CATEGORIES } from '../src/content/categories';
 import { breathAt, elapsedMs, minutesAndSeconds, paused, resumed, UNSTARTED } from '../src/content/countdown';
-import { DRAWINGS } from '../src/content/drawings';
+import { drawingAt, DRAWINGS } from '../src/content/drawings';
+import { contentTexts, readContent } from '../src/content/form';
 import { groupedByCategory, publishedInOrder, tipOfTheDay } from '../src/content/lists';
 import { excerptOf, mayOpenLink } from '../src/content/markdown';
 import { STARTER_CONTENT } from '../src/content/starter';
@@ -112,14 +113,25 @@ describe('Markdown', () => {
       '## Drink\n\n**Water** is _fine_.\n\n- see [this](https://example.org) ![x](/images/a.svg)',
       'Drink Water is fine. see this',
     ],
+    ['Free advice.\n\n## Contact\n\n- Who:', 'Free advice.'],
     ['2 * 3 * 4 for a snake_case_name', '2 * 3 * 4 for a snake_case_name'],
   ])('gives a plain excerpt of %j', (body, excerpt) => {
-    expect(excerptOf(body)).toBe(excerpt);
+    expect(excerptOf(body, 280)).toBe(excerpt);
+  });
+
+  test.each([
+    'https://example.org/images/side-reach.svg',
+    '//example.org/a.png',
+    'data:image/png;base64,AA',
+    '/images/none.svg',
+    'constructor',
+  ])('has no picture at %s', (path) => {
+    expect(drawingAt(path)).toBeUndefined();
   });
 
   test('cuts a long excerpt at a word, and no starter tip', () => {
-    expect(excerptOf('driver '.repeat(7000))).toBe(`${'driver '.repeat(40).trim()}…`);
-    for (const { body } of tips) expect(excerptOf(body)).toBe(body);
+    expect(excerptOf('driver '.repeat(7000), 280)).toBe(`${'driver '.repeat(40).trim()}…`);
+    for (const { body } of tips) expect(excerptOf(body, 280)).toBe(body);
   });
 });
 
@@ -145,5 +157,58 @@ describe('the countdown', () => {
       { direction: 'out', fullness: 0.5, msToTurn: 3000 },
       { direction: 'in', fullness: 0.5, msToTurn: 2000 },
     ]);
+  });
+});
+
+describe('the editor’s form', () => {
+  const outcome = (type, typed, part) =>
+    Object.fromEntries(
+      Object.entries(readContent(type, { ...contentTexts(type), ...typed })).map(([name, reading]) => [
+        name,
+        reading[part],
+      ]),
+    );
+
+  test('gives back every starter item unchanged', () => {
+    for (const item of STARTER_CONTENT) {
+      expect(item).toMatchObject(outcome(item.type, contentTexts(item.type, item), 'value'));
+    }
+  });
+
+  test('starts as a draft, and a welfare offer with its Contact section', () => {
+    expect(contentTexts('welfare')).toMatchObject({ status: 'draft', body: `\n\n${CONTACT_SECTION}` });
+    expect(contentTexts('tip').body).toBe('');
+  });
+
+  test('names all that an empty exercise lacks', () => {
+    expect(outcome('exercise', {}, 'error')).toEqual({
+      title: 'Enter a title.',
+      body: 'Enter the text.',
+      category: 'Choose a category.',
+      imageUrl: 'Choose a picture.',
+      durationSec: 'Enter a number from 5 to 7200.',
+    });
+  });
+
+  test('reads untidy input, and lets a stress unit go without a duration', () => {
+    const typed = { title: '  Calm   down ', body: ' Text\n', category: '  ' };
+    expect(outcome('stress', typed, 'value')).toEqual({
+      title: 'Calm down',
+      body: 'Text',
+      category: '',
+      imageUrl: null,
+      durationSec: null,
+    });
+    expect(outcome('stress', { duration: ' 90 sec' }, 'value').durationSec).toBe(90);
+  });
+
+  test('refuses what the server would refuse', () => {
+    const typed = { title: 'a'.repeat(121), body: 'a'.repeat(50_001), category: 'a\0', duration: '4' };
+    expect(outcome('stress', typed, 'error')).toEqual({
+      title: 'The title must be between 1 and 120 characters.',
+      body: 'The text must be between 1 and 50000 characters.',
+      category: 'The category holds a character that cannot be stored.',
+      durationSec: 'Duration must be between 5 and 7200 seconds.',
+    });
   });
 });

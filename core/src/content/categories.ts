@@ -9,5 +9,9 @@ export type ExerciseCategory = keyof typeof EXERCISE_GROUPS;
 
 export const EXERCISE_CATEGORIES = Object.keys(EXERCISE_GROUPS) as ExerciseCategory[];
 
+export function isExerciseCategory(category: string): category is ExerciseCategory {
+  return EXERCISE_CATEGORIES.some((known) => known === category);
+}
+
 /** How every welfare entry ends until the company fills it in. */
 export const CONTACT_SECTION = '## Contact\n\n- Who:\n- Phone:\n- E-mail:\n- When and where:';

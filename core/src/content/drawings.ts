@@ -128,3 +128,8 @@ export type DrawingPath = keyof typeof SHIPPED;
 
 /** The exercise pictures, by their path on the server. The app draws them from here, so they work offline. */
 export const DRAWINGS: Readonly<Record<string, Drawing>> = SHIPPED;
+
+/** These are all the images that the server has, so any other address shows nothing and fetches nothing. */
+export function drawingAt(path: string | null): Drawing | undefined {
+  return path?.startsWith('/images/') ? DRAWINGS[path] : undefined;
+}

@@ -76,7 +76,7 @@ function profileRows(profile: Profile): Row[] {
   ];
 }
 
-function per100g(food: FoodLog | OwnFood): Row {
+function per100g(food: FoodLog | OwnFood): Pick<Row, Extract<keyof Row, `${string}_per_100g`>> {
   return {
     kcal_per_100g: food.kcalPer100g,
     protein_per_100g: food.proteinG,

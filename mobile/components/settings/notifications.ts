@@ -1,8 +1,9 @@
 import type { Clock } from '@driver-health/core/time/instants';
 import * as Notifications from 'expo-notifications';
+import { useMemo } from 'react';
 import { Platform } from 'react-native';
 
-/** `blocked` means that the system will not ask again, so only its settings can allow notifications. */
+/** `blocked` means refused, so that the way to notifications leads through the system's settings. */
 export type NotificationAccess = 'granted' | 'askable' | 'blocked';
 
 const TIP_CHANNEL = { id: 'daily-tip', name: 'Daily tip' };
@@ -39,17 +40,17 @@ export async function notificationAccess(): Promise<NotificationAccess> {
   return accessOf(await Notifications.getPermissionsAsync());
 }
 
-/** Shows the system's question, if it still has one to ask. Resolves to whether notifications are allowed. */
-export async function askForNotifications(): Promise<boolean> {
+/** Shows the system's question, if it still has one to ask. */
+export async function askForNotifications(): Promise<NotificationAccess> {
   // Android 13 asks only once a channel exists.
   await createChannels();
-  return accessOf(await Notifications.requestPermissionsAsync()) === 'granted';
+  return accessOf(await Notifications.requestPermissionsAsync()) === 'granted' ? 'granted' : 'blocked';
 }
 
 /** The fixed identifier makes a new time replace the old one. */
 export async function scheduleTipReminder(clock: Clock | null): Promise<void> {
-  if (clock === null) return Notifications.cancelScheduledNotificationAsync(TIP_CHANNEL.id);
   await createChannels();
+  if (clock === null) return Notifications.cancelScheduledNotificationAsync(TIP_CHANNEL.id);
   await Notifications.scheduleNotificationAsync({
     identifier: TIP_CHANNEL.id,
     content: { title: 'Your tip for today', body: 'Read it on your next break.' },
@@ -66,18 +67,22 @@ export async function announceIssue(issue: { id: string; title: string }): Promi
   await createChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: issue.id,
-    content: { title: 'New newsletter', body: issue.title, data: { issueId: issue.id } },
+    content: { title: 'New newsletter', body: issue.title },
     trigger: { channelId: NEWSLETTER_CHANNEL.id },
   });
 }
 
-/** Returns the function that stops listening. */
-export function onIssueTapped(open: (issueId: string) => void): () => void {
-  const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {
-    const issueId = notification.request.content.data?.issueId;
-    if (typeof issueId === 'string') open(issueId);
-  });
-  return () => subscription.remove();
+/** The notification that was tapped, also one that started the app, until `forgetTap` is called. */
+export function useTappedNotice(): { issueId: string | null } | null {
+  const request = Notifications.useLastNotificationResponse()?.notification.request;
+  return useMemo(
+    () => (request ? { issueId: request.identifier === TIP_CHANNEL.id ? null : request.identifier } : null),
+    [request],
+  );
+}
+
+export function forgetTap(): void {
+  Notifications.clearLastNotificationResponse();
 }
 
 export async function removeNotifications(): Promise<void> {

@@ -1,0 +1,21 @@
+import type { Content } from '@driver-health/core/records';
+import type { ReactNode } from 'react';
+import { Column } from '@/components/ui/Layout';
+import { Txt } from '@/components/ui/Txt';
+import { Body } from './Body';
+import { Picture } from './Picture';
+
+export function Article({ item, caption }: { item: Content; caption?: string }): ReactNode {
+  return (
+    <>
+      <Picture path={item.imageUrl} />
+      <Column gap="xs">
+        <Txt variant="title" role="heading" aria-level={2}>
+          {item.title}
+        </Txt>
+        {caption !== undefined && <Txt variant="caption">{caption}</Txt>}
+      </Column>
+      <Body markdown={item.body} />
+    </>
+  );
+}
