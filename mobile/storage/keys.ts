@@ -3,6 +3,7 @@ const ROOT = 'driver-health:1:';
 
 export const ACCOUNT_KEY = `${ROOT}account`;
 export const ACTIVE_TAB_KEY = `${ROOT}tab`;
+export const WEB_TOKEN_KEY = `${ROOT}token`;
 
 export const settingKey = (name: string): string => `${ROOT}setting:${name}`;
 

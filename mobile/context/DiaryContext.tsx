@@ -1,0 +1,80 @@
+import type { Collection, RecordOf } from '@driver-health/core/collections';
+import type { OwnFood, Profile, Weighing } from '@driver-health/core/records';
+import type { DateRange } from '@driver-health/core/time/dates';
+import { useCallback, useEffect } from 'react';
+import { device } from '@/sync/device';
+import type { DiaryActions } from '@/sync/diary';
+import {
+  outboxView,
+  refusedRecord,
+  syncSummary,
+  type OutboxView,
+  type SyncSummary,
+} from '@/sync/outboxViews';
+import { profileOf } from '@/sync/profileViews';
+import { allRecords, diaryRange, type DiaryRange } from '@/sync/recordViews';
+import type { DiaryState } from '@/sync/state';
+import { todayIn } from '@/sync/surroundings';
+import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
+
+// Every hook here gives the server's records with the waiting writes laid over them.
+
+const selectProfile = (state: DiaryState): Profile => profileOf(state, todayIn(device));
+const selectWeighings = (state: DiaryState): readonly Weighing[] => allRecords(state, 'weights');
+const selectOwnFoods = (state: DiaryState): readonly OwnFood[] => allRecords(state, 'foods');
+
+export function useProfile(): Profile {
+  return useDiaryView(selectProfile);
+}
+
+/** Oldest first. */
+export function useWeighings(): readonly Weighing[] {
+  return useDiaryView(selectWeighings);
+}
+
+/** By name. */
+export function useOwnFoods(): readonly OwnFood[] {
+  return useDiaryView(selectOwnFoods);
+}
+
+/** The records that touch a range, oldest first. Its months are loaded or fetched while it is in use. */
+export function useDiaryRange({ from, to }: DateRange): DiaryRange {
+  const diary = useOpenDiary();
+  useEffect(() => diary?.fetcher.watch({ from, to }), [diary, from, to]);
+  return useDiaryView(useCallback((state) => diaryRange(state, { from, to }), [from, to]));
+}
+
+/** A record as it waits under "Not saved". Saving it again takes it off that list. */
+export function useRefusedRecord<C extends Collection>(
+  collection: C,
+  id: string | undefined,
+): RecordOf[C] | undefined {
+  return useDiaryView(
+    useCallback((state) => (id ? refusedRecord(state, collection, id) : undefined), [collection, id]),
+  );
+}
+
+export function useSyncSummary(): SyncSummary {
+  return useDiaryView(syncSummary);
+}
+
+export function useOutbox(): OutboxView {
+  return useDiaryView(outboxView);
+}
+
+const SIGNED_OUT: DiaryActions = {
+  save: signedOut,
+  remove: signedOut,
+  changeProfile: signedOut,
+  mark: signedOut,
+  refresh: () => Promise.resolve(),
+  wholeDiary: signedOut,
+  searchFoods: signedOut,
+  discard: signedOut,
+  sendAgain: signedOut,
+  setStuckAside: signedOut,
+};
+
+export function useDiaryActions(): DiaryActions {
+  return useOpenDiary()?.actions ?? SIGNED_OUT;
+}

@@ -1,0 +1,37 @@
+import type { Page } from './pages';
+
+/** Android reads at most about 2 MB a value, and a character takes up to three bytes. */
+export const MAX_PAGE_CHARS = 600_000;
+
+const CHECKSUM_CHARS = 8;
+
+type Table = [complete: boolean, fields: string[], rows: unknown[][]];
+
+/** FNV-1a. It spots any damage without a schema library having to load before the first screen. */
+function checksum(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return (hash >>> 0).toString(16).padStart(CHECKSUM_CHARS, '0');
+}
+
+/** A checksum, then a table that names its fields once, which halves the size. */
+export function encodePage({ complete, rows }: Page): string {
+  const table: Table = [complete, Object.keys(rows[0] ?? {}), []];
+  table[2] = rows.map((row) => table[1].map((field) => (row as Record<string, unknown>)[field]));
+  const body = JSON.stringify(table);
+  return checksum(body) + body;
+}
+
+/** Null where the text is not as it was written. */
+export function decodePage(text: string): Page | null {
+  const body = text.slice(CHECKSUM_CHARS);
+  if (checksum(body) !== text.slice(0, CHECKSUM_CHARS)) return null;
+  const [complete, fields, values] = JSON.parse(body) as Table;
+  const rows = values.map((cells) => {
+    const row: Record<string, unknown> = {};
+    fields.forEach((field, index) => (row[field] = cells[index]));
+    return row;
+  });
+  return { complete, rows };
+}

@@ -1,0 +1,133 @@
+import type { ContentType } from '@driver-health/core/choices';
+import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
+import type { Content, ContentMark, Food, Profile } from '@driver-health/core/records';
+import {
+  accountDeletionSchema,
+  registrationSchema,
+  resetConfirmationSchema,
+  resetDeliverySchema,
+  resetRequestSchema,
+  sessionSchema,
+  signInSchema,
+} from '@driver-health/core/schemas/accounts';
+import {
+  contentSchema,
+  contentWriteSchema,
+  markSchema,
+  type ContentWrite,
+  type MarkChange,
+} from '@driver-health/core/schemas/content';
+import { WRITE_SCHEMAS } from '@driver-health/core/schemas/diary';
+import { profileSchema, type ProfileChange } from '@driver-health/core/schemas/profile';
+import type { DateRange } from '@driver-health/core/time/dates';
+import { z } from 'zod';
+import { checked, exchange, type ApiRequest, type Transport } from './exchange';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface Grant {
+  token: string;
+  profile: Profile;
+}
+
+export type ResetDelivery = z.infer<typeof resetDeliverySchema>['delivery'];
+
+/** Each call resolves with a checked answer, or rejects with an `ApiFailure`. */
+export interface Api {
+  register(credentials: Credentials): Promise<Grant>;
+  signIn(credentials: Credentials): Promise<Grant>;
+  signOut(): Promise<void>;
+  requestReset(email: string): Promise<ResetDelivery>;
+  confirmReset(confirmation: Credentials & { code: string }): Promise<void>;
+  deleteAccount(password: string): Promise<void>;
+  profile(): Promise<Profile>;
+  changeProfile(change: ProfileChange): Promise<Profile>;
+  list<C extends Collection>(collection: C, range?: DateRange): Promise<RecordOf[C][]>;
+  create<C extends Collection>(collection: C, record: RecordOf[C] & Consents): Promise<RecordOf[C]>;
+  update<C extends Collection>(collection: C, record: RecordOf[C] & Consents): Promise<RecordOf[C]>;
+  remove(collection: Collection, id: string): Promise<void>;
+  searchFoods(query: string): Promise<Food[]>;
+  content(type: ContentType): Promise<Content[]>;
+  saveContent(write: ContentWrite & { id: string }, isNew: boolean): Promise<Content>;
+  deleteContent(id: string): Promise<void>;
+  marks(): Promise<ContentMark[]>;
+  mark(change: MarkChange): Promise<ContentMark>;
+}
+
+/** Years of diary in one answer need longer than a save does. */
+const WHOLE_LIST_TIMEOUT_MS = 60_000;
+/** The foods on the phone are already on screen, so a slow search is not waited for. */
+const SEARCH_TIMEOUT_MS = 4000;
+
+const nutrient = z.number().nullable();
+const foodSchema: z.ZodType<Food> = z.object({
+  id: z.string(),
+  source: z.enum(['provider', 'custom']),
+  providerId: z.string().nullable(),
+  name: z.string(),
+  kcalPer100g: z.number(),
+  proteinG: nutrient,
+  fatG: nutrient,
+  carbsG: nutrient,
+  portions: z.array(z.object({ name: z.string(), grams: z.number() })),
+  estimate: z.boolean().optional(),
+});
+
+function storedSchema<C extends Collection>(collection: C): z.ZodType<RecordOf[C]> {
+  const stored = WRITE_SCHEMAS[collection].refine(({ id, editedAt }) => Boolean(id && editedAt));
+  return stored as z.ZodType as z.ZodType<RecordOf[C]>;
+}
+
+export function createApi(transport: Transport, token?: string): Api {
+  const call = <T = void>(request: ApiRequest, shape?: z.ZodType<T>): Promise<T> =>
+    exchange(transport, { ...request, token }, shape);
+  const post = <T = void>(path: string, body?: object, shape?: z.ZodType<T>): Promise<T> =>
+    call({ method: 'POST', path, body }, shape);
+  const put = <T>(path: string, body: object, shape: z.ZodType<T>): Promise<T> =>
+    call({ method: 'PUT', path, body }, shape);
+  const list = <T>(path: string, item: z.ZodType<T>, options?: Partial<ApiRequest>): Promise<T[]> =>
+    call({ method: 'GET', path, ...options }, z.array(item));
+
+  return {
+    register: async (typed) => post('/auth/register', checked(registrationSchema, typed), sessionSchema),
+    signIn: async (typed) => post('/auth/login', checked(signInSchema, typed), sessionSchema),
+    signOut: () => post('/auth/logout'),
+    requestReset: async (email) =>
+      (await post('/auth/reset', checked(resetRequestSchema, { email }), resetDeliverySchema)).delivery,
+    confirmReset: async (typed) => post('/auth/reset/confirm', checked(resetConfirmationSchema, typed)),
+    deleteAccount: async (password) =>
+      call({ method: 'DELETE', path: '/account', body: checked(accountDeletionSchema, { password }) }),
+
+    profile: () => call({ method: 'GET', path: '/profile' }, profileSchema),
+    changeProfile: (change) => put('/profile', change, profileSchema),
+
+    list: (collection, range) =>
+      list(
+        `/${collection}`,
+        storedSchema(collection),
+        range ? { query: { ...range } } : { timeoutMs: WHOLE_LIST_TIMEOUT_MS },
+      ),
+    create: (collection, record) => post(`/${collection}`, record, storedSchema(collection)),
+    update: (collection, record) => put(`/${collection}/${record.id}`, record, storedSchema(collection)),
+    remove: (collection, id) => call({ method: 'DELETE', path: `/${collection}/${id}` }),
+    searchFoods: (q) => list('/foods', foodSchema, { query: { q }, timeoutMs: SEARCH_TIMEOUT_MS }),
+
+    content: (type) => list('/content', contentSchema, { query: { type } }),
+    async saveContent(write, isNew) {
+      const body = checked(contentWriteSchema, write);
+      if (isNew) {
+        const item = await post('/content', body, contentSchema);
+        // After a lost reply the server already has the item, perhaps with an earlier text.
+        if (Object.entries(body).every(([field, value]) => item[field as keyof Content] === value))
+          return item;
+      }
+      return put(`/content/${write.id}`, body, contentSchema);
+    },
+    deleteContent: (id) => call({ method: 'DELETE', path: `/content/${id}` }),
+    marks: () => list('/content-progress', markSchema),
+    mark: (change) => put('/content-progress', change, markSchema),
+  };
+}

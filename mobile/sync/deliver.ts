@@ -1,0 +1,113 @@
+import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
+import type { DiaryRecord } from '@driver-health/core/records';
+import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
+import { epochOf } from '@driver-health/core/time/instants';
+import { WHOLE, type PageChange, type Shelves } from '../storage/pages';
+import type { RecordWrite, Write } from '../storage/writes';
+import type { Api } from './api';
+import { isRefusal } from './failure';
+import { afterAnswer, afterReplacing } from './revisions';
+import { withMark } from './contentViews';
+
+/** The server's last word on a write: what it means for the pages, and its reason if it refused. */
+export interface Outcome {
+  revise(shelves: Shelves): PageChange[];
+  refusal?: ApiErrorDetail;
+}
+
+export const DELETED_ELSEWHERE: ApiErrorDetail = {
+  code: 'deleted_elsewhere',
+  message: 'This entry was deleted on another device before your change arrived.',
+};
+
+const NO_CHANGE = (): PageChange[] => [];
+
+async function storeRecord<C extends Collection>(
+  api: Api,
+  { collection, record, isEdit, confirmOverlap }: RecordWrite<C>,
+  consents?: Consents,
+): Promise<RecordOf[C]> {
+  const body = { ...record, confirmOverlap, ...consents };
+  if (isEdit) {
+    try {
+      return await api.update(collection, body);
+    } catch (error) {
+      // Its first version was refused, or it is deleted. A POST tells which, and revives nothing.
+      if (!isRefusal(error, 404)) throw error;
+    }
+  }
+  const stored = await api.create(collection, body);
+  const wasThereAlready = epochOf(stored.editedAt) < epochOf(record.editedAt);
+  return wasThereAlready ? api.update(collection, body) : stored;
+}
+
+/** `replace` is sent only against the weight that the driver saw; another phone's needs a new question. */
+async function storeWithConsent(api: Api, write: RecordWrite): Promise<RecordOf[Collection]> {
+  try {
+    return await storeRecord(api, write);
+  } catch (error) {
+    const inTheWay = isRefusal(error, 409) ? (error.detail.conflict as DiaryRecord | undefined) : undefined;
+    const { replaces } = write;
+    if (
+      !replaces ||
+      inTheWay?.id !== replaces.id ||
+      epochOf(inTheWay.editedAt) > epochOf(replaces.editedAt)
+    ) {
+      throw error;
+    }
+    return storeRecord(api, write, { replace: true });
+  }
+}
+
+async function deliverRecord(api: Api, write: RecordWrite): Promise<Outcome> {
+  const { collection, record, replaces, isEdit } = write;
+  try {
+    const stored = await storeWithConsent(api, write);
+    return { revise: (shelves) => afterAnswer(shelves, collection, { stored, goneId: replaces?.id }) };
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    if (error.status === 410 || error.status === 404) {
+      return {
+        revise: (shelves) => afterAnswer(shelves, collection, { goneId: record.id }),
+        refusal: isEdit || error.status === 404 ? DELETED_ELSEWHERE : undefined,
+      };
+    }
+    // The record in the way is news to this device, and the form that fixes the write has to know it.
+    const stored = error.detail.conflict as RecordOf[Collection] | undefined;
+    return { revise: (shelves) => afterAnswer(shelves, collection, { stored }), refusal: error.detail };
+  }
+}
+
+async function deliverKind(api: Api, write: Write): Promise<Outcome> {
+  switch (write.kind) {
+    case 'save':
+      return deliverRecord(api, write);
+    case 'remove':
+      await api.remove(write.collection, write.id);
+      return { revise: (shelves) => afterAnswer(shelves, write.collection, { goneId: write.id }) };
+    case 'profile': {
+      const profile = await api.changeProfile(write.change);
+      return { revise: (shelves) => afterReplacing(shelves, 'profile', [profile]) };
+    }
+    case 'mark': {
+      const mark = await api.mark(write.change);
+      return {
+        revise: (shelves) =>
+          afterReplacing(shelves, 'marks', withMark(shelves.marks?.[WHOLE]?.rows ?? [], mark)),
+      };
+    }
+    case 'damaged':
+      return { revise: NO_CHANGE };
+  }
+}
+
+/** Sends one write. It rejects where the write has to stay and be sent again. */
+export async function deliver(api: Api, write: Write): Promise<Outcome> {
+  try {
+    return await deliverKind(api, write);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    // A mark is refused when its article was withdrawn, which leaves the driver nothing to fix.
+    return { revise: NO_CHANGE, refusal: write.kind === 'mark' ? undefined : error.detail };
+  }
+}

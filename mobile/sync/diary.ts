@@ -1,0 +1,95 @@
+import type { Collection } from '@driver-health/core/collections';
+import type { Food } from '@driver-health/core/records';
+import type { MarkChange } from '@driver-health/core/schemas/content';
+import type { ProfileChange } from '@driver-health/core/schemas/profile';
+import type { OutboxEntry, Write } from '../storage/writes';
+import { ContentFeed } from './contentFeed';
+import { Fetcher } from './fetcher';
+import { Link, reachNetwork } from './link';
+import type { LocalCopy } from './localCopy';
+import { NewsletterStream } from './newsletterStream';
+import { definedFields, recordWrite, type RecordInput } from './newWrites';
+import { Sender } from './sender';
+import type { DiaryState } from './state';
+import { todayIn, type Surroundings } from './surroundings';
+import { findRecord } from './recordViews';
+import { wholeDiary, type WholeDiary } from './wholeDiary';
+
+/** What screens can do. A write resolves once it is on the device, and rejects if it could not be put there. */
+export interface DiaryActions {
+  /** Creates or edits, by id. */
+  save<C extends Collection>(collection: C, record: RecordInput<C>): Promise<void>;
+  remove(collection: Collection, id: string): Promise<void>;
+  changeProfile(change: ProfileChange): Promise<void>;
+  mark(change: MarkChange): Promise<void>;
+  /** Sends what waits and fetches what is new. It never rejects. */
+  refresh(): Promise<void>;
+  wholeDiary(): Promise<WholeDiary>;
+  /** Searches the server's larger food table. It rejects without a connection. */
+  searchFoods(query: string): Promise<Food[]>;
+  /** Drops a write from "Not saved". */
+  discard(entry: OutboxEntry): Promise<void>;
+  /** Queues a write from "Not saved" again as it is. */
+  sendAgain(entry: OutboxEntry): Promise<void>;
+  setStuckAside(): Promise<void>;
+}
+
+/** One signed-in user's diary: the local copy, and the parts that keep it in step with the server. */
+export class Diary {
+  readonly link: Link;
+  readonly sender: Sender;
+  readonly fetcher: Fetcher;
+  readonly content: ContentFeed;
+  readonly stream: NewsletterStream;
+
+  constructor(
+    private readonly around: Surroundings,
+    readonly copy: LocalCopy,
+    token: string,
+    onUnauthorized: () => void,
+  ) {
+    this.link = new Link(around, copy, token, onUnauthorized);
+    this.sender = new Sender(copy, this.link);
+    this.fetcher = new Fetcher(around, copy, this.link);
+    this.content = new ContentFeed(copy, this.link);
+    this.stream = new NewsletterStream(around, this.link, this.content);
+  }
+
+  readonly actions: DiaryActions = {
+    save: (collection, record) => this.queue((state) => recordWrite(state, this.around, collection, record)),
+    remove: (collection, id) =>
+      this.queue((state) => ({ kind: 'remove', collection, id, record: findRecord(state, collection, id) })),
+    changeProfile: (change) =>
+      this.queue(() => ({
+        kind: 'profile',
+        change: { changedOn: todayIn(this.around), ...definedFields(change) },
+      })),
+    mark: (change) => this.queue(() => ({ kind: 'mark', change: definedFields(change) })),
+    refresh: async () => {
+      await Promise.all([this.sender.send(), this.fetcher.refresh(), this.content.refresh()]);
+    },
+    wholeDiary: () => wholeDiary(this.copy, this.link, todayIn(this.around)),
+    searchFoods: async (query) => (await reachNetwork(this.around)).api(this.link.token).searchFoods(query),
+    discard: (entry) => this.copy.finish(entry),
+    sendAgain: ({ write }) => this.queue(() => write),
+    setStuckAside: () => this.sender.setStuckAside(),
+  };
+
+  /** After the first screen, on return to the foreground, and when the connection is back. */
+  wake(): void {
+    if (this.link.isClosed) return;
+    void this.copy.readRest().catch(() => undefined);
+    void this.actions.refresh();
+    void this.stream.open();
+  }
+
+  close(): Promise<void> {
+    this.link.close();
+    this.stream.close();
+    return this.copy.close();
+  }
+
+  private async queue(makeWrite: (state: DiaryState) => Write): Promise<void> {
+    this.sender.noteQueued(await this.copy.enqueue(makeWrite));
+  }
+}

@@ -1,0 +1,6 @@
+import { createApi } from './api';
+import type { Network } from './surroundings';
+import { openStream, transport } from './transport';
+
+/** Only ever imported dynamically: axios, zod and the event stream stay out of the first screen's download. */
+export const network: Network = { api: (token) => createApi(transport, token), openStream };

@@ -1,0 +1,49 @@
+import { Backoff } from './backoff';
+import type { ContentFeed } from './contentFeed';
+import { reachNetwork, type Link } from './link';
+import { Signal } from './observable';
+import type { Cancel, NewsletterNotice, Surroundings } from './surroundings';
+
+const WAITS = { firstMs: 2000, longestMs: 120_000 };
+
+/** Holds the event stream open, and fetches the newsletters when one is announced or may have been missed. */
+export class NewsletterStream {
+  /** Fires once the issue has been fetched, so that a tap on the notice can open it. */
+  readonly published = new Signal<NewsletterNotice>();
+
+  private readonly backoff: Backoff;
+  private closeStream: Cancel | null = null;
+
+  constructor(
+    private readonly around: Surroundings,
+    private readonly link: Link,
+    private readonly content: ContentFeed,
+  ) {
+    this.backoff = new Backoff(link, WAITS, () => void this.open());
+  }
+
+  /** Also replaces an open stream, since one that lived through a tunnel or a sleep may be silently dead. */
+  async open(): Promise<void> {
+    const network = await reachNetwork(this.around).catch(() => this.backoff.failed());
+    if (!network || this.link.isClosed) return;
+    this.close();
+    this.closeStream = network.openStream(this.link.token, {
+      onOpen: () => {
+        this.backoff.reset();
+        void this.content.refresh(['newsletter']);
+      },
+      onNewsletter: (issue) =>
+        void this.content.refresh(['newsletter']).then(() => this.published.emit(issue)),
+      onBreak: (status) => {
+        this.backoff.failed();
+        // An ordinary call finds out whether that 401 was our server's, and signs out if so.
+        if (status === 401) void this.content.refresh(['newsletter']);
+      },
+    });
+  }
+
+  close(): void {
+    this.closeStream?.();
+    this.closeStream = null;
+  }
+}

@@ -1,0 +1,44 @@
+import type { Role } from '@driver-health/core/choices';
+import type { Profile } from '@driver-health/core/records';
+import { BLANK_PROFILE, isProfileComplete, withProfileChange } from '@driver-health/core/rules/profile';
+import { targetOn } from '@driver-health/core/rules/target';
+import type { PlainDate } from '@driver-health/core/time/dates';
+import { WHOLE } from '../storage/pages';
+import { allRecords } from './recordViews';
+import type { DiaryState } from './state';
+
+function storedProfile({ shelves }: DiaryState): Profile | undefined {
+  return shelves.profile?.[WHOLE]?.rows[0];
+}
+
+function withWaitingChanges({ outbox }: DiaryState, profile: Profile): Profile {
+  return outbox.reduce(
+    (before, { write, refusal }) =>
+      write.kind === 'profile' && !refusal
+        ? withProfileChange(before, write.change, write.change.changedOn)
+        : before,
+    profile,
+  );
+}
+
+/** A lost profile page is no reason to ask a driver for the whole profile again. */
+export function standingOf(state: DiaryState): { role: Role; needsOnboarding: boolean } {
+  const stored = storedProfile(state);
+  const { role } = stored ?? state.account;
+  const isIncomplete = stored !== undefined && !isProfileComplete(withWaitingChanges(state, stored));
+  return { role, needsOnboarding: role === 'driver' && isIncomplete };
+}
+
+/** Blank while a damaged profile page waits to be fetched again. */
+export function profileOf(state: DiaryState, today: PlainDate): Profile {
+  const profile = withWaitingChanges(
+    state,
+    storedProfile(state) ?? {
+      ...BLANK_PROFILE,
+      ...state.account,
+      dailyKcalTarget: null,
+      createdAt: `${today}T00:00:00Z`,
+    },
+  );
+  return { ...profile, dailyKcalTarget: targetOn(profile, allRecords(state, 'weights'), today) };
+}

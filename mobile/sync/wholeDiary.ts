@@ -1,0 +1,42 @@
+import { COLLECTIONS, type Collection, type RecordOf } from '@driver-health/core/collections';
+import type { Activity, FoodLog, OwnFood, Profile, TimeBlock, Weighing } from '@driver-health/core/records';
+import type { PlainDate } from '@driver-health/core/time/dates';
+import type { Link } from './link';
+import type { LocalCopy } from './localCopy';
+import { profileOf } from './profileViews';
+import { allRecords, withOutbox } from './recordViews';
+
+export interface WholeDiary {
+  /** False where the server could not be asked, so it holds only what is on this device. */
+  complete: boolean;
+  profile: Profile;
+  weighings: readonly Weighing[];
+  ownFoods: readonly OwnFood[];
+  foodLogs: readonly FoodLog[];
+  activities: readonly Activity[];
+  timeBlocks: readonly TimeBlock[];
+}
+
+/** Every record of every year, with the waiting writes laid over them. Nothing of it is cached. */
+export function wholeDiary(copy: LocalCopy, link: Link, today: PlainDate): Promise<WholeDiary> {
+  return link.lane.run(async () => {
+    const lists = await link
+      .call((api) => Promise.all(COLLECTIONS.map((name) => api.list(name))))
+      .catch(() => null);
+    await copy.readRest();
+    const state = copy.state.get();
+    const records = <C extends Collection>(collection: C): readonly RecordOf[C][] =>
+      lists
+        ? withOutbox(state, collection, lists[COLLECTIONS.indexOf(collection)] as RecordOf[C][])
+        : allRecords(state, collection);
+    return {
+      complete: lists !== null,
+      profile: profileOf(state, today),
+      weighings: records('weights'),
+      ownFoods: records('foods'),
+      foodLogs: records('food-logs'),
+      activities: records('activities'),
+      timeBlocks: records('time-blocks'),
+    };
+  });
+}
