@@ -16,14 +16,13 @@ export function copyOn(
   return partsProblem(spans) || spans.some((span) => isTaken(kind, span, blocks)) ? null : spans;
 }
 
+type Placed = Span & { id: string };
+
 /**
  * An order in which changed blocks can be stored one by one, with none landing on the old place of one
  * that has yet to move. The server checks each write alone, and would refuse that overlap.
  */
-export function inSafeOrder<T extends Span & { id: string }>(
-  changed: readonly T[],
-  stored: readonly T[],
-): T[] {
+export function inSafeOrder<T extends Placed>(changed: readonly T[], stored: readonly Placed[]): T[] {
   const waiting = [...changed];
   return changed.map(() => {
     const hasRoom = (block: T): boolean =>

@@ -5,7 +5,7 @@ import { dayForTimes, isTaken, type DatedTimes, type Occasion } from './blockDay
 import { clocksOf, partsProblem, spansOn, type ClockSpan } from './blockTimes';
 import { blocksOfKind, dayOfSpan, dutiesOf, extentOf, isNap } from './duties';
 
-export const PATTERN_LOOKBACK_DAYS = 56;
+export const PATTERN_LOOKBACK_DAYS = 28;
 export const MAX_DUTY_PARTS = 3;
 
 /** Whether blocks can be shown, and repeated, as the parts of one entry. */

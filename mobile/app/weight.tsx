@@ -1,0 +1,1 @@
+export { WeightHistory as default } from '@/components/weight/WeightHistory';

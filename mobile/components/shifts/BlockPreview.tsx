@@ -1,0 +1,65 @@
+import type { BlockKind } from '@driver-health/core/choices';
+import type { TimeBlock } from '@driver-health/core/records';
+import type { Span } from '@driver-health/core/rules/blocks';
+import { clockChangeMinutes } from '@driver-health/core/rules/blockTimes';
+import { totalMinutes } from '@driver-health/core/rules/blockWeek';
+import { extentOf } from '@driver-health/core/rules/duties';
+import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
+import type { Instant } from '@driver-health/core/time/instants';
+import type { ReactNode } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Fill, Inline } from '@/components/ui/Layout';
+import { Banner } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { dateText, durationText } from '@/utils/format';
+import { BLOCK_LOOKS, datedSpanText } from './blockLooks';
+import { DayStrips } from './DayStrips';
+
+interface BlockPreviewProps {
+  kind: BlockKind;
+  day: PlainDate;
+  /** Null while the times cannot be read. */
+  spans: readonly Span[] | null;
+  others: readonly TimeBlock[];
+  now: Instant;
+}
+
+function clockChangeText(spans: readonly Span[]): string | null {
+  const minutes = spans.map(clockChangeMinutes).find(Boolean);
+  if (!minutes) return null;
+  const amount = durationText(Math.abs(minutes));
+  return minutes > 0
+    ? `The clocks go back, which makes this ${amount} longer.`
+    : `The clocks go forward, which makes this ${amount} shorter.`;
+}
+
+/** What will be saved: its length, its dates, and its place among the shifts and sleeps around it. */
+export function BlockPreview({ kind, day, spans, others, now }: BlockPreviewProps): ReactNode {
+  const firstDate = kind === 'work' ? day : plusDays(day, -1);
+  const clockChange = spans && clockChangeText(spans);
+  const when = spans ? datedSpanText(extentOf(spans)) : 'Type the times, like 0447';
+  return (
+    <Card>
+      <Inline gap="md">
+        <Icon name={BLOCK_LOOKS[kind].icon} size={32} tone={kind} />
+        <Fill>
+          <Txt variant="hero" tone={spans ? 'ink' : 'quiet'}>
+            {durationText(totalMinutes(spans ?? []))}
+          </Txt>
+          <Txt variant="caption">{when}</Txt>
+        </Fill>
+      </Inline>
+      <DayStrips
+        dates={[firstDate, plusDays(firstDate, 1)]}
+        blocks={[
+          ...others.map((block) => ({ ...block, faint: true })),
+          ...(spans ?? []).map((span) => ({ ...span, kind })),
+        ]}
+        now={now}
+        spoken={`Timeline of ${dateText(firstDate)} and the day after`}
+      />
+      {clockChange && <Banner icon="time-outline" text={clockChange} />}
+    </Card>
+  );
+}

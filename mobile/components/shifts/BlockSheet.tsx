@@ -1,0 +1,44 @@
+import type { BlockKind } from '@driver-health/core/choices';
+import { entriesOfKind, PATTERN_LOOKBACK_DAYS } from '@driver-health/core/rules/blockPatterns';
+import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
+import { useState, type ReactNode } from 'react';
+import { MissingEntry } from '@/components/entries/MissingEntry';
+import { useDiaryToday } from '@/components/entries/useDiaryToday';
+import { useFirstSeen } from '@/components/entries/useFirstSeen';
+import { useDiaryRange, useRefusedRecord } from '@/context/DiaryContext';
+import { BlockForm } from './BlockForm';
+
+interface BlockSheetProps {
+  kind: BlockKind;
+  /** The block to edit. */
+  id?: string;
+  /** The day on view. */
+  date?: PlainDate;
+  /** Keeps a new entry on `date` even if that is today, where the times would otherwise decide. */
+  exact: boolean;
+}
+
+const PLANNED_DAYS = 21;
+
+/** Gathers what the form needs: the blocks around the day, and the entry to edit. */
+export function BlockSheet({ kind, id, date, exact }: BlockSheetProps): ReactNode {
+  const present = useDiaryToday();
+  // The form keeps the moment at which it opened, so that its date never moves by itself.
+  const [{ now, today }] = useState(present);
+  const viewed = date ?? today;
+  const { status, timeBlocks } = useDiaryRange({
+    from: plusDays(viewed, -PATTERN_LOOKBACK_DAYS),
+    to: plusDays(viewed, PLANNED_DAYS),
+  });
+  const refused = useRefusedRecord('time-blocks', id);
+
+  const entries = [...entriesOfKind(timeBlocks, 'work'), ...entriesOfKind(timeBlocks, 'sleep')];
+  const found = refused ? [refused] : entries.find((parts) => parts.some((part) => part.id === id));
+  const stored = useFirstSeen(id === undefined ? [] : found);
+
+  if (!stored) return <MissingEntry title="Shift & Sleep" status={status} />;
+  const day = viewed === today && !exact ? null : viewed;
+  return (
+    <BlockForm kind={stored[0]?.kind ?? kind} occasion={{ blocks: timeBlocks, now, day }} stored={stored} />
+  );
+}

@@ -1,0 +1,36 @@
+import type { TimeBlock } from '@driver-health/core/records';
+import { crossesMidnight } from '@driver-health/core/rules/blockTimes';
+import { totalMinutes } from '@driver-health/core/rules/blockWeek';
+import { extentOf } from '@driver-health/core/rules/duties';
+import { dateOf } from '@driver-health/core/time/instants';
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Row } from '@/components/ui/Row';
+import { dateText, durationText } from '@/utils/format';
+import { BLOCK_LOOKS, entryName, partsText } from './blockLooks';
+
+interface EntryRowProps {
+  /** A sleep, or the parts of one duty. */
+  parts: readonly TimeBlock[];
+  onOpen(editor: Href): void;
+}
+
+export function EntryRow({ parts, onOpen }: EntryRowProps): ReactNode {
+  const { id, kind, start } = parts[0]!;
+  const extent = extentOf(parts);
+  const name = entryName(kind, parts);
+  const duration = durationText(totalMinutes(parts));
+  const until = crossesMidnight(extent) ? ` · ends ${dateText(dateOf(extent.end), 'EEEE')}` : '';
+  return (
+    <Row
+      divided
+      chevron
+      icon={BLOCK_LOOKS[kind].icon}
+      iconTone={kind}
+      title={partsText(parts)}
+      detail={`${name} · ${duration}${until}`}
+      spoken={`${name}, ${dateText(dateOf(start))}, ${partsText(parts)}, ${duration}`}
+      onPress={() => onOpen({ pathname: '/add-block', params: { kind, id, date: dateOf(start) } })}
+    />
+  );
+}

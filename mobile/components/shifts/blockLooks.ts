@@ -1,0 +1,32 @@
+import type { BlockKind } from '@driver-health/core/choices';
+import type { Span } from '@driver-health/core/rules/blocks';
+import { isNap } from '@driver-health/core/rules/duties';
+import { clockOf, dateOf } from '@driver-health/core/time/instants';
+import type { IconName } from '@/components/ui/Icon';
+import { dateText, spanText } from '@/utils/format';
+
+interface BlockLook {
+  icon: IconName;
+  /** What the form's date means. */
+  dayLabel: string;
+}
+
+export const BLOCK_LOOKS: Record<BlockKind, BlockLook> = {
+  work: { icon: 'bus-outline', dayLabel: 'The shift starts on' },
+  sleep: { icon: 'moon-outline', dayLabel: 'The sleep ends on' },
+};
+
+export function entryName(kind: BlockKind, parts: readonly Span[]): string {
+  if (kind === 'work') return 'Shift';
+  return parts.every(isNap) ? 'Nap' : 'Sleep';
+}
+
+export function partsText(parts: readonly Span[]): string {
+  return parts.map(spanText).join(', ');
+}
+
+/** `Tue 5 Jan, 22:00 to Wed 6 Jan, 06:00`. */
+export function datedSpanText({ start, end }: Span): string {
+  const endDate = dateOf(end) === dateOf(start) ? '' : `${dateText(dateOf(end))}, `;
+  return `${dateText(dateOf(start))}, ${clockOf(start)} to ${endDate}${clockOf(end)}`;
+}
