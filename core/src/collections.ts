@@ -49,5 +49,7 @@ export function touchesRange<C extends Collection>(
   { from, to }: Partial<DateRange>,
 ): boolean {
   const dates = datesTouched(collection, record);
-  return dates === null || ((from === undefined || dates.to >= from) && (to === undefined || dates.from <= to));
+  return (
+    dates === null || ((from === undefined || dates.to >= from) && (to === undefined || dates.from <= to))
+  );
 }

@@ -12,6 +12,7 @@ export const LIMITS = {
   kg: { label: 'Weight', min: 30, max: 300, unit: 'kg' },
   kcalTargetOverride: { label: 'Your own target', min: 1200, max: 4000, unit: 'kcal' },
   grams: { label: 'Amount', min: 1, max: 2000, unit: 'g' },
+  portions: { label: 'Amount', min: 0.01, max: 2000, unit: 'portions' },
   kcalPer100g: { label: 'Energy per 100 g', min: 0, max: 900, unit: 'kcal' },
   nutrientPer100g: { label: 'A nutrient per 100 g', min: 0, max: 100, unit: 'g' },
   typedKcal: { label: 'Energy', min: 1, max: 5000, unit: 'kcal' },

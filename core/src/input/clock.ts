@@ -7,7 +7,10 @@ const BARE_HOUR = /^\d{1,2}(?!\d)(?![:.,h ]+\d)/;
 /** Reads `0447`, `447`, `4:47`, `4.47`, `4,47`, `16` and `4:47 pm`. `24:00` is midnight. */
 export function readClock(text: string): Reading<Clock> {
   // Two digits alone are an hour, not an hour's first digit and a minute.
-  const typed = tidy(text).toLowerCase().replace(BARE_HOUR, '$&:00').replace(/:00[:.,h]$/, ':00');
+  const typed = tidy(text)
+    .toLowerCase()
+    .replace(BARE_HOUR, '$&:00')
+    .replace(/:00[:.,h]$/, ':00');
   const [, hourText, minuteText, half] = CLOCK.exec(typed) ?? [];
   if (hourText === undefined || minuteText === undefined) return { error: 'Enter a time like 04:47.' };
 

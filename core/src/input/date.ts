@@ -26,7 +26,9 @@ export function readDate(text: string): Reading<PlainDate> {
   const [date, rival] = datesMatching(words, slashed ? ['d M yyyy', 'M d yyyy'] : SPELLINGS);
   if (date === undefined) return { error: 'Enter a real date with its full year, like 24.03.1986.' };
   if (slashed && rival !== undefined) {
-    return { error: `Day and month could be either way round. Type day first, with points: 24.03.${slashed[3]}.` };
+    return {
+      error: `Day and month could be either way round. Type day first, with points: 24.03.${slashed[3]}.`,
+    };
   }
   return { value: date };
 }

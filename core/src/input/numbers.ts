@@ -26,10 +26,15 @@ export function readDecimal(text: string, limit: Limit): Reading<number> {
   return readNumber(withoutUnit(text, limit.unit), limit, 2);
 }
 
-/** For kcal, grams and minutes: `1,200` and `1.200` are 1200, and `80,5` rounds to 81. */
-export function readWhole(text: string, limit: Limit): Reading<number> {
+/** For figures that run into the thousands: `1,200` and `1.200` are 1200, never 1.2. */
+export function readGrouped(text: string, limit: Limit, decimals = 2): Reading<number> {
   const digits = withoutUnit(text, limit.unit);
-  return readNumber(THOUSANDS.test(digits) ? digits.replace(/\D/g, '') : digits, limit, 0);
+  return readNumber(THOUSANDS.test(digits) ? digits.replace(/\D/g, '') : digits, limit, decimals);
+}
+
+/** For kcal, grams and minutes: `80,5` rounds to 81. */
+export function readWhole(text: string, limit: Limit): Reading<number> {
+  return readGrouped(text, limit, 0);
 }
 
 /** Lets a field stay empty, which reads as null. */

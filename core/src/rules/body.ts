@@ -43,6 +43,9 @@ export function restingKcal({ kg, heightCm, age, gender }: Body): number {
 }
 
 /** The weight in force on a date; days before the first weighing use the first. Takes weighings oldest first. */
-export function weighingOn<T extends Pick<Weighing, 'date'>>(weighings: readonly T[], date: PlainDate): T | undefined {
+export function weighingOn<T extends Pick<Weighing, 'date'>>(
+  weighings: readonly T[],
+  date: PlainDate,
+): T | undefined {
   return weighings.findLast((weighing) => weighing.date <= date) ?? weighings[0];
 }

@@ -15,19 +15,22 @@ export function diaryDayOf(instant: Instant, { nightShiftAsOneDay, timeBlocks }:
   const at = epochOf(instant);
   const nightShift = timeBlocks.find(
     ({ kind, start, end }) =>
-      kind === 'work' && dateOf(start) < date && dateOf(end) >= date && epochOf(start) <= at && at < epochOf(end),
+      kind === 'work' &&
+      dateOf(start) < date &&
+      dateOf(end) >= date &&
+      epochOf(start) <= at &&
+      at < epochOf(end),
   );
   return nightShift ? dateOf(nightShift.start) : date;
 }
 
 /** The calendar date that a time of day means when it is typed with `viewedDay` on view. */
 export function dateForClock(clock: Clock, viewedDay: PlainDate, now: Instant, rules: DayRules): PlainDate {
-  if (viewedDay === diaryDayOf(now, rules)) {
-    const today = dateOf(now);
-    const farAhead = epochOf(instantAt(today, clock)) - epochOf(now) > 12 * HOUR_MS;
-    return farAhead ? plusDays(today, -1) : today;
-  }
-  // On a past day, 02:00 within that day's night shift lies on the next date.
+  const farAhead = (date: PlainDate): boolean =>
+    epochOf(instantAt(date, clock)) - epochOf(now) > 12 * HOUR_MS;
+  if (farAhead(viewedDay)) return viewedDay === diaryDayOf(now, rules) ? plusDays(viewedDay, -1) : viewedDay;
+  // 02:00 within the viewed day's night shift lies on the next date.
   const nextDate = plusDays(viewedDay, 1);
-  return diaryDayOf(instantAt(nextDate, clock), rules) === viewedDay ? nextDate : viewedDay;
+  const inNightShift = diaryDayOf(instantAt(nextDate, clock), rules) === viewedDay;
+  return inNightShift && !farAhead(nextDate) ? nextDate : viewedDay;
 }

@@ -16,7 +16,9 @@ export const contentWriteSchema = z.object({
   body: textWithin(LIMITS.contentBody),
   category: textWithin({ ...LIMITS.name, min: 0, label: 'The category' }).default(''),
   status: oneOf('The status', CONTENT_STATUSES),
-  imageUrl: orNull(z.string().regex(OWN_PATH, 'An image must be a path on this server, like /images/neck.svg.')),
+  imageUrl: orNull(
+    z.string().regex(OWN_PATH, 'An image must be a path on this server, like /images/neck.svg.'),
+  ),
   durationSec: orNull(wholeWithin(LIMITS.durationSec)),
 });
 

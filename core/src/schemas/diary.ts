@@ -38,7 +38,8 @@ const foodLog = z
       context.addIssue({ code: 'custom', path: [field], message });
       return z.NEVER;
     };
-    if (log.kcalPer100g !== null && log.grams !== null) return { ...log, kcal: foodKcal(log.kcalPer100g, log.grams) };
+    if (log.kcalPer100g !== null && log.grams !== null)
+      return { ...log, kcal: foodKcal(log.kcalPer100g, log.grams) };
     if (log.kcalPer100g !== null) return refuse('grams', limitMessage(LIMITS.grams));
     if (log.grams !== null) return refuse('kcalPer100g', limitMessage(LIMITS.kcalPer100g));
     const kcal = typedKcal.safeParse(log.kcal);
@@ -60,7 +61,13 @@ const activity = z
   });
 
 const timeBlock = z
-  .object({ ...identity, kind: oneOf('The kind', BLOCK_KINDS), start: instant, end: instant, confirmOverlap: consent })
+  .object({
+    ...identity,
+    kind: oneOf('The kind', BLOCK_KINDS),
+    start: instant,
+    end: instant,
+    confirmOverlap: consent,
+  })
   .superRefine((block, context) => {
     const message = spanProblem(block);
     if (message) context.addIssue({ code: 'custom', path: ['end'], message });

@@ -21,7 +21,10 @@ export function textWithin(limit: Limit): z.ZodString {
     .refine((text) => !UNSTORABLE.test(text), `${limit.label} holds a character that cannot be stored.`);
 }
 
-export function oneOf<const T extends readonly string[]>(label: string, values: T): z.ZodEnum<{ [K in T[number]]: K }> {
+export function oneOf<const T extends readonly string[]>(
+  label: string,
+  values: T,
+): z.ZodEnum<{ [K in T[number]]: K }> {
   return z.enum(values, `${label} must be one of: ${values.join(', ')}.`);
 }
 
@@ -35,7 +38,9 @@ const YEAR_MESSAGE = 'The year must be between 1900 and 2199.';
 const TIME_MESSAGE = 'A time must be ISO 8601 with an offset, like 2027-03-16T00:30:00+01:00.';
 
 export const recordId = z.guid('The id must be a UUID.').toLowerCase();
-export const plainDate = z.iso.date('A date must be a real date, as YYYY-MM-DD.').regex(KNOWN_YEAR, YEAR_MESSAGE);
+export const plainDate = z.iso
+  .date('A date must be a real date, as YYYY-MM-DD.')
+  .regex(KNOWN_YEAR, YEAR_MESSAGE);
 export const clock = z.iso.time({ precision: -1, error: 'A time of day must be HH:mm.' });
 
 const toTheMinute = z.iso.datetime({ offset: true, precision: -1 });

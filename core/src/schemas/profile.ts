@@ -43,6 +43,8 @@ export const profileSchema: z.ZodType<Profile> = z.object({
   kcalTargetOverride,
   ...switches,
   dailyKcalTarget: z.number().nullable(),
-  history: z.array(z.object({ from: plainDate, activityLevel: activityLevel.nullable(), kcalTargetOverride })),
+  history: z.array(
+    z.object({ from: plainDate, activityLevel: activityLevel.nullable(), kcalTargetOverride }),
+  ),
   createdAt: instant,
 });

@@ -55,7 +55,8 @@ export function useEntryActions(): EntryActions {
   }
 
   function restore<C extends Collection>(collection: C, record: RecordOf[C], id: string): Promise<void> {
-    return save(collection, { ...record, ...RESTORED[collection], id });
+    const consents: Consents = RESTORED[collection] ?? {};
+    return save(collection, { ...record, ...consents, id });
   }
 
   return {

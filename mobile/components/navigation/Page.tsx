@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
@@ -13,6 +13,8 @@ export interface PageProps {
   flush?: boolean;
   /** Set to false where the content is a list that scrolls by itself. */
   scrolls?: boolean;
+  /** Scrolls back to the top whenever it changes, as a new search should. */
+  scrollKey?: string;
 }
 
 /** A full screen with a scrolling column and a pinned footer. Without a header, it clears the status bar. */
@@ -22,16 +24,22 @@ export function Page({
   footer,
   flush,
   scrolls = true,
+  scrollKey,
 }: PageProps & { header?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const paddingBottom = (useKeyboardShown() ? 0 : bottom) + 12;
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
   return (
     // Android draws edge to edge, so the window no longer shrinks for the keyboard there either.
     <KeyboardAvoidingView behavior="padding" style={[styles.page, !header && { paddingTop: top }]}>
       {header}
       {scrolls ? (
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,

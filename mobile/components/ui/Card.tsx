@@ -1,24 +1,21 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CORNER, SHADOW, SPACE } from '@/constants/metrics';
 import { themedSheet, usePalette } from '@/context/AppearanceContext';
 import { Txt } from './Txt';
 
-interface CardProps {
-  children: ReactNode;
+interface CardProps extends ViewProps {
   eyebrow?: string;
   /** Without padding, for rows that reach the edges. */
   flush?: boolean;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
-export function Card({ children, eyebrow, flush, style, testID }: CardProps): ReactNode {
+export function Card({ children, eyebrow, flush, style, ...view }: CardProps): ReactNode {
   const styles = useStyles();
   const { cardTop, cardBottom } = usePalette();
   return (
-    <View style={[styles.card, !flush && styles.padded, style]} testID={testID}>
+    <View style={[styles.card, !flush && styles.padded, style]} {...view}>
       <LinearGradient colors={[cardTop, cardBottom]} style={styles.sheen} />
       {eyebrow !== undefined && (
         <Txt variant="eyebrow" role="heading" aria-level={2} style={flush && styles.flushEyebrow}>

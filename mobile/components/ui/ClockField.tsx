@@ -4,10 +4,7 @@ import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { PickerButton } from './PickerButton';
 
-type ClockFieldProps = Pick<
-  FieldProps,
-  'label' | 'value' | 'onChangeText' | 'error' | 'hint' | 'flex' | 'onBlur'
->;
+type ClockFieldProps = Omit<FieldProps, 'numeric' | 'trailing'>;
 
 /** A time of day, typed or picked. It holds text, which `readClock` reads. */
 export function ClockField({ onBlur, ...field }: ClockFieldProps): ReactNode {

@@ -1,0 +1,1 @@
+export { AddActivity as default } from '@/components/activity/AddActivity';

@@ -1,0 +1,1 @@
+export { AddFood as default } from '@/components/food/AddFood';

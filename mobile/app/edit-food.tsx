@@ -1,0 +1,1 @@
+export { EditFoodLog as default } from '@/components/food/EditFoodLog';

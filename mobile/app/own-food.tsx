@@ -1,0 +1,1 @@
+export { EditOwnFood as default } from '@/components/food/EditOwnFood';

@@ -1,0 +1,90 @@
+import type { Activity } from '@driver-health/core/records';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
+import { AddNowButton, ListHeading, SearchBox } from '@/components/entries/PickList';
+import type { EntryTime } from '@/components/entries/useEntryTime';
+import { useFinders } from '@/components/entries/useFinders';
+import { Sheet } from '@/components/navigation/Sheet';
+import { Button } from '@/components/ui/Button';
+import { EmptyNote, Spinner } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { durationText, kcalText } from '@/utils/format';
+import type { WorkoutStart } from './ActivityForm';
+
+const USUAL_MINUTES = 30;
+const RECENT_ROWS = 6;
+const FIRST_ROWS = 8;
+
+interface ActivityPickerProps {
+  recents: readonly Activity[];
+  time: EntryTime;
+  /** What a workout comes to on the chosen date; undefined without a weight. */
+  kcalOf(workout: WorkoutStart): number | undefined;
+  onOpen(workout: WorkoutStart): void;
+  onAdd(workout: WorkoutStart): Promise<unknown>;
+}
+
+export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: ActivityPickerProps): ReactNode {
+  const finders = useFinders();
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const settled = useDeferredValue(query, null) === query;
+
+  const kinds = finders?.findActivityKinds(query) ?? [];
+  const familiar = recents
+    .filter(
+      ({ type }) =>
+        type.toLowerCase().includes(query.toLowerCase()) || kinds.some(({ name }) => name === type),
+    )
+    .slice(0, RECENT_ROWS)
+    .map(({ type, met, minutes, kcal }) => ({ type, met, minutes, kcal }));
+  const others = kinds
+    .filter(({ name }) => !familiar.some(({ type }) => type === name))
+    .map(({ name, met }) => ({ type: name, met, minutes: USUAL_MINUTES }));
+
+  const rows = (workouts: WorkoutStart[]): ReactNode =>
+    workouts.map((workout, index) => {
+      const kcal = kcalOf(workout);
+      const duration = durationText(workout.minutes);
+      return (
+        <Row
+          key={workout.type}
+          divided={index > 0}
+          title={workout.type}
+          detail={kcal === undefined ? duration : `${duration} · ${kcalText(kcal)}`}
+          onPress={() => onOpen(workout)}
+          trailing={
+            <AddNowButton label={`Add ${workout.type}, ${duration}`} onPress={() => onAdd(workout)} />
+          }
+        />
+      );
+    });
+
+  const footer = (
+    <>
+      <Button
+        kind="tinted"
+        label="Other activity, with its kcal"
+        onPress={() => onOpen({ type: query, met: null, minutes: USUAL_MINUTES })}
+      />
+      <SearchBox label="Search activities" value={text} onChangeText={setText} />
+    </>
+  );
+  return (
+    <Sheet flush title="Add activity" footer={footer} scrollKey={query}>
+      {query === '' && <EntryTimeLine time={time} />}
+      {familiar.length > 0 && <ListHeading>Recent</ListHeading>}
+      {rows(familiar)}
+      {!finders && <Spinner />}
+      {others.length > 0 && <ListHeading>All activities</ListHeading>}
+      {rows(settled ? others : others.slice(0, FIRST_ROWS))}
+      {finders && familiar.length + others.length === 0 && (
+        <EmptyNote
+          icon="search"
+          title="No activity found"
+          text="Pick one like it, or enter it with its kcal."
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+export type Finders = typeof import('./finders');
+
+const RETRY_MS = 2000;
+let loaded: Finders | null = null;
+
+export async function loadFinders(): Promise<Finders> {
+  loaded ??= await import('./finders');
+  return loaded;
+}
+
+/** The food and activity tables, or null until they have loaded. Recents work without them. */
+export function useFinders(): Finders | null {
+  const [finders, setFinders] = useState(loaded);
+  useEffect(() => {
+    let retry: ReturnType<typeof setTimeout> | undefined;
+    // A browser that lost its signal before it had stored the app fetches the tables when it can.
+    const load = (): void => {
+      loadFinders().then(setFinders, () => (retry = setTimeout(load, RETRY_MS)));
+    };
+    load();
+    return () => clearTimeout(retry);
+  }, []);
+  return finders;
+}

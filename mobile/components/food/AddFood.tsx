@@ -1,0 +1,116 @@
+import { MEAL_SLOTS, type MealSlot } from '@driver-health/core/choices';
+import { totalKcal } from '@driver-health/core/rules/dayTotals';
+import type { Helping } from '@driver-health/core/rules/foodLogs';
+import { HABIT_DAYS, likelyMeal, likelyMealClock } from '@driver-health/core/rules/mealHabits';
+import { periodEnding } from '@driver-health/core/time/dates';
+import { clockOf, dateOf, type Instant } from '@driver-health/core/time/instants';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useDateParam } from '@/components/entries/useDateParam';
+import { useEntryActions } from '@/components/entries/useEntryActions';
+import { useEntryTime } from '@/components/entries/useEntryTime';
+import { useFinders } from '@/components/entries/useFinders';
+import { useDiaryActions, useDiaryRange } from '@/context/DiaryContext';
+import { useToaster } from '@/context/ToasterContext';
+import { newId } from '@/storage/newId';
+import { countText, kcalText } from '@/utils/format';
+import { useNow } from '@/utils/useNow';
+import { AmountForm } from './AmountForm';
+import { FoodPicker } from './FoodPicker';
+import type { HelpingHost } from './HelpingForm';
+import { KcalOnlyForm } from './KcalOnlyForm';
+import { usualOffer, type Offer } from './offers';
+import { OwnFoodForm } from './OwnFoodForm';
+import { useFoodHabits } from './useFoodHabits';
+
+type Step = { show: 'list' } | { show: 'offer'; offer: Offer } | { show: 'create' | 'kcal'; name: string };
+
+/** The list, and the steps that replace it in place. The meal and time carry through them all. */
+export function AddFood(): ReactNode {
+  const params = useLocalSearchParams<{ meal?: string }>();
+  const day = useDateParam();
+  const now = useNow();
+  const today = dateOf(now);
+  const { foodLogs: logs } = useDiaryRange(periodEnding(today, HABIT_DAYS));
+  const finders = useFinders();
+  const { save } = useDiaryActions();
+  const { saveEntries } = useEntryActions();
+  const { showFailure } = useToaster();
+
+  const [meal, setMeal] = useState<MealSlot>(
+    () => MEAL_SLOTS.find((slot) => slot === params.meal) ?? likelyMeal(clockOf(now), logs, today),
+  );
+  const time = useEntryTime({ day, pastClock: likelyMealClock(meal, logs) });
+  const [step, setStep] = useState<Step>({ show: 'list' });
+  const [lastQuery, setLastQuery] = useState('');
+  const [justLogged, setJustLogged] = useState<readonly string[]>([]);
+  const [staying, setStaying] = useState(false);
+  const habits = useFoodHabits({ logs, justLogged, meal, today, finders });
+
+  function log(helpings: Helping[], eatenAt: Instant, stay: boolean): Promise<boolean> {
+    const drafts = helpings.map((helping) => ({ ...helping, id: newId(), meal, eatenAt }));
+    const what = helpings.length === 1 ? helpings[0]!.foodName : countText(helpings.length, 'food');
+    setJustLogged([...justLogged, ...drafts.map(({ id }) => id)]);
+    return saveEntries('food-logs', drafts, {
+      text: `Added ${what}, ${kcalText(totalKcal(helpings))}${time.elsewhere}`,
+      stay,
+    });
+  }
+
+  const sitting = { meal, setMeal, time };
+  const toList = (): void => setStep({ show: 'list' });
+  const host: HelpingHost = {
+    title: 'Add food',
+    sitting,
+    onBack: toList,
+    onSave: (helping, eatenAt) => log([helping], eatenAt, false),
+    async onAddAnother(helping, eatenAt) {
+      if (!(await log([helping], eatenAt, true))) return;
+      setStaying(true);
+      setLastQuery('');
+      toList();
+    },
+  };
+
+  switch (step.show) {
+    case 'offer': {
+      const { food, helping } = step.offer;
+      if (food && helping.grams !== null) return <AmountForm food={food} grams={helping.grams} host={host} />;
+      return <KcalOnlyForm name={helping.foodName} kcal={helping.kcal} host={host} />;
+    }
+    case 'kcal':
+      return <KcalOnlyForm name={step.name} host={host} />;
+    case 'create':
+      return (
+        <OwnFoodForm
+          subject={step.name}
+          onBack={toList}
+          onSave={(food) =>
+            save('foods', food).then(() => setStep({ show: 'offer', offer: usualOffer(food) }), showFailure)
+          }
+        />
+      );
+    case 'list':
+      return (
+        <FoodPicker
+          {...habits}
+          sitting={sitting}
+          finders={finders}
+          staying={staying}
+          lastQuery={lastQuery}
+          onQueryLeft={setLastQuery}
+          onOpen={(offer) => setStep({ show: 'offer', offer })}
+          onCreate={(name) => setStep({ show: 'create', name })}
+          onKcalOnly={(name) => setStep({ show: 'kcal', name })}
+          onAdd={async (offers) => {
+            if (time.instant.error !== undefined) return showFailure(time.instant.error);
+            return log(
+              offers.map(({ helping }) => helping),
+              time.instant.value,
+              staying,
+            );
+          }}
+        />
+      );
+  }
+}

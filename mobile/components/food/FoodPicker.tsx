@@ -1,0 +1,99 @@
+import { LIMITS } from '@driver-health/core/limits';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SearchBox } from '@/components/entries/PickList';
+import type { Finders } from '@/components/entries/useFinders';
+import { Sheet } from '@/components/navigation/Sheet';
+import { useSheetExit } from '@/components/navigation/useSheetExit';
+import { Button } from '@/components/ui/Button';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Spinner } from '@/components/ui/Notice';
+import { Segmented } from '@/components/ui/Segmented';
+import { SPACE } from '@/constants/metrics';
+import { useOwnFoods } from '@/context/DiaryContext';
+import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
+import { FoodResults } from './FoodResults';
+import { FoodShelf, type MealOffer } from './FoodShelf';
+import type { Sitting } from './HelpingForm';
+import type { OfferHandlers } from './OfferRow';
+import type { Offer } from './offers';
+import { SLOT_OPTIONS } from './words';
+
+/** Long enough for the sheet to have been drawn. */
+const WARM_UP_DELAY_MS = 150;
+
+interface FoodPickerProps extends OfferHandlers {
+  sitting: Sitting;
+  finders: Finders | null;
+  recents: readonly Offer[];
+  meals: readonly MealOffer[];
+  /** Whether "Add another" has been used, after which adding keeps the screen open. */
+  staying: boolean;
+  /** The search to come back to. */
+  lastQuery: string;
+  onQueryLeft(query: string): void;
+  onCreate(name: string): void;
+  onKcalOnly(name: string): void;
+}
+
+export function FoodPicker(props: FoodPickerProps): ReactNode {
+  const { sitting, finders, recents, meals, onAdd } = props;
+  const ownFoods = useOwnFoods();
+  const { finish } = useSheetExit();
+  const [text, setText] = useState(props.lastQuery);
+  const query = text.trim();
+  const searching = query.length >= LIMITS.foodQuery.min;
+
+  useEffect(() => {
+    const idle = setTimeout(() => finders?.findFoods.warm(), WARM_UP_DELAY_MS);
+    return () => clearTimeout(idle);
+  }, [finders]);
+
+  const leaving =
+    <T,>(next: (value: T) => void) =>
+    (value: T): void => {
+      props.onQueryLeft(text);
+      next(value);
+    };
+  const handlers = { onOpen: leaving(props.onOpen), onAdd };
+  const footer = (
+    <>
+      <Inline align="stretch">
+        <Button
+          flex={2}
+          kind="tinted"
+          label="Create custom food"
+          onPress={() => leaving(props.onCreate)(query)}
+        />
+        <Button
+          flex={1.1}
+          kind="partner"
+          label="Kcal only"
+          onPress={() => leaving(props.onKcalOnly)(query)}
+        />
+      </Inline>
+      <SearchBox label="Search foods" value={text} onChangeText={setText} autoFocus={recents.length === 0} />
+    </>
+  );
+  const done = props.staying && <Button kind="link" label="Done" onPress={finish} />;
+
+  return (
+    <Sheet flush title="Add food" action={done} footer={footer} scrollKey={searching ? query : ''}>
+      {!searching && (
+        <>
+          <Column gap="xs" style={styles.sitting}>
+            <Segmented label="Meal" options={SLOT_OPTIONS} value={sitting.meal} onChange={sitting.setMeal} />
+            <EntryTimeLine time={sitting.time} />
+          </Column>
+          <FoodShelf recents={recents} meals={meals} ownFoods={ownFoods} {...handlers} />
+        </>
+      )}
+      {searching && !finders && <Spinner />}
+      {searching && finders && (
+        <FoodResults query={query} finders={finders} ownFoods={ownFoods} recents={recents} {...handlers} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ sitting: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md } });

@@ -1,0 +1,36 @@
+import type { Food, FoodLog, OwnFood } from '@driver-health/core/records';
+import { foodInHelping, helpingAgain, helpingOf, type Helping } from '@driver-health/core/rules/foodLogs';
+import type { Finders } from '@/components/entries/useFinders';
+
+/** A row of Add Food: a food with the amount that one tap would log. A kcal-only entry has no food. */
+export interface Offer {
+  food: Food | null;
+  helping: Helping;
+}
+
+/** A food's own entry, with its portions, as far as this device has it. */
+export function knownFood(
+  id: string | null,
+  ownFoods: readonly OwnFood[],
+  finders: Finders | null,
+): Food | undefined {
+  return id === null ? undefined : (ownFoods.find((food) => food.id === id) ?? finders?.everydayFood(id));
+}
+
+export function offerAgain(log: FoodLog, ownFoods: readonly OwnFood[], finders: Finders | null): Offer {
+  const known = knownFood(log.foodId, ownFoods, finders);
+  if (known && log.grams !== null) return { food: known, helping: helpingOf(known, log.grams) };
+  return { food: foodInHelping(log), helping: helpingAgain(log, ownFoods) };
+}
+
+export function usualOffer(food: Food): Offer {
+  return { food, helping: helpingOf(food, Math.round(food.portions[0]?.grams ?? 100)) };
+}
+
+/** An amount named in the search ("2 slices") comes first, then the amount last logged, then the usual one. */
+export function foundOffer(food: Food, query: string, recents: readonly Offer[], finders: Finders): Offer {
+  const { grams } = finders.suggestedAmount(query, food);
+  const namesAmount = grams !== finders.suggestedAmount('', food).grams;
+  const recent = recents.find(({ helping }) => helping.foodId === food.id);
+  return recent && !namesAmount ? recent : { food, helping: helpingOf(food, grams) };
+}

@@ -1,0 +1,44 @@
+import type { MealSlot } from '@driver-health/core/choices';
+import type { FoodLog } from '@driver-health/core/records';
+import { earlierMeals, foodKey, latestOfEachFood } from '@driver-health/core/rules/mealHabits';
+import type { PlainDate } from '@driver-health/core/time/dates';
+import type { Finders } from '@/components/entries/useFinders';
+import { useOwnFoods } from '@/context/DiaryContext';
+import { dayText } from '@/utils/format';
+import type { MealOffer } from './FoodShelf';
+import { offerAgain, type Offer } from './offers';
+import { SLOT_NAMES } from './words';
+
+interface HabitSources {
+  logs: readonly FoodLog[];
+  /** Ids logged since the screen opened. They join the end of the list, so that no row moves. */
+  justLogged: readonly string[];
+  meal: MealSlot;
+  today: PlainDate;
+  finders: Finders | null;
+}
+
+export function useFoodHabits({ logs, justLogged, meal, today, finders }: HabitSources): {
+  recents: Offer[];
+  meals: MealOffer[];
+} {
+  const ownFoods = useOwnFoods();
+  const before = logs.filter(({ id }) => !justLogged.includes(id));
+  const known = latestOfEachFood(before, ownFoods, meal, today);
+  const added = latestOfEachFood(
+    logs.filter(
+      (log) => justLogged.includes(log.id) && !known.some((other) => foodKey(other) === foodKey(log)),
+    ),
+    ownFoods,
+    meal,
+    today,
+  );
+  const offer = (log: FoodLog): Offer => offerAgain(log, ownFoods, finders);
+  return {
+    recents: [...known, ...added].map(offer),
+    meals: earlierMeals(before, meal, today).map((earlier) => ({
+      title: `${SLOT_NAMES[earlier.meal]}, ${dayText(earlier.date, today)}`,
+      offers: earlier.logs.map(offer),
+    })),
+  };
+}

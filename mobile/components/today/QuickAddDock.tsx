@@ -1,0 +1,54 @@
+import type { PlainDate } from '@driver-health/core/time/dates';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { Txt } from '@/components/ui/Txt';
+import { CORNER, SHADOW, SPACE } from '@/constants/metrics';
+import { themedSheet } from '@/context/AppearanceContext';
+import { dayParams } from './dayParams';
+
+export const DOCK_HEIGHT = 60;
+
+const SHORTCUTS = [
+  { label: 'Food', icon: 'restaurant', pathname: '/add-food', params: {} },
+  { label: 'Activity', icon: 'walk', pathname: '/add-activity', params: {} },
+  { label: 'Weight', icon: 'scale', pathname: '/add-weight', params: {} },
+  { label: 'Shift', icon: 'bus', pathname: '/add-block', params: { kind: 'work' } },
+  { label: 'Sleep', icon: 'moon', pathname: '/add-block', params: { kind: 'sleep' } },
+] as const;
+
+export function QuickAddDock({ day, today }: { day: PlainDate; today: PlainDate }): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  return (
+    <View role="group" aria-label="Quick add" style={styles.dock}>
+      {SHORTCUTS.map(({ label, icon, pathname, params }) => (
+        <Touch
+          key={label}
+          aria-label={`Add ${label.toLowerCase()}`}
+          onPress={() => router.navigate({ pathname, params: { ...params, ...dayParams(day, today) } })}
+          style={styles.shortcut}
+        >
+          <Icon name={icon} size={22} tone="onAccent" />
+          <Txt variant="tab" tone="onAccent">
+            {`+ ${label}`}
+          </Txt>
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedSheet((palette) => ({
+  dock: {
+    height: DOCK_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: CORNER.card + SPACE.xs,
+    backgroundColor: palette.accent,
+    boxShadow: SHADOW.floating,
+  },
+  shortcut: { flex: 1, alignItems: 'center', gap: 2 },
+}));
