@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import subsetFont from 'subset-font';
 import { MOBILE, sourceFiles } from '../lib/paths';
 
-const OUT_DIR = join(MOBILE, 'assets/generated');
+const OUT_DIR = join(MOBILE, 'assets/trimmed');
 const ICON_SETS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
 /** Latin, Greek and Cyrillic letters, and common signs. The browser finds a font for anything else. */

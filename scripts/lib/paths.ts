@@ -5,7 +5,7 @@ import { ROOT } from './run.js';
 export const DIST = join(ROOT, 'dist');
 export const MOBILE = join(ROOT, 'mobile');
 
-const NOT_SOURCE = ['node_modules', '.expo', '__tests__', 'generated', 'android', 'ios', 'dist'];
+const NOT_SOURCE = ['node_modules', '.expo', '__tests__', 'trimmed', 'android', 'ios', 'dist'];
 
 /** Every file at or below a path, in a fixed order. */
 export function filesUnder(path: string, leaveOut: string[] = []): string[] {
