@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+import type { ApiReply } from '@/sync/exchange';
+
+export const reply = (status: number, body: unknown = ''): ApiReply => ({ status, body });
+
+export const refusal = (status: number, code: string, message: string, more = {}) =>
+  reply(status, { error: { code, message, ...more } });
+
+/** Ends a request early with this reply. */
+export class Refused extends Error {
+  readonly reply: ApiReply;
+
+  constructor(...details: Parameters<typeof refusal>) {
+    super(details[2]);
+    this.reply = refusal(...details);
+  }
+}
+
+export function valid<T>(schema: z.ZodType<T>, body: unknown): T {
+  const { data, error } = schema.safeParse(body);
+  if (error) throw new Refused(400, 'invalid', error.issues[0].message, { field: error.issues[0].path[0] });
+  return data;
+}
