@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { STARTER_CONTENT } from '@driver-health/core/content/starter';
 import { contentSchema } from '@driver-health/core/schemas/content';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { inParallel, tally, type Client } from './support/client';
-import { freshDatabase } from './support/database';
-import { serverForFile, serverForTest, setClock } from './support/hooks';
+import { databaseForTest, serverForFile, serverForTest, setClock } from './support/hooks';
 import { bodyFor } from './support/records';
 
 const server = await serverForFile();
@@ -76,8 +75,7 @@ test("marks are one's own; an absent one stays and null clears it", async () => 
 });
 
 test("starter content is loaded once, so an editor's changes and deletions outlast a restart", async () => {
-  const database = await freshDatabase();
-  onTestFinished(database.drop);
+  const database = await databaseForTest();
   const first = await serverForTest({}, database);
   const author = await first.editor();
   expect(await idsFor(author)).toHaveLength(STARTER_CONTENT.length);

@@ -11,7 +11,7 @@ import { sqlitePath } from '../src/db/sqliteFile';
 import { createScrubber } from '../src/db/sqliteScrubber';
 import { inParallel, PASSWORD, type Account } from './support/client';
 import { sqliteDatabase } from './support/database';
-import { serverForFile, serverForTest, UNLIMITED } from './support/hooks';
+import { databaseForTest, serverForFile, serverForTest, UNLIMITED } from './support/hooks';
 import { bodyFor, fillDiary, PROFILE, wholeDiary } from './support/records';
 import type { TestServer } from './support/testServer';
 
@@ -83,8 +83,7 @@ test('writes that race the deletion are saved or get 401, and none is left behin
 });
 
 async function interleavedSqliteDiaries() {
-  const database = sqliteDatabase();
-  onTestFinished(database.drop);
+  const database = await databaseForTest(sqliteDatabase);
   const own = await serverForTest(UNLIMITED, database);
   const [driver, colleague] = [await busyDriver(own), await busyDriver(own)];
   // Enough rows to split pages, which is what leaves old copies behind.

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import pg from 'pg';
+import { sqlitePath } from '../../src/db/sqliteFile';
 
 const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -46,4 +48,10 @@ export async function postgresDatabase(adminUrl = POSTGRES_URL): Promise<TestDat
 /** An empty database of its own: on PostgreSQL if `TEST_DATABASE_URL` is set, else on SQLite. */
 export async function freshDatabase(): Promise<TestDatabase> {
   return POSTGRES_URL ? postgresDatabase() : sqliteDatabase();
+}
+
+/** Runs SQL without the server's code, which would migrate the database first. */
+export async function runScript({ env }: TestDatabase, script: string) {
+  if (env.DATABASE_URL) await runSql(env.DATABASE_URL, script);
+  else new Sqlite(sqlitePath(env.DATA_DIR)).exec(script).close();
 }

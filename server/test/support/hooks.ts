@@ -1,4 +1,5 @@
 import { afterAll, onTestFinished, vi } from 'vitest';
+import { freshDatabase, type TestDatabase } from './database';
 import { startTestServer } from './testServer';
 
 /** Rate limits have tests of their own. */
@@ -14,6 +15,12 @@ export async function serverForTest(...args: Parameters<typeof startTestServer>)
   const server = await startTestServer(...args);
   onTestFinished(() => server.close());
   return server;
+}
+
+export async function databaseForTest(create: () => TestDatabase | Promise<TestDatabase> = freshDatabase) {
+  const database = await create();
+  onTestFinished(database.drop);
+  return database;
 }
 
 /** Stops the clock at a moment until the test ends. Timers keep running. */
