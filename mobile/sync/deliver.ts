@@ -1,4 +1,4 @@
-import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
+import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { DiaryRecord } from '@driver-health/core/records';
 import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
 import { epochOf } from '@driver-health/core/time/instants';
@@ -25,9 +25,8 @@ const NO_CHANGE = (): PageChange[] => [];
 async function storeRecord<C extends Collection>(
   api: Api,
   { collection, record, isEdit, confirmOverlap }: RecordWrite<C>,
-  consents?: Consents,
 ): Promise<RecordOf[C]> {
-  const body = { ...record, confirmOverlap, ...consents };
+  const body = { ...record, confirmOverlap };
   if (isEdit) {
     try {
       return await api.update(collection, body);
@@ -41,7 +40,10 @@ async function storeRecord<C extends Collection>(
   return wasThereAlready ? api.update(collection, body) : stored;
 }
 
-/** `replace` is sent only against the weight that the driver saw; another phone's needs a new question. */
+/**
+ * Only the weight that the driver saw gives way. It is deleted by its id, because the API's `replace` would
+ * also take one that another phone has put there since.
+ */
 async function storeWithConsent(api: Api, write: RecordWrite): Promise<RecordOf[Collection]> {
   try {
     return await storeRecord(api, write);
@@ -55,7 +57,8 @@ async function storeWithConsent(api: Api, write: RecordWrite): Promise<RecordOf[
     ) {
       throw error;
     }
-    return storeRecord(api, write, { replace: true });
+    await api.remove(write.collection, replaces.id);
+    return storeRecord(api, write);
   }
 }
 

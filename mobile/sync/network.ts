@@ -1,3 +1,4 @@
+import './zodWithoutEval';
 import { createApi } from './api';
 import type { Network } from './surroundings';
 import { openStream, transport } from './transport';

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/navigation/Sheet';
-import { clearReminders } from '@/components/settings/reminders';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Banner } from '@/components/ui/Notice';
@@ -14,7 +13,7 @@ import { useServerCall } from './useServerCall';
 export function DeleteAccountScreen(): ReactNode {
   const { deleteAccount, role } = useSession();
   const { email } = useProfile();
-  const { show, showFailure } = useToaster();
+  const { show } = useToaster();
   const [password, setPassword] = useState('');
   const call = useServerCall(['password']);
 
@@ -22,7 +21,6 @@ export function DeleteAccountScreen(): ReactNode {
     call.run(async () => {
       await deleteAccount(password);
       show({ text: 'Account deleted' });
-      await clearReminders().catch(showFailure);
     });
   const footer = (
     <>

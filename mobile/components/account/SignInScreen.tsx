@@ -1,12 +1,14 @@
 import { useRouter } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Page } from '@/components/navigation/Page';
+import { clearReminders } from '@/components/settings/reminders';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Banner } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/metrics';
 import { useSession } from '@/context/SessionContext';
+import { useToaster } from '@/context/ToasterContext';
 import { EmailField, PasswordField } from './AccountFields';
 import { PrivacyNote } from './PrivacyNote';
 import { typedEmail } from './typedEmail';
@@ -21,6 +23,9 @@ export function SignInScreen(): ReactNode {
   const [password, setPassword] = useState('');
   const passwordField = useRef<TextInput>(null);
   const call = useServerCall(['email', 'password']);
+  const { showFailure } = useToaster();
+  // Sign-out, deletion and a 401 all end here.
+  useEffect(() => void clearReminders().catch(showFailure), [showFailure]);
 
   const submit = (): Promise<void> => call.run(() => (isNew ? register : signIn)({ email, password }));
   const switchForm = (): void => {

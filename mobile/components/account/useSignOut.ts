@@ -1,4 +1,3 @@
-import { clearReminders } from '@/components/settings/reminders';
 import { useDialog } from '@/context/DialogContext';
 import { useSyncSummary } from '@/context/DiaryContext';
 import { useSession } from '@/context/SessionContext';
@@ -22,6 +21,6 @@ export function useSignOut(): () => Promise<void> {
         cancelLabel: 'Stay signed in',
         destructive: true,
       }));
-    if (agreed) await Promise.all([signOut(), clearReminders()]).catch(showFailure);
+    if (agreed) await signOut().catch(showFailure);
   };
 }
