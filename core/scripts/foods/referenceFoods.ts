@@ -53,11 +53,15 @@ function portionsOf(measures: readonly Portion[]): Portion[] {
     .filter(({ name }, i, portions) => portions.findIndex((other) => other.name === name) === i);
 }
 
-/** SR28 without baby food, and without the foods that the everyday table holds under a plainer name. */
+/**
+ * SR28 without baby food, and without the foods that the everyday table holds under a plainer name.
+ * Short names come first, since the search keeps this order among equal matches.
+ */
 export function referenceFoodsFrom(sr28: Sr28, everyday: readonly SearchableFood[]): SearchableFood[] {
   const taken = new Set(everyday.filter(({ estimate }) => !estimate).map(({ providerId }) => providerId));
   return [...sr28.values()]
     .filter((food) => !isBabyFood(food) && !taken.has(food.number))
+    .sort((a, b) => a.description.length - b.description.length)
     .map(({ number, description, figures, measures }) => ({
       id: `sr_${number}`,
       source: 'provider',

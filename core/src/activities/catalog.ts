@@ -1,5 +1,5 @@
+import { bestMatches } from '../foods/matching/bestMatches';
 import { NameIndex } from '../foods/matching/nameIndex';
-import { readQuery } from '../foods/matching/query';
 
 export interface ActivityKind {
   name: string;
@@ -83,5 +83,5 @@ export function findActivityKinds(query: string): ActivityKind[] {
     name,
     synonyms: SYNONYMS_BY_CODE.get(code) ?? [],
   }));
-  return index.find(readQuery(query)).map(({ item }) => item);
+  return bestMatches(index, query);
 }

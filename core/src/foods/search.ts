@@ -1,6 +1,7 @@
 import { MAX_FOOD_RESULTS } from '../limits';
 import type { Food } from '../records';
-import { NameIndex, type Match, type Naming } from './matching/nameIndex';
+import { bestMatches } from './matching/bestMatches';
+import { NameIndex } from './matching/nameIndex';
 import { readQuery } from './matching/query';
 import { plainFood, type SearchableFood } from './rows';
 
@@ -17,25 +18,14 @@ export interface FoodSearch {
   warm(): void;
 }
 
-/** Foods that lack a word of the query are a fallback, and must leave room for reference foods. */
-const MAX_PARTIAL_MATCHES = 10;
-const WEAKEST_PARTIAL_SHARE = 0.45;
-
-function namingOf({ name, synonyms, standing }: SearchableFood): Naming {
-  return { name, synonyms, isCommon: standing === 'common' };
-}
-
-function once<T>(make: () => T): () => T {
-  let made: T | undefined;
-  return () => (made ??= make());
-}
-
-function withoutWeakMatches<T>(matches: readonly Match<T>[]): T[] {
-  const weakest = (matches[0]?.score ?? 0) * WEAKEST_PARTIAL_SHARE;
-  let partials = 0;
-  return matches
-    .filter(({ isFull, score }) => isFull || (score >= weakest && ++partials <= MAX_PARTIAL_MATCHES))
-    .map(({ item }) => item);
+function lazyIndex(foods: readonly SearchableFood[]): () => NameIndex<SearchableFood> {
+  let index: NameIndex<SearchableFood> | undefined;
+  return () =>
+    (index ??= new NameIndex(foods, ({ name, synonyms, standing }) => ({
+      name,
+      synonyms,
+      isCommon: standing === 'common',
+    })));
 }
 
 function isSameList(a: readonly Food[], b: readonly Food[]): boolean {
@@ -44,49 +34,43 @@ function isSameList(a: readonly Food[], b: readonly Food[]): boolean {
 
 /**
  * The one ranking of phone and server: the driver's own and recent foods, then everyday foods, then reference
- * foods. Each has an index of its own, so the server's list begins with the very rows that the phone shows.
+ * foods. Each has an index of its own, so the everyday foods come in the same order on both sides.
  */
 export function createFoodSearch(table: readonly SearchableFood[]): FoodSearch {
   const everydayFoods = table.filter(({ standing }) => standing !== 'reference');
-  const everydayById = new Map(everydayFoods.map((food) => [food.id, food]));
-  const everyday = once(() => new NameIndex(everydayFoods, namingOf));
-  const reference = once(
-    () =>
-      new NameIndex(
-        table.filter(({ standing }) => standing === 'reference'),
-        namingOf,
-      ),
-  );
-  let lastMine: { foods: Food[]; index: NameIndex<Food> } | undefined;
+  const synonymsById = new Map(everydayFoods.map(({ id, synonyms }) => [id, synonyms]));
+  const everyday = lazyIndex(everydayFoods);
+  const reference = lazyIndex(table.filter(({ standing }) => standing === 'reference'));
+  let last: { foods: Food[]; index: NameIndex<Food> } | undefined;
 
-  function indexOfMine(foods: Food[]): NameIndex<Food> {
-    if (!lastMine || !isSameList(lastMine.foods, foods)) {
-      const index = new NameIndex(foods, ({ id, name }) => ({
-        name,
-        synonyms: everydayById.get(id)?.synonyms ?? [],
-      }));
-      lastMine = { foods, index };
+  function indexOfMine({ own, recent }: MyFoods): NameIndex<Food> {
+    const foods = [...own, ...recent];
+    if (!last || !isSameList(last.foods, foods)) {
+      const index = new NameIndex(foods, ({ id, name }) => ({ name, synonyms: synonymsById.get(id) ?? [] }));
+      last = { foods, index };
     }
-    return lastMine.index;
+    return last.index;
+  }
+
+  // A word that the table knows is no typo: "beer" must not find the driver's beef stew.
+  function fullMatches<T>(index: NameIndex<T>, query: string): T[] {
+    return index
+      .findFull(readQuery(query), (term) => everyday().vocabulary.has(term))
+      .filter(({ isIncidental }) => !isIncidental)
+      .map(({ item }) => item);
   }
 
   function search(query: string, mine?: MyFoods): Food[] {
-    const phrase = readQuery(query);
-    // A word that the table knows is no typo: "beer" must not find the driver's beef stew.
-    const strict = { onlyFull: true, isKnown: (term: string) => everyday().vocabulary.has(term) };
     const found = new Map<string, Food>();
-    function list<T extends Food>(foods: readonly T[], shown: (food: T) => Food): void {
+    function offer<T extends Food>(foods: readonly T[], shown: (food: T) => Food): void {
       for (const food of foods) {
-        if (found.size === MAX_FOOD_RESULTS) return;
-        if (!found.has(food.id)) found.set(food.id, shown(food));
+        if (found.size < MAX_FOOD_RESULTS && !found.has(food.id)) found.set(food.id, shown(food));
       }
     }
 
-    const myFoods = mine ? [...mine.own, ...mine.recent] : [];
-    if (myFoods.length > 0)
-      list(withoutWeakMatches(indexOfMine(myFoods).find(phrase, strict)), (food) => food);
-    list(withoutWeakMatches(everyday().find(phrase)), plainFood);
-    if (found.size < MAX_FOOD_RESULTS) list(withoutWeakMatches(reference().find(phrase, strict)), plainFood);
+    if (mine) offer(fullMatches(indexOfMine(mine), query), (food) => food);
+    offer(bestMatches(everyday(), query), plainFood);
+    if (found.size < MAX_FOOD_RESULTS) offer(fullMatches(reference(), query), plainFood);
     return [...found.values()];
   }
 

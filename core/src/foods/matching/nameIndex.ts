@@ -13,12 +13,7 @@ export interface Naming {
 
 export interface Match<T> extends Fit {
   item: T;
-}
-
-export interface FindOptions {
-  /** Leaves out items that lack an essential word. */
-  onlyFull?: boolean;
-  isKnown?: IsKnownWord;
+  position: number;
 }
 
 interface Entry<T> {
@@ -29,6 +24,18 @@ interface Entry<T> {
 }
 
 const COMMON_BOOST = 1.07;
+/** Scores nearer than this differ only by rounding. */
+const SAME_SCORE = 1e-9;
+/** "Beef" is in over a thousand reference foods, and only the first of them can be shown. */
+const MAX_FULL_MATCHES = 200;
+
+function bestFirst<T>(a: Match<T>, b: Match<T>): number {
+  return Math.abs(b.score - a.score) > SAME_SCORE ? b.score - a.score : a.position - b.position;
+}
+
+function joined<T>(lists: readonly T[][]): T[] {
+  return ([] as T[]).concat(...lists);
+}
 
 /** Finds items by their names and synonyms, best first. Equal scores keep the order of the list. */
 export class NameIndex<T> {
@@ -36,27 +43,27 @@ export class NameIndex<T> {
   readonly vocabulary: Vocabulary;
 
   constructor(items: readonly T[], namingOf: (item: T) => Naming) {
-    const spellings = new Set<string>();
+    const termBySpelling = new Map<string, string>();
     items.forEach((item, position) => {
       const { name, synonyms, isCommon } = namingOf(item);
-      const labels = [name, ...synonyms].map((text) => labelOf(text, spellings));
+      const labels = [name, ...synonyms].map((text) => labelOf(text, termBySpelling));
       this.add({ item, position, labels, boost: isCommon ? COMMON_BOOST : 1 });
     });
-    this.vocabulary = new Vocabulary(spellings);
+    this.vocabulary = new Vocabulary(termBySpelling);
   }
 
-  find(
-    phrase: readonly PhraseWord[],
-    { onlyFull = false, isKnown = () => false }: FindOptions = {},
-  ): Match<T>[] {
+  /** Items that hold any essential word of the phrase. */
+  findAny(phrase: readonly PhraseWord[]): Match<T>[] {
+    const query = resolveQuery(phrase, this.vocabulary, () => false);
+    return this.ranked(query, [...new Set(joined(this.entriesPerWord(query)))]);
+  }
+
+  /** Items that hold every essential word of the phrase. */
+  findFull(phrase: readonly PhraseWord[], isKnown: IsKnownWord): Match<T>[] {
     const query = resolveQuery(phrase, this.vocabulary, isKnown);
-    const fitOf = createScorer(query);
-    const matches: (Match<T> & { position: number })[] = [];
-    for (const { item, position, labels, boost } of this.candidates(query, onlyFull)) {
-      const { score, isFull } = fitOf(labels);
-      matches.push({ item, position, isFull, score: score * boost });
-    }
-    return matches.sort((a, b) => b.score - a.score || a.position - b.position);
+    const [rarest, ...others] = this.entriesPerWord(query).sort((a, b) => a.length - b.length);
+    const shared = others.reduce((kept, list) => new Set(list.filter((e) => kept.has(e))), new Set(rarest));
+    return this.ranked(query, [...shared].slice(0, MAX_FULL_MATCHES));
   }
 
   private add(entry: Entry<T>): void {
@@ -69,16 +76,19 @@ export class NameIndex<T> {
     }
   }
 
-  private entriesWith({ meanings }: QueryWord): Entry<T>[] {
-    return ([] as Entry<T>[]).concat(
-      ...[...meanings.keys()].map((term) => this.entriesByTerm.get(term) ?? []),
-    );
+  private entriesPerWord(query: readonly QueryWord[]): Entry<T>[][] {
+    return query
+      .filter(({ isEssential }) => isEssential)
+      .map(({ meanings }) => joined([...meanings.keys()].map((term) => this.entriesByTerm.get(term) ?? [])));
   }
 
-  private candidates(query: readonly QueryWord[], onlyFull: boolean): Iterable<Entry<T>> {
-    const lists = query.filter(({ isEssential }) => isEssential).map((word) => this.entriesWith(word));
-    if (!onlyFull) return new Set(([] as Entry<T>[]).concat(...lists));
-    const [rarest, ...others] = lists.sort((a, b) => a.length - b.length);
-    return others.reduce((kept, list) => new Set(list.filter((entry) => kept.has(entry))), new Set(rarest));
+  private ranked(query: readonly QueryWord[], entries: readonly Entry<T>[]): Match<T>[] {
+    const fitOf = createScorer(query);
+    return entries
+      .map(({ item, position, labels, boost }) => {
+        const { score, missing, isIncidental } = fitOf(labels);
+        return { item, position, missing, isIncidental, score: score * boost };
+      })
+      .sort(bestFirst);
   }
 }

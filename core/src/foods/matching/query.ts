@@ -1,7 +1,9 @@
 import type { Meanings, Vocabulary } from './vocabulary';
+import { JOINERS, SIDE_OPENERS } from './wordLists';
 import { readPhrase, termOf, wordsIn, type PhraseWord } from './words';
 
 export interface QueryWord {
+  spelling: string;
   weight: number;
   /** A name must hold every essential word to count as a full match. */
   isEssential: boolean;
@@ -13,7 +15,9 @@ export interface QueryWord {
 export type IsKnownWord = (term: string) => boolean;
 
 const WEIGHTS: Record<PhraseWord['role'], number> = { head: 1.4, modifier: 1, side: 0.7, minor: 0.3 };
-const MAX_WORDS = 12;
+const MAX_WORDS = 8;
+const SHORTEST_INNER_PREFIX = 3;
+const PART_BREAK = new RegExp(`[,+&]|\\s(?:${[...JOINERS, ...SIDE_OPENERS].join('|')})\\s`, 'i');
 
 /** One word with its meanings, or two where it was typed without a space. */
 function lookUp(
@@ -24,7 +28,7 @@ function lookUp(
 ): { word: PhraseWord; meanings: Meanings }[] {
   const { spelling, term } = word;
   const isWord = vocabulary.has(term);
-  if (!isLast && (isWord || word.role === 'minor')) {
+  if (!isLast && (isWord || word.role === 'minor' || spelling.length < SHORTEST_INNER_PREFIX)) {
     return [{ word, meanings: new Map(isWord ? [[term, 1]] : []) }];
   }
   const meanings = vocabulary.completions(spelling, term);
@@ -45,10 +49,17 @@ function lookUp(
 
 /** The words of a query with their roles. A lone filler word may be the start of a name: "an" of "anchovy". */
 export function readQuery(text: string): PhraseWord[] {
-  const words = wordsIn(text).slice(0, MAX_WORDS);
-  const phrase = readPhrase(words);
+  const words = wordsIn(text);
+  const phrase = readPhrase(words).slice(0, MAX_WORDS);
   if (phrase.length > 0) return phrase;
   return words.slice(-1).map((spelling) => ({ spelling, term: spelling, role: 'head' }));
+}
+
+/** Splits "steak, chips and peas" into the things that it lists. */
+export function splitIntoParts(text: string): string[] {
+  return text
+    .split(PART_BREAK)
+    .filter((part) => readPhrase(wordsIn(part)).some(({ role }) => role !== 'minor'));
 }
 
 /** Finds what each word of a query may mean among one list's words. */
@@ -66,9 +77,10 @@ export function resolveQuery(
     second.meanings.set(joined, 1);
   });
   const isAllMinor = phrase.every(({ role }) => role === 'minor');
-  return found.map(({ word: { role }, meanings }, i) => {
+  return found.map(({ word: { role, spelling }, meanings }, i) => {
     const standsInAsHead = isAllMinor && i === found.length - 1;
     return {
+      spelling,
       weight: WEIGHTS[standsInAsHead ? 'head' : role],
       isEssential: standsInAsHead || role !== 'minor',
       isHead: standsInAsHead || role === 'head',

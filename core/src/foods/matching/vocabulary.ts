@@ -15,6 +15,8 @@ const SHORTEST_DOUBLE_TYPO = 7;
 const LONGEST_WORD = 24;
 const SHORTEST_PART = 3;
 
+const SPELLINGS_BY_TERM = new Map(SPELLINGS.map((group) => [termOf(group[0] ?? ''), group]));
+
 function neighbourSwaps(word: string): string[] {
   return Array.from(
     { length: word.length - 1 },
@@ -31,14 +33,13 @@ export class Vocabulary {
   private readonly termBySpelling = new SearchableMap<string>();
   private readonly terms = new Set<string>();
 
-  constructor(spellings: Iterable<string>) {
-    for (const spelling of spellings) {
-      const term = termOf(spelling);
+  constructor(termBySpelling: ReadonlyMap<string, string>) {
+    for (const [spelling, term] of termBySpelling) {
       this.terms.add(term);
-      this.termBySpelling.set(spelling, term).set(term, term);
+      this.termBySpelling.set(spelling, term);
+      if (term !== spelling) this.termBySpelling.set(term, term);
     }
-    for (const group of SPELLINGS) {
-      const term = termOf(group[0] ?? '');
+    for (const [term, group] of SPELLINGS_BY_TERM) {
       if (this.terms.has(term)) for (const spelling of group) this.termBySpelling.set(spelling, term);
     }
   }

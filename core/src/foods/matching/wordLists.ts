@@ -4,9 +4,11 @@ function wordSet(words: string): ReadonlySet<string> {
 
 /** Words that say nothing about the food. */
 export const FILLER = wordSet(`
-  a an and n the of or some my our i had have ate drank for from at to x few couple bit lots lot approx
-  about just only also then another more les le la al de di au und
+  a an the of or some my our i had have ate drank for from at to x few couple bit lots lot approx
+  about just only also then another more les le la al de di au
 `);
+
+export const JOINERS = wordSet('and n und');
 
 /** What follows these is a side or a topping: "toast with butter" is toast first. */
 export const SIDE_OPENERS = wordSet('with w in on plus mit');
@@ -55,7 +57,8 @@ export const SPELLINGS: readonly (readonly string[])[] = `
   aubergine eggplant, courgette zucchini, ketchup catsup, liquorice licorice, doner donner doener,
   kebab kebap kabob, bolognese bolognaise bol bolo, spaghetti spag, macaroni mac, mashed mash,
   potato spud tattie, muesli musli, mince minced, loaf loaves, leaf leaves, light lite, chapati chapatti,
-  poppadom papadum poppadum papad, dal dahl dhal daal, naan nan, avocado avo, burger hamburger
+  poppadom papadum poppadum papad, dal dahl dhal daal, naan nan, avocado avo, burger hamburger,
+  soya soy, tomato tom, roll brotchen semmel, cheese kase, ham schinken, biscuit biccy bikkie
 `
   .split(',')
   .map((group) => group.trim().split(/\s+/));

@@ -1,6 +1,7 @@
 import {
   DESCRIBING_WORDS,
   FILLER,
+  JOINERS,
   MEASURE_WORDS,
   NUMBER_WORDS,
   SIDE_OPENERS,
@@ -9,9 +10,11 @@ import {
   UNIT_GRAMS,
 } from './wordLists';
 
-const USUAL_SPELLING = new Map(
-  SPELLINGS.flatMap(([usual = '', ...rest]) => rest.map((word) => [word, usual])),
+const USUAL_TERMS = new Map(
+  SPELLINGS.flatMap(([usual = '', ...rest]) => rest.map((word) => [singular(word), singular(usual)])),
 );
+
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ł: 'l', ø: 'o', ı: 'i' };
 
 const MINOR_TERMS = new Set(
   [...SIZE_WORDS, ...MEASURE_WORDS, ...NUMBER_WORDS.keys(), ...UNIT_GRAMS.keys(), ...DESCRIBING_WORDS].map(
@@ -24,11 +27,7 @@ export function folded(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’`]/g, '')
-    .replace(/ß/g, 'ss')
-    .replace(/ł/g, 'l')
-    .replace(/ø/g, 'o')
-    .replace(/ı/g, 'i');
+    .replace(/[\u0300-\u036f'’`ßłøı]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
 }
 
 /** "No sugar", "without sugar" and "sugar-free" become the one word `_sugar`, which never finds sugar. */
@@ -48,7 +47,8 @@ function singular(word: string): string {
 
 /** The form under which a word is indexed and looked up. */
 export function termOf(word: string): string {
-  return singular(USUAL_SPELLING.get(word) ?? USUAL_SPELLING.get(word.replace(/s$/, '')) ?? word);
+  const one = singular(word);
+  return USUAL_TERMS.get(one) ?? one;
 }
 
 /** Amounts, negations and describing words. */
@@ -66,21 +66,23 @@ export interface PhraseWord {
 /** Gives each word its role, and drops the filler. */
 export function readPhrase(words: readonly string[]): PhraseWord[] {
   const phrase: PhraseWord[] = [];
-  let head: PhraseWord | undefined;
+  const mainWords: PhraseWord[] = [];
+  let joinedAt = 0;
   let isSide = false;
   for (const spelling of words) {
-    if (SIDE_OPENERS.has(spelling)) isSide = head !== undefined;
+    if (SIDE_OPENERS.has(spelling)) isSide = mainWords.length > 0;
+    else if (JOINERS.has(spelling)) joinedAt ||= mainWords.length;
     else if (!FILLER.has(spelling)) {
       const term = termOf(spelling);
-      const word: PhraseWord = {
-        spelling,
-        term,
-        role: isMinor(term) ? 'minor' : isSide ? 'side' : 'modifier',
-      };
-      if (word.role === 'modifier') head = word;
+      const role = isMinor(term) ? 'minor' : isSide ? 'side' : 'modifier';
+      const word: PhraseWord = { spelling, term, role };
+      if (role === 'modifier') mainWords.push(word);
       phrase.push(word);
     }
   }
+  // "Cheese and onion pie" is a pie, but "mash and gravy" is mash.
+  const isPair = joinedAt > 0 && joinedAt === mainWords.length - 1;
+  const head = mainWords[(isPair ? joinedAt : mainWords.length) - 1];
   if (head) head.role = 'head';
   return phrase;
 }

@@ -1,0 +1,38 @@
+import type { Match, NameIndex } from './nameIndex';
+import { readQuery, splitIntoParts } from './query';
+
+/** Items that lack a word of the query are a fallback, so only the better ones are shown. */
+const MAX_PARTIAL_MATCHES = 10;
+const WEAKEST_PARTIAL_SHARE = 0.5;
+/** From this score on, one name accounts for the whole query. */
+const CONVINCING_SCORE = 0.9;
+const MAX_PARTS = 2;
+
+function worthShowing<T>(matches: readonly Match<T>[]): Match<T>[] {
+  const weakest = (matches[0]?.score ?? 0) * WEAKEST_PARTIAL_SHARE;
+  const isNamed = matches.some(({ missing, isIncidental }) => missing.length === 0 && !isIncidental);
+  let partials = 0;
+  return matches.filter(({ missing, score, isIncidental }) => {
+    if (isIncidental && isNamed) return false;
+    return missing.length === 0 || (score >= weakest && ++partials <= MAX_PARTIAL_MATCHES);
+  });
+}
+
+/** The separate things that a query seems to name: its parts, or else the words that its best match lacks. */
+function otherReadings<T>(text: string, { missing }: Match<T>): string[] {
+  const parts = splitIntoParts(text);
+  if (parts.length > 1) return parts.slice(0, MAX_PARTS);
+  return missing.length > 0 ? [missing.map(({ spelling }) => spelling).join(' ')] : [];
+}
+
+/**
+ * The items to offer for a query, best first. Where no one name fits ("quiche and salad"), each thing named
+ * gets a place at the top, before the variants of any one of them.
+ */
+export function bestMatches<T>(index: NameIndex<T>, text: string): T[] {
+  const [best, ...rest] = worthShowing(index.findAny(readQuery(text)));
+  if (!best) return [];
+  const readings = best.score < CONVINCING_SCORE ? otherReadings(text, best) : [];
+  const named = readings.flatMap((reading) => index.findAny(readQuery(reading)).slice(0, 1));
+  return [...new Set([best, ...named, ...rest].map(({ item }) => item))];
+}
