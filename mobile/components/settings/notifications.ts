@@ -30,10 +30,14 @@ async function createChannels(): Promise<void> {
   }
 }
 
-function accessOf({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationAccess {
-  // Android's `granted` flag stays true when notifications are switched off in its settings; `status` tells.
+function accessOf({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationAccess {
   if (status === 'granted') return 'granted';
-  return canAskAgain ? 'askable' : 'blocked';
+  // Android's `granted` flag can stay true when notifications are switched off in its settings.
+  return canAskAgain && !granted ? 'askable' : 'blocked';
 }
 
 export async function notificationAccess(): Promise<NotificationAccess> {

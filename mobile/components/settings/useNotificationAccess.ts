@@ -7,7 +7,7 @@ let known: NotificationAccess | null = null;
 const listeners = new Set<() => void>();
 
 function learn(access: NotificationAccess): void {
-  // Android would ask a second time, and says so even when only its settings can help. A refusal stands.
+  // After one refusal, Android reports the same as before its first question.
   known = known === 'blocked' && access === 'askable' ? known : access;
   listeners.forEach((listener) => listener());
 }
