@@ -11,12 +11,17 @@ export interface ActivityKind {
 type Row = [code: string, met: number, name: string, synonyms?: string];
 
 const ROWS: readonly Row[] = [
-  ['01011', 6.8, 'Cycling', 'bike, bicycle, biking, bike ride, cycle to work, commute, Radfahren, Fahrrad'],
+  [
+    '01011',
+    6.8,
+    'Cycling',
+    'bike, bicycle, cycle, cycled, biking, bike ride, cycle to work, commute, Radfahren, Fahrrad',
+  ],
   ['01010', 4, 'Cycling, easy', 'easy bike ride, e-bike'],
   ['01030', 8, 'Cycling, fast', 'road bike, racing bike'],
   ['01009', 8.5, 'Mountain biking', 'MTB, mountain bike'],
   ['02010', 7, 'Exercise bike', 'stationary bike, spinning, spin class, indoor cycling, turbo trainer'],
-  ['17190', 3.5, 'Walking', 'walk, steps, on foot, treadmill, Spaziergang'],
+  ['17190', 3.5, 'Walking', 'walk, walked, steps, on foot, treadmill, Spaziergang'],
   ['17152', 2.8, 'Walking, slow', 'stroll, slow walk'],
   ['17200', 4.3, 'Walking, brisk', 'power walk, fast walk, brisk walk'],
   ['17250', 3.5, 'Walk during a break', 'break walk, layover walk, lunch walk'],
@@ -27,7 +32,7 @@ const ROWS: readonly Row[] = [
   ['17133', 4, 'Stairs, slow', 'climbing stairs, steps'],
   ['17134', 8.8, 'Stairs, fast', 'running upstairs, stair climber'],
   ['12010', 6, 'Jog and walk', 'couch to 5k, run and walk'],
-  ['12020', 7, 'Jogging', 'jog, run, easy run, treadmill, Joggen'],
+  ['12020', 7, 'Jogging', 'jog, run, ran, easy run, treadmill, Joggen'],
   ['12050', 9.8, 'Running, about 10 km/h', 'run, parkrun, 5k, 10k, treadmill, Laufen'],
   ['02101', 2.3, 'Stretching', 'stretch, mobility, warm-up'],
   ['02030', 3.5, 'Back exercises', 'physio, physiotherapy, home exercises'],
@@ -48,7 +53,7 @@ const ROWS: readonly Row[] = [
   ['02150', 2.5, 'Yoga'],
   ['02105', 3, 'Pilates'],
   ['02120', 5.3, 'Water aerobics', 'aqua fit, aquarobics'],
-  ['18310', 6, 'Swimming, leisurely', 'swim, pool, Schwimmen'],
+  ['18310', 6, 'Swimming, leisurely', 'swim, swam, pool, Schwimmen'],
   ['18240', 5.8, 'Swimming laps', 'swim, lengths, front crawl, freestyle'],
   ['15610', 7, 'Football (soccer)', 'five-a-side, footy, kickabout, Fußball'],
   ['15055', 6.5, 'Basketball'],
@@ -74,6 +79,8 @@ export const ACTIVITY_KINDS: readonly ActivityKind[] = ROWS.map(([code, met, nam
 
 const SYNONYMS_BY_CODE = new Map(ROWS.map(([code, , , synonyms]) => [code, synonyms?.split(', ') ?? []]));
 
+const DURATION = /\d+ ?(?:min(?:ute)?s?|hours?|hrs?|h)\b/gi;
+
 let index: NameIndex<ActivityKind> | undefined;
 
 /** The activities that a query names, best first. An empty query gives them all. */
@@ -83,5 +90,5 @@ export function findActivityKinds(query: string): ActivityKind[] {
     name,
     synonyms: SYNONYMS_BY_CODE.get(code) ?? [],
   }));
-  return bestMatches(index, query);
+  return bestMatches(index, query.replace(DURATION, ' '));
 }

@@ -56,7 +56,7 @@ export function createFoodSearch(table: readonly SearchableFood[]): FoodSearch {
   function fullMatches<T>(index: NameIndex<T>, query: string): T[] {
     return index
       .findFull(readQuery(query), (term) => everyday().vocabulary.has(term))
-      .filter(({ isIncidental }) => !isIncidental)
+      .filter(({ foundBy }) => foundBy !== 'incidental')
       .map(({ item }) => item);
   }
 

@@ -1,8 +1,9 @@
 import type { Match, NameIndex } from './nameIndex';
 import { readQuery, splitIntoParts } from './query';
+import { MEASURE_WORDS } from './wordLists';
 
 /** Items that lack a word of the query are a fallback, so only the better ones are shown. */
-const MAX_PARTIAL_MATCHES = 10;
+const MAX_PARTIAL_MATCHES = 6;
 const WEAKEST_PARTIAL_SHARE = 0.5;
 /** From this score on, one name accounts for the whole query. */
 const CONVINCING_SCORE = 0.9;
@@ -10,10 +11,10 @@ const MAX_PARTS = 2;
 
 function worthShowing<T>(matches: readonly Match<T>[]): Match<T>[] {
   const weakest = (matches[0]?.score ?? 0) * WEAKEST_PARTIAL_SHARE;
-  const isNamed = matches.some(({ missing, isIncidental }) => missing.length === 0 && !isIncidental);
+  const isNamed = matches.some(({ missing, foundBy }) => missing.length === 0 && foundBy === 'name');
   let partials = 0;
-  return matches.filter(({ missing, score, isIncidental }) => {
-    if (isIncidental && isNamed) return false;
+  return matches.filter(({ missing, score, foundBy }) => {
+    if (foundBy === 'incidental' && isNamed) return false;
     return missing.length === 0 || (score >= weakest && ++partials <= MAX_PARTIAL_MATCHES);
   });
 }
@@ -30,8 +31,15 @@ function otherReadings<T>(text: string, { missing }: Match<T>): string[] {
  * gets a place at the top, before the variants of any one of them.
  */
 export function bestMatches<T>(index: NameIndex<T>, text: string): T[] {
-  const [best, ...rest] = worthShowing(index.findAny(readQuery(text)));
-  if (!best) return [];
+  const phrase = readQuery(text);
+  const [best, ...rest] = worthShowing(index.findAny(phrase));
+  if (!best) {
+    // In "RX bar", the measure is all there is to go by.
+    const minorWords = phrase.filter(({ term }) => MEASURE_WORDS.has(term));
+    return minorWords.length < phrase.length
+      ? worthShowing(index.findAny(minorWords)).map(({ item }) => item)
+      : [];
+  }
   const readings = best.score < CONVINCING_SCORE ? otherReadings(text, best) : [];
   const named = readings.flatMap((reading) => index.findAny(readQuery(reading)).slice(0, 1));
   return [...new Set([best, ...named, ...rest].map(({ item }) => item))];

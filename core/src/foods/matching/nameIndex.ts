@@ -28,6 +28,8 @@ const COMMON_BOOST = 1.07;
 const SAME_SCORE = 1e-9;
 /** "Beef" is in over a thousand reference foods, and only the first of them can be shown. */
 const MAX_FULL_MATCHES = 200;
+/** The "s" of "ham s" orders the foods with ham, and does not bring in all that begin with it. */
+const SHORTEST_TELLING_WORD = 3;
 
 function bestFirst<T>(a: Match<T>, b: Match<T>): number {
   return Math.abs(b.score - a.score) > SAME_SCORE ? b.score - a.score : a.position - b.position;
@@ -55,7 +57,11 @@ export class NameIndex<T> {
   /** Items that hold any essential word of the phrase. */
   findAny(phrase: readonly PhraseWord[]): Match<T>[] {
     const query = resolveQuery(phrase, this.vocabulary, () => false);
-    return this.ranked(query, [...new Set(joined(this.entriesPerWord(query)))]);
+    const telling = query.filter(
+      ({ spelling, meanings }) => spelling.length >= SHORTEST_TELLING_WORD && meanings.size > 0,
+    );
+    const entries = this.entriesPerWord(telling.some(({ isEssential }) => isEssential) ? telling : query);
+    return this.ranked(query, [...new Set(joined(entries))]);
   }
 
   /** Items that hold every essential word of the phrase. */
@@ -86,8 +92,8 @@ export class NameIndex<T> {
     const fitOf = createScorer(query);
     return entries
       .map(({ item, position, labels, boost }) => {
-        const { score, missing, isIncidental } = fitOf(labels);
-        return { item, position, missing, isIncidental, score: score * boost };
+        const { score, missing, foundBy } = fitOf(labels);
+        return { item, position, missing, foundBy, score: score * boost };
       })
       .sort(bestFirst);
   }

@@ -1,4 +1,4 @@
-import type { Meanings, Vocabulary } from './vocabulary';
+import { PREFIX_QUALITY, type Meanings, type Vocabulary } from './vocabulary';
 import { JOINERS, SIDE_OPENERS } from './wordLists';
 import { readPhrase, termOf, wordsIn, type PhraseWord } from './words';
 
@@ -15,6 +15,8 @@ export interface QueryWord {
 export type IsKnownWord = (term: string) => boolean;
 
 const WEIGHTS: Record<PhraseWord['role'], number> = { head: 1.4, modifier: 1, side: 0.7, minor: 0.3 };
+const GUESS_FACTOR = 0.6;
+const LONGEST_GUESS = 6;
 const MAX_WORDS = 8;
 const SHORTEST_INNER_PREFIX = 3;
 const PART_BREAK = new RegExp(`[,+&]|\\s(?:${[...JOINERS, ...SIDE_OPENERS].join('|')})\\s`, 'i');
@@ -62,6 +64,13 @@ export function splitIntoParts(text: string): string[] {
     .filter((part) => readPhrase(wordsIn(part)).some(({ role }) => role !== 'minor'));
 }
 
+/** A short unknown word is one slip from many others, so it must not outweigh a word that is spelt right. */
+function isGuess(spelling: string, meanings: Meanings): boolean {
+  return (
+    spelling.length <= LONGEST_GUESS && [...meanings.values()].every((quality) => quality < PREFIX_QUALITY)
+  );
+}
+
 /** Finds what each word of a query may mean among one list's words. */
 export function resolveQuery(
   phrase: readonly PhraseWord[],
@@ -81,7 +90,7 @@ export function resolveQuery(
     const standsInAsHead = isAllMinor && i === found.length - 1;
     return {
       spelling,
-      weight: WEIGHTS[standsInAsHead ? 'head' : role],
+      weight: WEIGHTS[standsInAsHead ? 'head' : role] * (isGuess(spelling, meanings) ? GUESS_FACTOR : 1),
       isEssential: standsInAsHead || role !== 'minor',
       isHead: standsInAsHead || role === 'head',
       meanings,

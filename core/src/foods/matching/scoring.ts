@@ -7,8 +7,8 @@ export interface Fit {
   score: number;
   /** The essential words of the query that no label holds. */
   missing: QueryWord[];
-  /** True where the query only brushes a synonym, as "banana" does "banana muffin". */
-  isIncidental: boolean;
+  /** `incidental` where the query only brushes a synonym, as "banana" does "banana muffin". */
+  foundBy: 'name' | 'synonym' | 'incidental';
 }
 
 /** How much of the score depends on the label holding nothing but the query. */
@@ -18,10 +18,29 @@ const SYNONYM_FACTOR = 0.94;
 const SAME_HEAD_BONUS = 0.04;
 const INCIDENTAL_CLOSENESS = 0.5;
 
-function qualityIn({ terms }: Label, { meanings }: QueryWord): number {
-  let best = 0;
-  for (const term of terms) best = Math.max(best, meanings.get(term) ?? 0);
-  return best;
+interface LabelHit {
+  label: Label;
+  /** The share of the label that the query means. */
+  closeness: number;
+  /** How well the label holds each word of the query. */
+  qualities: number[];
+}
+
+/** For each term that the query may mean, its quality for each word of the query. */
+function qualitiesByTermOf(query: readonly QueryWord[]): Map<string, number[]> {
+  const byTerm = new Map<string, number[]>();
+  for (const { meanings } of query) {
+    for (const term of meanings.keys())
+      byTerm.set(
+        term,
+        query.map((word) => word.meanings.get(term) ?? 0),
+      );
+  }
+  return byTerm;
+}
+
+function higherOf(a: readonly number[], b: readonly number[]): number[] {
+  return a.map((value, i) => Math.max(value, b[i] ?? 0));
 }
 
 /**
@@ -30,31 +49,45 @@ function qualityIn({ terms }: Label, { meanings }: QueryWord): number {
  */
 export function createScorer(query: readonly QueryWord[]): (labels: readonly Label[]) => Fit {
   const totalWeight = sumOf(query, ({ weight }) => weight);
-  const meantTerms = new Set<string>();
-  for (const { meanings } of query) for (const term of meanings.keys()) meantTerms.add(term);
+  const qualitiesByTerm = qualitiesByTermOf(query);
   const headMeanings = query.find(({ isHead }) => isHead)?.meanings;
 
-  function closenessOf({ terms, weights }: Label): number {
-    return terms.reduce((sum, term, i) => (meantTerms.has(term) ? sum + (weights[i] ?? 0) : sum), 0);
+  function hitOn(label: Label): LabelHit | undefined {
+    let hit: LabelHit | undefined;
+    for (let i = 0; i < label.terms.length; i++) {
+      const qualities = qualitiesByTerm.get(label.terms[i] ?? '');
+      if (!qualities) continue;
+      const closeness = (hit?.closeness ?? 0) + (label.weights[i] ?? 0);
+      hit = { label, closeness, qualities: hit ? higherOf(hit.qualities, qualities) : qualities };
+    }
+    return hit;
+  }
+
+  function scoreOf({ label, closeness, qualities }: LabelHit, anywhere: readonly number[]): number {
+    const covered = query.reduce(
+      (sum, { weight }, i) =>
+        sum + weight * Math.max(qualities[i] ?? 0, OTHER_LABEL_FACTOR * (anywhere[i] ?? 0)),
+      0,
+    );
+    const headBonus = label.head !== undefined && headMeanings?.has(label.head) ? SAME_HEAD_BONUS : 0;
+    return (covered / totalWeight) * (1 - CLOSENESS_SHARE * (1 - closeness) + headBonus);
   }
 
   return (labels) => {
-    const anywhere = query.map((word) => labels.reduce((best, l) => Math.max(best, qualityIn(l, word)), 0));
-    let score = 0;
-    let isIncidental = true;
-    labels.forEach((label, position) => {
-      const closeness = closenessOf(label);
-      if (closeness === 0) return;
-      const covered = query.reduce(
-        (sum, word, i) =>
-          sum + word.weight * Math.max(qualityIn(label, word), OTHER_LABEL_FACTOR * (anywhere[i] ?? 0)),
-        0,
-      );
-      const headBonus = label.head !== undefined && headMeanings?.has(label.head) ? SAME_HEAD_BONUS : 0;
-      const shape = 1 - CLOSENESS_SHARE * (1 - closeness) + headBonus;
-      score = Math.max(score, (covered / totalWeight) * shape * (position === 0 ? 1 : SYNONYM_FACTOR));
-      if (position === 0 || closeness >= INCIDENTAL_CLOSENESS) isIncidental = false;
-    });
-    return { score, isIncidental, missing: query.filter((word, i) => word.isEssential && anywhere[i] === 0) };
+    const hits: LabelHit[] = [];
+    let anywhere: number[] = [];
+    for (const label of labels) {
+      const hit = hitOn(label);
+      if (!hit) continue;
+      anywhere = hits.length === 0 ? hit.qualities : higherOf(hit.qualities, anywhere);
+      hits.push(hit);
+    }
+    const scores = hits.map((hit) => scoreOf(hit, anywhere) * (hit.label === labels[0] ? 1 : SYNONYM_FACTOR));
+    const isClose = hits.some(({ closeness }) => closeness >= INCIDENTAL_CLOSENESS);
+    return {
+      score: Math.max(0, ...scores),
+      missing: query.filter((word, i) => word.isEssential && !anywhere[i]),
+      foundBy: hits[0]?.label === labels[0] ? 'name' : isClose ? 'synonym' : 'incidental',
+    };
   };
 }

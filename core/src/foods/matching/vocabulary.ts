@@ -5,7 +5,7 @@ import { termOf } from './words';
 /** Terms that a typed word may mean, each with a quality of up to 1. */
 export type Meanings = Map<string, number>;
 
-const PREFIX_QUALITY = 0.8;
+export const PREFIX_QUALITY = 0.8;
 const LONGER_WORD_QUALITY = 0.6;
 const SWAP_QUALITY = 0.78;
 const TYPO_QUALITY = 0.74;

@@ -4,7 +4,7 @@ function wordSet(words: string): ReadonlySet<string> {
 
 /** Words that say nothing about the food. */
 export const FILLER = wordSet(`
-  a an the of or some my our i had have ate drank for from at to x few couple bit lots lot approx
+  a an the of or some my our i had have ate drank for from at to x few bit lots lot approx
   about just only also then another more les le la al de di au
 `);
 
@@ -17,13 +17,18 @@ export const SIZE_WORDS = wordSet('small medium large half double');
 
 export const MEASURE_WORDS = wordSet(`
   slice piece cup mug glass pint bottle can bowl plate serving handful bag pot tub carton box bar scoop
-  tablespoon teaspoon shot square rasher fillet stick bunch punnet wedge knob splash dash pinch drizzle
+  tablespoon teaspoon shot square rasher fillet stick baton bunch punnet wedge knob splash dash pinch drizzle
   dollop spoon sachet jar flask
 `);
 
-export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map(
-  'one two three four five six seven eight nine ten eleven twelve'.split(' ').map((word, i) => [word, i + 1]),
-);
+export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map([
+  ...[...wordSet('one two three four five six seven eight nine ten')].map(
+    (word, i) => [word, i + 1] as const,
+  ),
+  ['couple', 2],
+  ['twelve', 12],
+  ['dozen', 12],
+]);
 
 /** Grams in a unit. A millilitre counts as a gram. */
 export const UNIT_GRAMS: ReadonlyMap<string, number> = new Map([
@@ -56,9 +61,9 @@ export const SPELLINGS: readonly (readonly string[])[] = `
   wholemeal wholewheat wholegrain, skimmed skim nonfat, decaf decaffeinated decaff, prawn shrimp,
   aubergine eggplant, courgette zucchini, ketchup catsup, liquorice licorice, doner donner doener,
   kebab kebap kabob, bolognese bolognaise bol bolo, spaghetti spag, macaroni mac, mashed mash,
-  potato spud tattie, muesli musli, mince minced, loaf loaves, leaf leaves, light lite, chapati chapatti,
+  potato spud tattie, muesli musli, mince minced, bread loaf loaves, half halves, caesar ceaser, leaf leaves, light lite, chapati chapatti,
   poppadom papadum poppadum papad, dal dahl dhal daal, naan nan, avocado avo, burger hamburger,
-  soya soy, tomato tom, roll brotchen semmel, cheese kase, ham schinken, biscuit biccy bikkie
+  soya soy, tomato tom, roll brotchen semmel, cheese kase, ham schinken, chicken hahnchen huhn, rice reis, biscuit biccy bikkie
 `
   .split(',')
   .map((group) => group.trim().split(/\s+/));

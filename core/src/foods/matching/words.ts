@@ -51,6 +51,10 @@ export function termOf(word: string): string {
   return USUAL_TERMS.get(one) ?? one;
 }
 
+export function termsIn(text: string): string[] {
+  return wordsIn(text).map(termOf);
+}
+
 /** Amounts, negations and describing words. */
 export function isMinor(term: string): boolean {
   return MINOR_TERMS.has(term) || /^[\d_]/.test(term);
