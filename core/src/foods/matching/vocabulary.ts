@@ -11,6 +11,7 @@ const SWAP_QUALITY = 0.78;
 const TYPO_QUALITY = 0.74;
 const DOUBTFUL_TYPO_QUALITY = 0.55;
 const SHORTEST_TYPO = 3;
+const SHORTEST_SWAPPED_PREFIX = 5;
 const SHORTEST_DOUBLE_TYPO = 7;
 const LONGEST_WORD = 24;
 const SHORTEST_PART = 3;
@@ -52,8 +53,9 @@ export class Vocabulary {
   completions(spelling: string, term: string): Meanings {
     const isWord = this.has(term);
     const meanings: Meanings = new Map(isWord ? [[term, 1]] : []);
+    const isFinished = isWord && spelling.length >= SHORTEST_PART;
     for (const longer of this.termBySpelling.atPrefix(spelling).values()) {
-      keepBest(meanings, longer, isWord ? LONGER_WORD_QUALITY : PREFIX_QUALITY);
+      keepBest(meanings, longer, isFinished ? LONGER_WORD_QUALITY : PREFIX_QUALITY);
     }
     return meanings;
   }
@@ -63,6 +65,10 @@ export class Vocabulary {
     if (spelling.length < SHORTEST_TYPO || spelling.length > LONGEST_WORD) return;
     for (const swapped of neighbourSwaps(spelling)) {
       if (this.has(termOf(swapped))) keepBest(meanings, termOf(swapped), SWAP_QUALITY);
+      if (swapped.length < SHORTEST_SWAPPED_PREFIX) continue;
+      for (const longer of this.termBySpelling.atPrefix(swapped).values()) {
+        keepBest(meanings, longer, DOUBTFUL_TYPO_QUALITY);
+      }
     }
     for (const typed of new Set([spelling, termOf(spelling)])) {
       for (const [near, [term]] of this.termBySpelling.fuzzyGet(typed, 1)) {
