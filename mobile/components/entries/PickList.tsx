@@ -15,9 +15,13 @@ export function ListHeading({ children }: { children: string }): ReactNode {
   );
 }
 
-/** Logs its row at once, as it stands. */
+const DOUBLE_TAP_MS = 500;
+
+/** Logs its row at once, as it stands. The list may stay open, so the button sits out a double tap itself. */
 export function AddNowButton({ label, onPress }: { label: string; onPress: PressHandler }): ReactNode {
-  return <IconButton icon="add-circle" size={34} label={label} onPress={onPress} />;
+  const press = (): Promise<unknown> =>
+    Promise.all([onPress(), new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
+  return <IconButton key={label} icon="add-circle" size={34} label={label} onPress={press} />;
 }
 
 interface SearchBoxProps {

@@ -56,7 +56,8 @@ export function useEntryActions(): EntryActions {
 
   function restore<C extends Collection>(collection: C, record: RecordOf[C], id: string): Promise<void> {
     const consents: Consents = RESTORED[collection] ?? {};
-    return save(collection, { ...record, ...consents, id });
+    const draft: Omit<RecordOf[C], 'editedAt'> = { ...record, id };
+    return save(collection, { ...draft, ...consents });
   }
 
   return {

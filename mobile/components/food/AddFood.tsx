@@ -45,7 +45,7 @@ export function AddFood(): ReactNode {
   const [lastQuery, setLastQuery] = useState('');
   const [justLogged, setJustLogged] = useState<readonly string[]>([]);
   const [staying, setStaying] = useState(false);
-  const habits = useFoodHabits({ logs, justLogged, meal, today, finders });
+  const habits = useFoodHabits({ logs, justLogged, meal, date: time.date, today, finders });
 
   function log(helpings: Helping[], eatenAt: Instant, stay: boolean): Promise<boolean> {
     const drafts = helpings.map((helping) => ({ ...helping, id: newId(), meal, eatenAt }));

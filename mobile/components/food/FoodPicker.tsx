@@ -17,7 +17,7 @@ import { FoodShelf, type MealOffer } from './FoodShelf';
 import type { Sitting } from './HelpingForm';
 import type { OfferHandlers } from './OfferRow';
 import type { Offer } from './offers';
-import { SLOT_OPTIONS } from './words';
+import { SLOT_NAMES, SLOT_OPTIONS } from './words';
 
 /** Long enough for the sheet to have been drawn. */
 const WARM_UP_DELAY_MS = 150;
@@ -55,7 +55,14 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
       props.onQueryLeft(text);
       next(value);
     };
-  const handlers = { onOpen: leaving(props.onOpen), onAdd };
+  const handlers: OfferHandlers = {
+    onOpen: leaving(props.onOpen),
+    async onAdd(offers) {
+      const added = await onAdd(offers);
+      if (added && props.staying) setText('');
+      return added;
+    },
+  };
   const footer = (
     <>
       <Inline align="stretch">
@@ -78,7 +85,13 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   const done = props.staying && <Button kind="link" label="Done" onPress={finish} />;
 
   return (
-    <Sheet flush title="Add food" action={done} footer={footer} scrollKey={searching ? query : ''}>
+    <Sheet
+      flush
+      title={`Add food · ${SLOT_NAMES[sitting.meal]}`}
+      action={done}
+      footer={footer}
+      scrollKey={searching ? query : ''}
+    >
       {!searching && (
         <>
           <Column gap="xs" style={styles.sitting}>

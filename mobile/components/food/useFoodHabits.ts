@@ -14,11 +14,13 @@ interface HabitSources {
   /** Ids logged since the screen opened. They join the end of the list, so that no row moves. */
   justLogged: readonly string[];
   meal: MealSlot;
+  /** The date being logged to, whose own meal is not offered again. */
+  date: PlainDate;
   today: PlainDate;
   finders: Finders | null;
 }
 
-export function useFoodHabits({ logs, justLogged, meal, today, finders }: HabitSources): {
+export function useFoodHabits({ logs, justLogged, meal, date, today, finders }: HabitSources): {
   recents: Offer[];
   meals: MealOffer[];
 } {
@@ -36,9 +38,11 @@ export function useFoodHabits({ logs, justLogged, meal, today, finders }: HabitS
   const offer = (log: FoodLog): Offer => offerAgain(log, ownFoods, finders);
   return {
     recents: [...known, ...added].map(offer),
-    meals: earlierMeals(before, meal, today).map((earlier) => ({
-      title: `${SLOT_NAMES[earlier.meal]}, ${dayText(earlier.date, today)}`,
-      offers: earlier.logs.map(offer),
-    })),
+    meals: earlierMeals(before, meal, today)
+      .filter((earlier) => earlier.meal !== meal || earlier.date !== date)
+      .map((earlier) => ({
+        title: `${SLOT_NAMES[earlier.meal]}, ${dayText(earlier.date, today)}`,
+        offers: earlier.logs.map(offer),
+      })),
   };
 }

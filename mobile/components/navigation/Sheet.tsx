@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useRoute } from 'expo-router/react-navigation';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/Button';
@@ -7,6 +8,7 @@ import { Fill } from '@/components/ui/Layout';
 import { Txt } from '@/components/ui/Txt';
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
+import { useToaster } from '@/context/ToasterContext';
 import { Page, type PageProps } from './Page';
 import { useDiscardQuestion, useLeaveGuard, useSheetExit } from './useSheetExit';
 
@@ -20,6 +22,19 @@ interface SheetProps extends PageProps {
   onBack?(): void;
 }
 
+/** Keys of the routes opened so far. A route may draw several sheets, one after another. */
+const opened = new Set<string>();
+
+/** Opening a route ends the last toast, which would hide the title and offer an Undo gone stale. */
+function useFreshStart(): void {
+  const { key } = useRoute();
+  const { dismiss } = useToaster();
+  useEffect(() => {
+    if (!opened.has(key)) dismiss();
+    opened.add(key);
+  }, [key, dismiss]);
+}
+
 /** A screen over the tabs, with a back arrow and a title. */
 export function Sheet({ title, action, unsaved = false, onBack, ...page }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -27,6 +42,7 @@ export function Sheet({ title, action, unsaved = false, onBack, ...page }: Sheet
   const { leave } = useSheetExit();
   const mayDiscard = useDiscardQuestion();
   useLeaveGuard(unsaved);
+  useFreshStart();
 
   const stepBack = useCallback(async () => {
     if (!unsaved || (await mayDiscard())) onBack?.();

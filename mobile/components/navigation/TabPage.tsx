@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, View } from 'react-native';
@@ -21,12 +22,13 @@ interface TabPageProps {
 /** A tab: a large title over a column of cards. Pulling it down refreshes. */
 export function TabPage({ title, children, action, dock }: TabPageProps): ReactNode {
   const styles = useStyles();
-  const { accent } = usePalette();
+  const { accent, page } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const { refresh } = useDiaryActions();
   const [refreshing, setRefreshing] = useState(false);
   const focused = useIsFocused();
   const aboveTabBar = bottom + TAB_BAR_HEIGHT + 2 * SPACE.sm;
+  const barsHeight = aboveTabBar + (dock?.height ?? 0);
 
   const pull = (): void => {
     setRefreshing(true);
@@ -40,10 +42,7 @@ export function TabPage({ title, children, action, dock }: TabPageProps): ReactN
         refreshControl={
           <RefreshControl refreshing={refreshing} onRefresh={pull} tintColor={accent} colors={[accent]} />
         }
-        contentContainerStyle={[
-          styles.column,
-          { paddingBottom: aboveTabBar + (dock?.height ?? 0) + SPACE.md },
-        ]}
+        contentContainerStyle={[styles.column, { paddingBottom: barsHeight + SPACE.md }]}
       >
         <View style={styles.header}>
           <Fill>
@@ -56,6 +55,11 @@ export function TabPage({ title, children, action, dock }: TabPageProps): ReactN
         </View>
         {children}
       </ScrollView>
+      <LinearGradient
+        colors={[`${page}00`, page, page]}
+        locations={[0, 0.4, 1]}
+        style={[styles.fade, { height: barsHeight + SPACE.sm }]}
+      />
       {dock && <View style={[styles.column, styles.dock, { bottom: aboveTabBar }]}>{dock.view}</View>}
     </View>
   );
@@ -72,5 +76,6 @@ const useStyles = themedSheet((palette) => ({
     gap: SPACE.sm,
   },
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   dock: { position: 'absolute', pointerEvents: 'box-none' },
 }));

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SHADOW, SPACE } from '@/constants/metrics';
-import { themedSheet } from '@/context/AppearanceContext';
+import { themedSheet, usePalette } from '@/context/AppearanceContext';
 import { dayParams } from './dayParams';
 
 export const DOCK_HEIGHT = 60;
@@ -22,6 +22,8 @@ const SHORTCUTS = [
 export function QuickAddDock({ day, today }: { day: PlainDate; today: PlainDate }): ReactNode {
   const styles = useStyles();
   const router = useRouter();
+  // A solid bar of accent would glare in a dark cab.
+  const tone = usePalette().scheme === 'dark' ? 'accent' : 'onAccent';
   return (
     <View role="group" aria-label="Quick add" style={styles.dock}>
       {SHORTCUTS.map(({ label, icon, pathname, params }) => (
@@ -31,8 +33,8 @@ export function QuickAddDock({ day, today }: { day: PlainDate; today: PlainDate 
           onPress={() => router.navigate({ pathname, params: { ...params, ...dayParams(day, today) } })}
           style={styles.shortcut}
         >
-          <Icon name={icon} size={22} tone="onAccent" />
-          <Txt variant="tab" tone="onAccent">
+          <Icon name={icon} size={22} tone={tone} />
+          <Txt variant="tab" tone={tone}>
             {`+ ${label}`}
           </Txt>
         </Touch>
@@ -47,7 +49,9 @@ const useStyles = themedSheet((palette) => ({
     flexDirection: 'row',
     paddingHorizontal: SPACE.sm,
     borderRadius: CORNER.card + SPACE.xs,
-    backgroundColor: palette.accent,
+    borderWidth: 1.5,
+    borderColor: palette.accent,
+    backgroundColor: palette.scheme === 'dark' ? palette.wash : palette.accent,
     boxShadow: SHADOW.floating,
   },
   shortcut: { flex: 1, alignItems: 'center', gap: 2 },

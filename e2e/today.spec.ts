@@ -1,0 +1,137 @@
+import { kcalOnly, logFood } from './support/diary';
+import { expect, expectUsableScreen, signIn, test, TODAY } from './support/fixtures';
+import { control, figure, fillIn, tap } from './support/screen';
+
+const block = (kind, start, end) => ({
+  kind,
+  start: `2025-03-${start}:00+01:00`,
+  end: `2025-03-${end}:00+01:00`,
+});
+
+test('a full day shows its balance in words, its nutrients, and the last shift and sleep', async ({
+  page,
+  newDriver,
+}) => {
+  const driver = await newDriver();
+  const longName =
+    'Canteen special with dumplings, red cabbage, gravy and a very long name on the menu board';
+  await logFood(driver, `${TODAY}T11:00`, { meal: 'lunch', ...kcalOnly(longName, 2200) });
+  await logFood(driver, `${TODAY}T07:00`, {
+    kcalPer100g: 100,
+    grams: 200,
+    proteinG: 10,
+    fatG: 2,
+    carbsG: 11,
+  });
+  await driver.api.add('/activities', {
+    type: 'Cycling',
+    met: 6.8,
+    minutes: 30,
+    kcal: 272,
+    doneAt: `${TODAY}T06:00:00+01:00`,
+  });
+  for (const entry of [
+    block('work', '11T06:00', '11T09:30'),
+    block('work', '11T14:00', '11T18:00'),
+    block('work', '13T06:00', '13T14:00'),
+    block('sleep', '11T22:00', '12T05:00'),
+    block('sleep', '12T10:00', '12T10:30'),
+  ]) {
+    await driver.api.add('/time-blocks', entry);
+  }
+  await signIn(page, driver);
+
+  await expect(page.getByText('472 kcal left')).toBeVisible();
+  for (const text of ['Protein: 20 g', 'Fat: 4 g', 'Carbs: 22 g'])
+    await expect(figure(page, text)).toBeVisible();
+  await expect(
+    control(page, /^Last shift, Yesterday, 06:00–09:30 and 14:00–18:00, 7 h 30 min/),
+  ).toBeVisible();
+  await expect(control(page, /^Last sleep, .*22:00–05:00.*1 nap, 30 min, 7 h/)).toBeVisible();
+  await expectUsableScreen(page);
+
+  await tap(page, /^Canteen special/);
+  await fillIn(page, { Energy: '2800' });
+  await tap(page, 'Save');
+  await expect(page.getByText('128 kcal over')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(page.getByText('472 kcal left')).toBeVisible();
+});
+
+test('a deleted entry comes back with Undo, under a new id', async ({ page, newDriver }) => {
+  const driver = await newDriver();
+  const log = await logFood(driver, `${TODAY}T07:00`);
+  await signIn(page, driver);
+  await tap(page, /^Apple, raw/);
+  await tap(page, 'Delete');
+  await expect(page.getByText('Nothing logged today')).toBeVisible();
+  await expect.poll(() => driver.api.get('/food-logs')).toEqual([]);
+  await tap(page, 'Undo');
+  await expect
+    .poll(() => driver.api.get('/food-logs'))
+    .toMatchObject([{ id: expect.not.stringMatching(log.id), kcal: 94, eatenAt: log.eatenAt }]);
+  await expectUsableScreen(page);
+});
+
+test('flicking through days never shows another day’s rows', async ({ page, newDriver }) => {
+  const driver = await newDriver();
+  const days = ['2025-01-02', '2025-01-01', '2024-12-31', '2024-12-30', '2024-12-29'];
+  for (const day of days)
+    await logFood(driver, `${day}T12:00`, kcalOnly(`Meal of day ${Number(day.slice(8))}`, 100));
+  await signIn(page, driver);
+  await expect(control(page, 'Next day')).toBeDisabled();
+  await page.evaluate(() => {
+    window.mismatches = [];
+    new MutationObserver(() => {
+      const day = Number(document.querySelector('input[type=date]').value.slice(8));
+      const shown = [...document.body.innerText.matchAll(/Meal of day (\d+)/g)].map(([, number]) =>
+        Number(number),
+      );
+      window.mismatches.push(...shown.filter((number) => number !== day));
+    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+  });
+
+  await page.getByLabel(/^Date: /).fill(days[0]);
+  await control(page, 'Previous day').click({ clickCount: 4 });
+  await expect(page.getByText('Meal of day 29')).toBeVisible();
+  await control(page, 'Next day').click({ clickCount: 3 });
+  await expect(page.getByText('Meal of day 1', { exact: true })).toBeVisible();
+  expect(await page.evaluate(() => window.mismatches)).toEqual([]);
+  await tap(page, 'Back to today');
+  await expect(page.getByText('Nothing logged today')).toBeVisible();
+});
+
+test.describe('just before midnight', () => {
+  test.use({ now: `${TODAY}T23:50:00+01:00` });
+
+  test('the day rolls over while the app is open', async ({ page, newDriver }) => {
+    const driver = await newDriver();
+    await logFood(driver, `${TODAY}T23:00`);
+    await signIn(page, driver);
+    await expect(figure(page, 'Intake: 94 kcal')).toBeVisible();
+    await page.clock.fastForward('15:00');
+    await expect(page.getByText('Today, Thu 13 Mar')).toBeVisible();
+    await expect(figure(page, 'Intake: 0 kcal')).toBeVisible();
+  });
+
+  test('a night shift kept on one day holds Today until it ends', async ({ page, newDriver }) => {
+    const driver = await newDriver({ nightShiftAsOneDay: true });
+    await driver.api.add('/time-blocks', block('work', '12T22:00', '13T06:00'));
+    await logFood(driver, `${TODAY}T23:00`, kcalOnly('Soup', 600));
+    await signIn(page, driver);
+    await expect(figure(page, 'Intake: 600 kcal')).toBeVisible();
+
+    await page.clock.fastForward('02:20:00');
+    await expect(page.getByText('This day runs on until your night shift ends.')).toBeVisible();
+    await tap(page, 'Add food');
+    await tap(page, 'Kcal only');
+    await fillIn(page, { Energy: '300', Time: '0200' });
+    await tap(page, 'Save');
+    await expect(figure(page, 'Intake: 900 kcal')).toBeVisible();
+    await expect(control(page, 'Canteen food, 02:00, 300 kcal')).toBeVisible();
+
+    await page.clock.fastForward('04:00:00');
+    await expect(page.getByText('Today, Thu 13 Mar')).toBeVisible();
+    await expect(figure(page, 'Intake: 0 kcal')).toBeVisible();
+  });
+});
