@@ -127,6 +127,7 @@ test('Markdown links only to https, mailto and tel, and shows only our own pictu
   await page.goto(`/read?id=${issue.id}`);
 
   await expect(page.getByRole('img', { name: 'Our drawing' })).toBeVisible();
+  await expect(page.getByText('Heading', { exact: true })).toHaveCSS('font-size', '18px');
   await expect(page.getByText('<b>raw</b>')).toBeVisible();
   await expect(page.getByText('[Picture not shown: unknown]')).toBeVisible();
   const links = await page.getByRole('link').evaluateAll((all) => all.map((link) => link.href));

@@ -1,8 +1,8 @@
 import { button, choose, goBack, openTab, publish, uniqueTitle } from './support/content';
 import { expect, expectUsableScreen, signIn, test } from './support/fixtures';
+import { tap } from './support/screen';
 
 const textField = (page) => page.getByLabel('Text', { exact: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const stored = async (editor, type, title) =>
   (await editor.api.get(`/content?type=${type}`)).filter((item) => item.title === title);
 
@@ -43,7 +43,7 @@ test('an exercise is checked, previewed, published, edited and deleted', async (
   await button(page, 'New exercise').click();
   await page.getByLabel('Title').fill(title);
   await textField(page).fill('## Steps\n\n1. Circle **slowly**.');
-  await press(page, 'Save draft');
+  await tap(page, 'Save draft');
   for (const error of ['Choose a category.', 'Choose a picture.', 'Enter a number from 5 to 7200.']) {
     await expect(page.getByText(error, { exact: true })).toBeVisible();
   }
@@ -55,20 +55,20 @@ test('an exercise is checked, previewed, published, edited and deleted', async (
   await choose(page, 'Preview');
   await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
   await choose(page, 'Published');
-  await press(page, 'Publish');
+  await tap(page, 'Publish');
   await button(page, title).click();
   expect(await stored(editor, 'exercise', title)).toMatchObject([
     { category: 'seated', durationSec: 90, imageUrl: '/images/heel-lifts.svg', status: 'published' },
   ]);
 
   await page.getByLabel('Title').fill(`${title} II`);
-  await press(page, 'Save');
+  await tap(page, 'Save');
   await button(page, `${title} II`).click();
-  await press(page, 'Delete exercise');
-  await press(page, 'Cancel');
+  await tap(page, 'Delete exercise');
+  await tap(page, 'Cancel');
   expect(await stored(editor, 'exercise', `${title} II`)).toHaveLength(1);
-  await press(page, 'Delete exercise');
-  await press(page, 'Delete');
+  await tap(page, 'Delete exercise');
+  await tap(page, 'Delete');
   await expect(button(page, 'New exercise')).toBeVisible();
   await expect(button(page, title)).toBeHidden();
   expect(await stored(editor, 'exercise', `${title} II`)).toEqual([]);
@@ -81,11 +81,11 @@ test('a failed save says why and keeps the text, which the next save stores', as
 }) => {
   const title = await startTip(page, editor);
   await server.stop();
-  await press(page, 'Save draft');
+  await tap(page, 'Save draft');
   await expect(page.getByRole('alert')).toContainText(/connection/i);
   await expect(textField(page)).toHaveValue('First words.');
   await server.start();
-  await press(page, 'Save draft');
+  await tap(page, 'Save draft');
   await expect(button(page, title)).toBeVisible();
   expect(await stored(editor, 'tip', title)).toMatchObject([{ body: 'First words.', status: 'draft' }]);
 });
@@ -96,10 +96,10 @@ test('after a save whose answer was lost, the next save makes no twin and keeps 
 }) => {
   const title = await startTip(page, editor);
   await page.route('**/content', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await press(page, 'Save draft');
+  await tap(page, 'Save draft');
   await expect(page.getByRole('alert')).toBeVisible();
   await textField(page).fill('Better words.');
-  await press(page, 'Save draft');
+  await tap(page, 'Save draft');
   await expect(button(page, title)).toBeVisible();
   expect(await stored(editor, 'tip', title)).toMatchObject([{ body: 'Better words.' }]);
 });
@@ -107,12 +107,29 @@ test('after a save whose answer was lost, the next save makes no twin and keeps 
 test('leaving asks before typed text is lost', async ({ page, editor }) => {
   const title = await startTip(page, editor);
   await goBack(page);
-  await press(page, 'Keep editing');
+  await tap(page, 'Keep editing');
   await expect(textField(page)).toHaveValue('First words.');
   await goBack(page);
-  await press(page, 'Discard');
+  await tap(page, 'Discard');
   await expect(button(page, 'New tip')).toBeVisible();
   expect(await stored(editor, 'tip', title)).toEqual([]);
+});
+
+test('the browser’s own back button and closing the tab ask too', async ({ page, editor }) => {
+  await startTip(page, editor);
+  await page.evaluate(() => history.back());
+  await tap(page, 'Keep editing');
+  await expect(textField(page)).toHaveValue('First words.');
+
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await expect(textField(page)).toHaveValue('First words.');
+
+  await page.evaluate(() => history.back());
+  await tap(page, 'Discard');
+  await expect(button(page, 'New tip')).toBeVisible();
+  await expect(page).toHaveURL(/\/editor$/);
 });
 
 test('a newsletter stays a draft when the question is declined', async ({ page, editor }) => {
@@ -120,8 +137,8 @@ test('a newsletter stays a draft when the question is declined', async ({ page, 
   await signIn(page, editor);
   await page.goto(`/edit-content?type=newsletter&id=${issue.id}`);
   await choose(page, 'Published');
-  await press(page, 'Publish');
-  await press(page, 'Cancel');
+  await tap(page, 'Publish');
+  await tap(page, 'Cancel');
   await expect(page.getByLabel('Title')).toHaveValue(issue.title);
   expect(await stored(editor, 'newsletter', issue.title)).toMatchObject([{ status: 'draft' }]);
 });

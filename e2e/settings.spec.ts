@@ -86,7 +86,7 @@ test('Settings and its pages are usable', async ({ page, driver: _ }) => {
     await expectUsableScreen(page);
     await goBack(page);
   }
-  await button(page, 'Profile').click();
+  await button(page, /^Profile/).click();
   await expect(page).toHaveURL(/my-profile/);
   await goBack(page);
   await button(page, 'Delete account').click();

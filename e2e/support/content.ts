@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { tap } from './screen';
 
 /** The tests of a worker share one server, so each makes its own titles. */
 export const uniqueTitle = (words) => `${words} ${randomUUID().slice(0, 6)}`;
@@ -13,11 +14,11 @@ export const publish = (editor, type, fields) =>
     ...fields,
   });
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const openTab = (page, name) => tap(page, name, 'tab');
 
 /** A row's name starts with its title. */
 export const button = (page, name) => page.getByRole('button', { name });
 
-export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+export const choose = (page, name) => tap(page, name, 'radio');
 
-export const goBack = (page) => page.getByRole('button', { name: 'Back', exact: true }).click();
+export const goBack = (page) => tap(page, 'Back');

@@ -2,6 +2,7 @@ import { STARTER_CONTENT } from '@driver-health/core/content/starter';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { api, letTimePass, startAppAs } from './support/appOnFake';
+import { press } from './support/screen';
 
 // Reanimated's own mock lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
@@ -12,7 +13,7 @@ const publish = (type, title, more) =>
 const heading = (name) => screen.findByRole('heading', { name });
 
 async function tap(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await press(name, role);
   await letTimePass(250);
 }
 

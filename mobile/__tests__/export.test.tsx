@@ -1,14 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { api, letTimePass, reconnect, startAppAs, TODAY } from './support/appOnFake';
+import { press } from './support/screen';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 beforeEach(() => jest.mocked(shareAsync).mockReset());
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+async function tap(name) {
+  await press(name);
   await letTimePass();
 }
 
@@ -29,7 +30,7 @@ const sharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall[0]);
 
 test('the share sheet gets a CSV file of the whole history', async () => {
   await openSettings();
-  await press(/^Export my data/);
+  await tap(/^Export my data/);
   expect(shareAsync).toHaveBeenCalledWith(
     expect.stringContaining(`/cache/export/driver-health-${TODAY}.csv`),
     expect.objectContaining({ mimeType: 'text/csv' }),
@@ -41,32 +42,32 @@ test('the share sheet gets a CSV file of the whole history', async () => {
 test('offline it asks first, and a later export replaces the earlier file', async () => {
   await openSettings();
   api.fail();
-  await press(/^Export my data/);
-  await press('Cancel');
+  await tap(/^Export my data/);
+  await tap('Cancel');
   expect(shareAsync).not.toHaveBeenCalled();
 
-  await press(/^Export my data/);
-  await press('Export what is here');
+  await tap(/^Export my data/);
+  await tap('Export what is here');
   const partial = sharedFile();
   expect(partial.textSync()).toContain('note,,,,partial,');
   await reconnect();
-  await press(/^Export my data/);
+  await tap(/^Export my data/);
   expect([partial.exists, sharedFile().exists]).toEqual([false, true]);
 });
 
 test('a failed share is shown', async () => {
   await openSettings();
   jest.mocked(shareAsync).mockRejectedValue(new Error('No space is left.'));
-  await press(/^Export my data/);
+  await tap(/^Export my data/);
   expect(screen.getByText('Your diary was not exported. No space is left.')).toBeOnTheScreen();
 });
 
 test.each([
-  ['signing out', () => press(/^Sign out/)],
+  ['signing out', () => tap(/^Sign out/)],
   ['a sign-in ended by the server', (driver) => Promise.resolve(api.endSignIns(driver)).then(reconnect)],
 ])('%s leaves no exported diary on the phone', async (_, endSignIn) => {
   const driver = await openSettings();
-  await press(/^Export my data/);
+  await tap(/^Export my data/);
   expect(sharedFile().exists).toBe(true);
   await endSignIn(driver);
   await screen.findByLabelText('Password');

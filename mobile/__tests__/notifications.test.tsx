@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { api, letTimePass, startAppAs } from './support/appOnFake';
+import { press } from './support/screen';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 // As the native modules report them: Android has no "undetermined" before its first question.
@@ -38,7 +39,7 @@ beforeEach(() => {
 });
 
 async function tap(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await press(name, role);
   await letTimePass();
 }
 

@@ -7,7 +7,8 @@ import { Picture } from './Picture';
 
 export function Article({ item, caption }: { item: Content; caption?: string }): ReactNode {
   return (
-    <>
+    // Taking the focus lets a keyboard scroll a text that has no link in it.
+    <Column gap="md" role="article" tabIndex={0}>
       <Picture path={item.imageUrl} />
       <Column gap="xs">
         <Txt variant="title" role="heading" aria-level={2}>
@@ -16,6 +17,6 @@ export function Article({ item, caption }: { item: Content; caption?: string }):
         {caption !== undefined && <Txt variant="caption">{caption}</Txt>}
       </Column>
       <Body markdown={item.body} />
-    </>
+    </Column>
   );
 }

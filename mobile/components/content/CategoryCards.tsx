@@ -12,7 +12,7 @@ export function CategoryCards({ items, rest }: { items: readonly Content[]; rest
       key={group.category}
       heading={group.category || rest}
       items={group.items}
-      rowOf={({ id, body }) => ({ detail: excerptOf(body, 90) || undefined, onPress: () => openReader(id) })}
+      rowOf={({ id, body }) => ({ detail: excerptOf(body, 80) || undefined, onPress: () => openReader(id) })}
     />
   ));
 }

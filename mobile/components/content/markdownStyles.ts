@@ -19,7 +19,7 @@ export const useMarkdownStyles = themedSheet((palette) => {
   return {
     body: { ...fontStyle(TEXT_LOOKS.body), color: palette.ink, gap: 12 },
     paragraph: { flexDirection: 'row', flexWrap: 'wrap', width: '100%' },
-    textgroup: { ...fontStyle(TEXT_LOOKS.body), maxWidth: '100%', flexShrink: 1 },
+    textgroup: { maxWidth: '100%', flexShrink: 1 },
     heading1: majorHeading,
     heading2: majorHeading,
     heading3: minorHeading,

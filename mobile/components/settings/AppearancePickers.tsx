@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Layout';
 import { Touch } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/metrics';
@@ -31,9 +30,9 @@ function ChoiceCard({
         {title}
       </Txt>
       <Txt variant="caption">{text}</Txt>
-      <Inline wrap gap="xs" align="stretch" role="radiogroup" aria-label={title} style={useStyles().choices}>
+      <View role="radiogroup" aria-label={title} style={useStyles().choices}>
         {children}
-      </Inline>
+      </View>
     </Card>
   );
 }
@@ -92,7 +91,7 @@ export function AccentDiscs(): ReactNode {
 }
 
 const useStyles = themedSheet((palette) => ({
-  choices: { justifyContent: 'space-between', columnGap: 0, marginTop: SPACE.xs },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginTop: SPACE.xs },
   tile: {
     width: '31.5%',
     alignItems: 'center',

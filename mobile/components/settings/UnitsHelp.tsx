@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { Txt } from '@/components/ui/Txt';
 
 const UNITS = [
@@ -34,12 +35,17 @@ const UNITS = [
 ];
 
 export function UnitsHelp(): ReactNode {
-  return UNITS.map(({ title, text }) => (
-    <Card key={title}>
-      <Txt variant="heading" role="heading" aria-level={2}>
-        {title}
-      </Txt>
-      <Txt>{text}</Txt>
-    </Card>
-  ));
+  return (
+    // Taking the focus lets a keyboard scroll the page, which has no control in it.
+    <Column role="article" tabIndex={0}>
+      {UNITS.map(({ title, text }) => (
+        <Card key={title}>
+          <Txt variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Txt>
+          <Txt>{text}</Txt>
+        </Card>
+      ))}
+    </Column>
+  );
 }
