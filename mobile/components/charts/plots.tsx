@@ -23,7 +23,7 @@ const PADDING = { top: 14, right: 14, bottom: 28, left: 42 };
 /** Days between two labels, and how a label reads. */
 function dateLabels(days: number): { every: number; pattern: string } {
   if (days <= 7) return { every: 1, pattern: 'EEE' };
-  return { every: days <= 30 ? 7 : days <= 90 ? 21 : 91, pattern: days <= 90 ? 'd MMM' : 'MMM yy' };
+  return { every: days <= 30 ? 7 : days <= 90 ? 21 : 91, pattern: days <= 90 ? 'd MMM' : 'MMM ’yy' };
 }
 
 /** Axes on which x is a day number, so that a gap in the diary is a gap in the chart. */

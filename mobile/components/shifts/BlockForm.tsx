@@ -51,7 +51,8 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
   const others = [...new Set([...nearby, ...occasion.blocks])].filter(({ id }) => !ids.includes(id));
   const actions = useBlockActions(kind, stored, others);
 
-  const blocks = spans?.map((span, part) => ({ ...span, id: ids[part]! }));
+  const valid = draft.problem ? null : spans;
+  const blocks = valid?.map((span, part) => ({ ...span, id: ids[part]! }));
   const refusal = blocks
     ?.map((block) => blockConflict({ ...block, kind, confirmOverlap: true }, others))
     .find(Boolean);
@@ -77,7 +78,7 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
     return actions.save(blocks, copies.flat(), text);
   }
 
-  const saveLabel = many ? `Save ${many}` : spans ? `Save ${durationText(totalMinutes(spans))}` : 'Save';
+  const saveLabel = many ? `Save ${many}` : valid ? `Save · ${durationText(totalMinutes(valid))}` : 'Save';
   const footer = (
     <>
       {refusal && <Banner tone="error" text={refusal.message} />}
@@ -112,6 +113,7 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
         texts={draft.texts}
         problem={draft.problem}
         tried={tried}
+        autoFocus={kind === 'work' && !isEdit && draft.patterns.length === 0}
         onChange={draft.setTexts}
       />
       {!isEdit && logged.length > 0 && (
@@ -121,7 +123,6 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
           ))}
         </Card>
       )}
-      <PatternChips kind={kind} patterns={draft.patterns} chosen={parts} onChoose={draft.setTexts} />
       {kind === 'sleep' && !isEdit && (
         <NapChips
           onChoose={(nap, date) => {
@@ -130,6 +131,7 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
           }}
         />
       )}
+      <PatternChips kind={kind} patterns={draft.patterns} chosen={parts} onChoose={draft.setTexts} />
       {copyDays === null ? (
         <Button
           kind="partner"
@@ -141,7 +143,7 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
         <CopyDays
           day={day}
           chosen={copyDays}
-          isFree={(date) => !spans || copyTo(date) !== null}
+          isFree={(date) => !valid || copyTo(date) !== null}
           onChange={setCopyDays}
         />
       )}

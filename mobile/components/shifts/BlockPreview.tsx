@@ -7,11 +7,13 @@ import { extentOf } from '@driver-health/core/rules/duties';
 import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import type { Instant } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Inline } from '@/components/ui/Layout';
 import { Banner } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
+import { SPACE } from '@/constants/metrics';
 import { dateText, durationText } from '@/utils/format';
 import { BLOCK_LOOKS, datedSpanText } from './blockLooks';
 import { DayStrips } from './DayStrips';
@@ -38,14 +40,14 @@ function clockChangeText(spans: readonly Span[]): string | null {
 export function BlockPreview({ kind, day, spans, others, now }: BlockPreviewProps): ReactNode {
   const firstDate = kind === 'work' ? day : plusDays(day, -1);
   const clockChange = spans && clockChangeText(spans);
-  const when = spans ? datedSpanText(extentOf(spans)) : 'Type the times, like 0447';
+  const when = spans ? datedSpanText(extentOf(spans)) : 'Type 0447 for 04:47, or tap a clock.';
   return (
-    <Card>
-      <Inline gap="md">
+    <Card style={styles.card}>
+      <Inline gap="md" style={styles.summary}>
         <Icon name={BLOCK_LOOKS[kind].icon} size={32} tone={kind} />
         <Fill>
-          <Txt variant="hero" tone={spans ? 'ink' : 'quiet'}>
-            {durationText(totalMinutes(spans ?? []))}
+          <Txt variant={spans ? 'hero' : 'heading'}>
+            {spans ? durationText(Math.max(0, totalMinutes(spans))) : 'From when to when?'}
           </Txt>
           <Txt variant="caption">{when}</Txt>
         </Fill>
@@ -63,3 +65,9 @@ export function BlockPreview({ kind, day, spans, others, now }: BlockPreviewProp
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md, paddingBottom: SPACE.sm },
+  // The fields below hold still while a time is half typed.
+  summary: { minHeight: 52 },
+});

@@ -12,15 +12,17 @@ import { BLOCK_LOOKS, entryName, partsText } from './blockLooks';
 interface EntryRowProps {
   /** A sleep, or the parts of one duty. */
   parts: readonly TimeBlock[];
+  /** Replaces the note on when it ends. */
+  note?: string;
   onOpen(editor: Href): void;
 }
 
-export function EntryRow({ parts, onOpen }: EntryRowProps): ReactNode {
+export function EntryRow({ parts, note, onOpen }: EntryRowProps): ReactNode {
   const { id, kind, start } = parts[0]!;
   const extent = extentOf(parts);
   const name = entryName(kind, parts);
   const duration = durationText(totalMinutes(parts));
-  const until = crossesMidnight(extent) ? ` · ends ${dateText(dateOf(extent.end), 'EEEE')}` : '';
+  const ends = crossesMidnight(extent) && `ends ${dateText(dateOf(extent.end), 'EEE')}`;
   return (
     <Row
       divided
@@ -28,7 +30,7 @@ export function EntryRow({ parts, onOpen }: EntryRowProps): ReactNode {
       icon={BLOCK_LOOKS[kind].icon}
       iconTone={kind}
       title={partsText(parts)}
-      detail={`${name} · ${duration}${until}`}
+      detail={[name, duration, note ?? ends].filter(Boolean).join(' · ')}
       spoken={`${name}, ${dateText(dateOf(start))}, ${partsText(parts)}, ${duration}`}
       onPress={() => onOpen({ pathname: '/add-block', params: { kind, id, date: dateOf(start) } })}
     />

@@ -16,6 +16,8 @@ interface PartFieldsProps {
   problem: PartProblem | null;
   /** Whether saving has been tried, after which every error shows. */
   tried: boolean;
+  /** Opens the keypad at once, where there is nothing to do but type. */
+  autoFocus: boolean;
   onChange(texts: readonly TypedSpan[]): void;
 }
 
@@ -30,7 +32,7 @@ function labelOf(part: number, field: keyof TypedSpan): string {
 }
 
 /** The start and end of each part. Four digits complete a time and move on, so a duty is typed in one go. */
-export function PartFields({ kind, texts, problem, tried, onChange }: PartFieldsProps): ReactNode {
+export function PartFields({ kind, texts, problem, tried, autoFocus, onChange }: PartFieldsProps): ReactNode {
   const inputs = useRef<(TextInput | null)[]>([]);
   const [wanted, setWanted] = useState<{ position: number } | null>(null);
   const [leftUnreadable, setLeftUnreadable] = useState<readonly string[]>([]);
@@ -58,6 +60,7 @@ export function PartFields({ kind, texts, problem, tried, onChange }: PartFields
             inputs.current[position] = input;
           }}
           label={label}
+          autoFocus={autoFocus && position === 0}
           value={text}
           error={(tried || leftUnreadable.includes(text) ? error : undefined) ?? ruleError}
           onChangeText={(value) => {

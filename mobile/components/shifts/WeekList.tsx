@@ -1,6 +1,8 @@
 import { BLOCK_KINDS } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
 import { entriesOfKind } from '@driver-health/core/rules/blockPatterns';
+import type { Span } from '@driver-health/core/rules/blocks';
+import { segmentOn } from '@driver-health/core/rules/blockWeek';
 import { extentOf, inTimeOrder } from '@driver-health/core/rules/duties';
 import { datesIn, type DateRange, type PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
@@ -35,7 +37,10 @@ export function WeekList({ week, timeBlocks, today, complete }: WeekListProps): 
   return (
     <Column>
       {datesIn(week).map((date) => {
-        const ofDay = entries.filter(({ start }) => dateOf(start) === date);
+        // Monday's strip shows the rest of Sunday night, so its card lists that too.
+        const isCarriedOver = (entry: Span): boolean =>
+          date === week.from && dateOf(entry.start) < date && segmentOn(date, entry) !== null;
+        const ofDay = entries.filter((entry) => dateOf(entry.start) === date || isCarriedOver(entry));
         if (!complete && ofDay.length === 0) return null;
         return (
           <Card key={date} flush style={styles.day}>
@@ -55,8 +60,13 @@ export function WeekList({ week, timeBlocks, today, complete }: WeekListProps): 
                 }
               />
             </Inline>
-            {ofDay.map(({ parts }) => (
-              <EntryRow key={parts[0]!.id} parts={parts} onOpen={router.push} />
+            {ofDay.map((entry) => (
+              <EntryRow
+                key={entry.parts[0]!.id}
+                parts={entry.parts}
+                note={isCarriedOver(entry) ? 'counts in the week before' : undefined}
+                onOpen={router.push}
+              />
             ))}
           </Card>
         );

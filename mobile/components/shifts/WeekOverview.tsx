@@ -23,7 +23,7 @@ export function WeekOverview({ week, timeBlocks, foodLogs, now }: WeekOverviewPr
   const palette = usePalette();
   const totalText = (kind: TimeBlock['kind']): string => {
     const minutes = minutesStartingIn(week, kind, timeBlocks);
-    return minutes === 0 ? 'None' : durationText(minutes);
+    return minutes === 0 ? '0 h' : durationText(minutes);
   };
   return (
     <Card style={{ gap: SPACE.md }}>

@@ -27,7 +27,6 @@ export interface BlockDraft {
   texts: readonly TypedSpan[];
   /** Null while a time cannot be read. */
   parts: ClockSpan[] | null;
-  /** Null also while the parts break a rule. */
   spans: Span[] | null;
   problem: PartProblem | null;
   patterns: ClockSpan[][];
@@ -67,7 +66,7 @@ export function useBlockDraft(kind: BlockKind, opening: Occasion, stored: readon
     day,
     texts,
     parts,
-    spans: problem ? null : spans,
+    spans,
     problem,
     patterns,
     typed: typedTexts !== null,

@@ -4,6 +4,7 @@ import type { Weighing } from '@driver-health/core/records';
 import { weighingOn } from '@driver-health/core/rules/body';
 import { STEP_KG, steppedKg, weighingDateProblem } from '@driver-health/core/rules/weightTrend';
 import type { PlainDate } from '@driver-health/core/time/dates';
+import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
@@ -29,6 +30,7 @@ interface WeightFormProps {
 }
 
 export function WeightForm({ stored, day, today }: WeightFormProps): ReactNode {
+  const router = useRouter();
   const weighings = useWeighings();
   const [id] = useState(() => stored?.id ?? newId());
   const [date, setDate] = useState(stored?.date ?? day);
@@ -46,12 +48,13 @@ export function WeightForm({ stored, day, today }: WeightFormProps): ReactNode {
     const values = form.submit({ kg: reading });
     return values && !dateProblem ? actions.save({ id, date, kg: values.kg }) : undefined;
   }
+  const setKg = (kg: number): void => form.set({ kg: kgFieldText(kg) });
   const stepper = (direction: 1 | -1): ReactNode => (
     <Stepper
       icon={direction > 0 ? 'add' : 'remove'}
       label={`${STEP_KG} kg ${direction > 0 ? 'more' : 'less'}`}
       disabled={steppedFrom === undefined}
-      onStep={() => steppedFrom && form.set({ kg: kgFieldText(steppedKg(steppedFrom, direction)) })}
+      onStep={() => steppedFrom && setKg(steppedKg(steppedFrom, direction))}
     />
   );
 
@@ -77,8 +80,16 @@ export function WeightForm({ stored, day, today }: WeightFormProps): ReactNode {
       </Inline>
     </>
   );
+  const chart = (
+    <Button kind="link" icon="analytics-outline" label="Chart" onPress={() => router.dismissTo('/weight')} />
+  );
   return (
-    <Sheet title={stored ? 'Edit weight' : 'Add weight'} unsaved={form.changed} footer={footer}>
+    <Sheet
+      title={stored ? 'Edit weight' : 'Add weight'}
+      action={chart}
+      unsaved={form.changed}
+      footer={footer}
+    >
       <Labelled error={dateProblem ?? undefined}>
         <DateStrip value={date} today={today} max={today} onChange={setDate} />
       </Labelled>
@@ -87,6 +98,7 @@ export function WeightForm({ stored, day, today }: WeightFormProps): ReactNode {
         restingKg={openingKg}
         before={others.findLast((weighing) => weighing.date < date)}
         today={today}
+        onTurn={setKg}
       />
       {taken && <Banner text={`This day already has a weight: ${kgText(taken.kg)}.`} />}
     </Sheet>

@@ -19,9 +19,9 @@ export function useWeightQuestion(): (weighing: Draft<'weights'>) => Promise<Dra
     const { replaces, jumpsFrom } = weighingChecks(weighing, weighings);
     const jump = jumpsFrom && jumpText(weighing.kg, jumpsFrom);
     if (replaces) {
-      const swap = `${kgText(weighing.kg)} will replace ${kgText(replaces.kg)}.`;
+      const swap = `${kgText(weighing.kg)} will replace ${kgText(replaces.kg)} on ${dateText(weighing.date)}.`;
       const agreed = await confirm({
-        title: `Replace the weight of ${dateText(weighing.date)}?`,
+        title: 'Replace this day’s weight?',
         message: jump ? `${swap} ${jump}` : swap,
         confirmLabel: 'Replace',
       });

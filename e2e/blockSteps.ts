@@ -1,0 +1,44 @@
+import { expect } from './support/fixtures';
+
+// Steps that the tests of shifts, sleep, weight and progress share.
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const saveButton = (page) => page.getByRole('button', { name: /^Save( ·| \d|$)/ });
+
+export async function fillTimes(page, start, end) {
+  await field(page, 'Start').fill(start);
+  await field(page, 'End').fill(end);
+}
+
+export const pickDate = (page, date) =>
+  page
+    .getByLabel(/^Date: /)
+    .filter({ visible: true })
+    .fill(date);
+
+/** Saves, and waits until the form has closed. */
+export async function save(page) {
+  await saveButton(page).click();
+  await expect(saveButton(page)).toHaveCount(0);
+}
+
+export async function openProgress(page, view) {
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await choice(page, view).click();
+}
+
+/** Adds a block in March 2025 through the API: `addBlock(driver, 'work', '11T22:00', '12T06:00')`. */
+export const addBlock = (driver, kind, start, end) =>
+  driver.api.add('/time-blocks', {
+    kind,
+    start: `2025-03-${start}:00+01:00`,
+    end: `2025-03-${end}:00+01:00`,
+  });
+
+/** Waits until the server holds just these blocks, each as `work 11T22:00 12T06:00`. */
+export function expectBlocks(driver, expected) {
+  const brief = ({ kind, start, end }) => `${kind} ${start.slice(8, 16)} ${end.slice(8, 16)}`;
+  return expect.poll(async () => (await driver.api.get('/time-blocks')).map(brief)).toEqual(expected);
+}

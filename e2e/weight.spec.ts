@@ -1,0 +1,93 @@
+import { button, choice, field, openProgress, save, saveButton } from './blockSteps';
+import { countTaps, expect, expectUsableScreen, signIn, test, TODAY } from './support/fixtures';
+
+const LAST_WEEK = '2025-03-05';
+const rows = (page) => page.getByRole('button', { name: /^\d+\.\d kg, / });
+
+function expectWeights(driver, expected) {
+  return expect
+    .poll(async () =>
+      Object.fromEntries((await driver.api.get('/weights')).map(({ date, kg }) => [date, kg])),
+    )
+    .toEqual(expected);
+}
+
+test('check 6: a second weight for a date asks first, and then replaces the first', async ({
+  page,
+  driver,
+}) => {
+  await openProgress(page, 'Weight');
+  await button(page, 'Add weight').click();
+  await field(page, 'Weight').fill('79,4');
+  await saveButton(page).click();
+  await expect(page.getByRole('heading', { name: /^Replace/ })).toBeVisible();
+  await expectWeights(driver, { [TODAY]: 80 });
+
+  await button(page, 'Replace').click();
+  await expect(rows(page)).toHaveText([/^79\.4 kgToday/]);
+  await expectWeights(driver, { [TODAY]: 79.4 });
+  await button(page, 'Undo').click();
+  await expectWeights(driver, { [TODAY]: 80 });
+});
+
+test('a weight takes 2 taps, and no chart code is loaded for it', async ({ page, newDriver }) => {
+  const scripts = [];
+  page.on('request', (request) => scripts.push(request.url()));
+  const loadedCharts = () => scripts.some((url) => url.includes('/plots-'));
+  const driver = await newDriver({ weighedOn: LAST_WEEK });
+  await signIn(page, driver);
+  const taps = await countTaps(page, async () => {
+    await button(page, 'Add weight').click();
+    await save(page);
+  });
+  expect(taps).toBe(2);
+  await expectWeights(driver, { [LAST_WEEK]: 80, [TODAY]: 80 });
+
+  expect(loadedCharts()).toBe(false);
+  await openProgress(page, 'Weight');
+  await expect.poll(loadedCharts).toBe(true);
+});
+
+test('the steppers and the dial set the weight, and a double tap saves it once', async ({
+  page,
+  newDriver,
+}) => {
+  const driver = await newDriver({ weighedOn: LAST_WEEK });
+  await signIn(page, driver);
+  await button(page, 'Add weight').click();
+  await expectUsableScreen(page);
+  await button(page, '0.1 kg less').click({ clickCount: 3 });
+  await expect(field(page, 'Weight')).toHaveValue('79.7');
+
+  await page.getByTestId('scale-dial').hover({ position: { x: 100, y: 50 } });
+  await page.mouse.down();
+  await page.getByTestId('scale-dial').hover({ position: { x: 138, y: 50 } });
+  await page.mouse.up();
+  await expect(page.getByLabel('Since Wed 5 Mar: −0.8 kg')).toBeVisible();
+
+  await saveButton(page).dblclick();
+  await expectWeights(driver, { [LAST_WEEK]: 80, [TODAY]: 79.2 });
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+});
+
+test('the chart follows its period, and a weight is deleted with Undo', async ({ page, newDriver }) => {
+  const driver = await newDriver({ kg: 84, weighedOn: '2025-01-10' });
+  await driver.api.add('/weights', { date: LAST_WEEK, kg: 81 });
+  await driver.api.add('/weights', { date: TODAY, kg: 80.6 });
+  await signIn(page, driver);
+  await page.goto('/weight');
+  await expect(page.getByLabel('Change: −0.4 kg')).toBeVisible();
+  await choice(page, '90 days').click();
+  await expect(page.getByLabel('Change: −3.4 kg')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Weight over 90 days, from 3 weighings/ })).toContainText(
+    'Feb',
+  );
+  await expectUsableScreen(page);
+
+  await rows(page).first().click();
+  await button(page, 'Delete').click();
+  await expect(page.getByLabel('Latest: 81.0 kg')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(page.getByLabel('Latest: 80.6 kg')).toBeVisible();
+  await expectWeights(driver, { '2025-01-10': 84, [LAST_WEEK]: 81, [TODAY]: 80.6 });
+});
