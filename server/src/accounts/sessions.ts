@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import type { Role } from '@driver-health/core/choices';
 import { HOUR_MS } from '@driver-health/core/time/instants';
-import type { Db } from '../db/tables';
+import { sql } from 'kysely';
+import type { Db, SessionRow, UserRow } from '../db/tables';
 import { digest } from './digest';
 
 const LIFE_MS = 90 * 24 * HOUR_MS;
@@ -27,12 +28,12 @@ export async function startSession(db: Db, uid: string): Promise<string> {
 /** Reads the role afresh, so that a change of role counts from the next request. */
 export async function findSession(db: Db, token: string): Promise<Session | undefined> {
   const [tokenHash, now] = [digest(token), Date.now()];
-  const found = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.uid', 'sessions.uid')
-    .select(['users.uid', 'role', 'expires_at'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  // Plain SQL, because every request runs this and the query builder costs several times as much.
+  const { rows } = await sql<Pick<UserRow, 'uid' | 'role'> & Pick<SessionRow, 'expires_at'>>`
+    select uid, role, expires_at from sessions join users using (uid) where token_hash = ${tokenHash}`.execute(
+    db,
+  );
+  const [found] = rows;
   if (!found || found.expires_at <= now) return undefined;
 
   if (found.expires_at < now + LIFE_MS - EXTEND_EVERY_MS) {

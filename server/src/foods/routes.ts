@@ -34,7 +34,7 @@ export function addFoodRoutes(app: Api): void {
     },
     async ({ session, query: { q } }) => {
       const own = await readRecords(app.database.db, { uid: session.uid, collection: 'foods' });
-      return q === undefined ? own : searchFoods(q, { own, recent: [] });
+      return q === undefined ? own : searchFoods(q, own.length > 0 ? { own, recent: [] } : undefined);
     },
   );
 }

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 /** No `upgrade-insecure-requests`: it would break the web build on plain http in a local network. */
@@ -21,11 +21,15 @@ const CONTENT_POLICY = {
 const COMPRESS_FROM_BYTES = 16 * 1024;
 
 export async function setResponseHeaders(app: FastifyInstance, { corsOrigins }: Settings): Promise<void> {
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would parse these options again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   if (corsOrigins.length > 0) {
     await app.register(cors, {
       origin: corsOrigins,
