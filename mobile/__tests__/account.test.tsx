@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { api, letTimePass, startApp, startAppAs } from './support/appOnFake';
 import { PASSWORD } from './support/fakeApi';
+import { press, type } from './support/screen';
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const today = () => screen.findByRole('heading', { name: 'Today' });
 
 async function signIn({ email, password }) {
@@ -96,7 +95,7 @@ test('signing out revokes the token and wipes the device and its reminders', asy
   const { token } = api.requests.at(-1);
   await letTimePass();
   jest.mocked(Notifications.cancelAllScheduledNotificationsAsync).mockClear();
-  await press('Sign out');
+  await press(/^Sign out/);
   expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('');
   await letTimePass();
   expect(api.answer({ method: 'GET', path: '/profile', token }).status).toBe(401);

@@ -1,4 +1,5 @@
 import type { Collection } from '@driver-health/core/collections';
+import type { WholeDiary } from '@driver-health/core/export/diaryRows';
 import type { Food } from '@driver-health/core/records';
 import type { MarkChange } from '@driver-health/core/schemas/content';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
@@ -13,7 +14,7 @@ import { Sender } from './sender';
 import type { DiaryState } from './state';
 import { todayIn, type Surroundings } from './surroundings';
 import { findRecord } from './recordViews';
-import { wholeDiary, type WholeDiary } from './wholeDiary';
+import { wholeDiary } from './wholeDiary';
 
 /** What screens can do. A write resolves once it is on the device, and rejects if it could not be put there. */
 export interface DiaryActions {

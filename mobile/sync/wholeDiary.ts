@@ -1,21 +1,10 @@
 import { COLLECTIONS, type Collection, type RecordOf } from '@driver-health/core/collections';
-import type { Activity, FoodLog, OwnFood, Profile, TimeBlock, Weighing } from '@driver-health/core/records';
+import type { WholeDiary } from '@driver-health/core/export/diaryRows';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import type { Link } from './link';
 import type { LocalCopy } from './localCopy';
 import { profileOf } from './profileViews';
 import { allRecords, withOutbox } from './recordViews';
-
-export interface WholeDiary {
-  /** False where the server could not be asked, so it holds only what is on this device. */
-  complete: boolean;
-  profile: Profile;
-  weighings: readonly Weighing[];
-  ownFoods: readonly OwnFood[];
-  foodLogs: readonly FoodLog[];
-  activities: readonly Activity[];
-  timeBlocks: readonly TimeBlock[];
-}
 
 /** Every record of every year, with the waiting writes laid over them. Nothing of it is cached. */
 export function wholeDiary(copy: LocalCopy, link: Link, today: PlainDate): Promise<WholeDiary> {

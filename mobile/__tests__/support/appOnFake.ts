@@ -1,6 +1,6 @@
 // Importing this puts the fake API in the place of axios and the event stream, fresh for each test.
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { device } from '@/sync/device';
 import { Session } from '@/sync/session';
 import { FakeApi } from './fakeApi';
@@ -29,7 +29,7 @@ export async function letTimePass(ms = 1000) {
 
 /** Starts the app on what the device holds, after quitting it if it runs. */
 export async function startApp(url = '/') {
-  cleanup();
+  await cleanupAsync();
   const app = renderApp({ url, now: Date.now() });
   await waitFor(() => expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0));
   return app;

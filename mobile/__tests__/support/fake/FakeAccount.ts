@@ -57,6 +57,12 @@ export class FakeAccount {
     return this.create(collection, { id: randomUUID(), ...record }).body;
   }
 
+  /** Stores years of valid records at once, without the checks against each other. */
+  load(collection: Collection, records: { id: string }[]) {
+    const editedAt = new Date().toISOString();
+    for (const record of records) this.byId(collection).set(record.id, { ...record, editedAt });
+  }
+
   create(collection: Collection, body: unknown) {
     const write = valid(WRITE_SCHEMAS[collection], body);
     if (!write.id) throw new Refused(400, 'invalid', 'A new entry needs an id.', { field: 'id' });
