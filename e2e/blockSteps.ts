@@ -1,16 +1,11 @@
 import { expect } from './support/fixtures';
+import { control, fillIn, tap } from './support/screen';
 
 // Steps that the tests of shifts, sleep, weight and progress share.
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const saveButton = (page) => page.getByRole('button', { name: /^Save( ·| \d|$)/ });
+export const saveButton = (page) => control(page, /^Save( ·| \d|$)/);
 
-export async function fillTimes(page, start, end) {
-  await field(page, 'Start').fill(start);
-  await field(page, 'End').fill(end);
-}
+export const fillTimes = (page, Start, End) => fillIn(page, { Start, End });
 
 export const pickDate = (page, date) =>
   page
@@ -25,8 +20,8 @@ export async function save(page) {
 }
 
 export async function openProgress(page, view) {
-  await page.getByRole('tab', { name: 'Progress' }).click();
-  await choice(page, view).click();
+  await tap(page, 'Progress', 'tab');
+  await tap(page, view, 'radio');
 }
 
 /** Adds a block in March 2025 through the API: `addBlock(driver, 'work', '11T22:00', '12T06:00')`. */

@@ -1,11 +1,12 @@
-import { addBlock, button, choice, fillTimes, openProgress, pickDate, save } from './blockSteps';
+import { addBlock, fillTimes, openProgress, pickDate, save } from './blockSteps';
 import { expect, expectUsableScreen, signIn, test } from './support/fixtures';
+import { tap } from './support/screen';
 
 const EMPTY = 'Log at least 3 days to see analysis';
 
 async function sleepThreeNights(page, start, end) {
   for (const day of ['10', '11', '12']) {
-    await button(page, 'Add sleep').click();
+    await tap(page, 'Add sleep');
     await expect(page.getByRole('heading', { name: 'Add sleep' })).toBeVisible();
     await pickDate(page, `2025-03-${day}`);
     await fillTimes(page, start, end);
@@ -56,6 +57,6 @@ test('Energy charts and judges the days with food, over 7 or 30 days', async ({ 
   await expect(page.getByRole('img', { name: /over 7 days/ })).toContainText('2000');
   await expectUsableScreen(page);
 
-  await choice(page, '30 days').click();
+  await tap(page, '30 days', 'radio');
   await expect(page.getByTestId('Assessment')).toContainText(/Surplus.*over 4 days/);
 });

@@ -1,19 +1,20 @@
-import { addBlock, button, choice, expectBlocks, field, fillTimes, save, saveButton } from './blockSteps';
+import { addBlock, expectBlocks, fillTimes, save, saveButton } from './blockSteps';
 import { countTaps, expect, expectUsableScreen, signIn, test } from './support/fixtures';
+import { field, tap } from './support/screen';
 
 const entry = (page, name) => page.getByRole('button', { name: new RegExp(`^Shift, ${name}`) });
 
 test('check 7: a shift from 22:00 to 06:00 saves and counts in that week', async ({ page, driver }) => {
   await page.goto('/shifts');
-  await button(page, 'Add a shift on Sun 16 Mar').click();
+  await tap(page, 'Add a shift on Sun 16 Mar');
   await fillTimes(page, '22:00', '06:00');
   await expect(page.getByText('Sun 16 Mar, 22:00 to Mon 17 Mar, 06:00')).toBeVisible();
   await saveButton(page).click();
-  await button(page, 'No, by the calendar').click();
+  await tap(page, 'No, by the calendar');
 
   await expect(page.getByLabel('Work: 8 h')).toBeVisible();
   await expectBlocks(driver, ['work 16T22:00 17T06:00']);
-  await button(page, 'Next week').click();
+  await tap(page, 'Next week');
   await expect(page.getByLabel('Work: 0 h')).toBeVisible();
 });
 
@@ -25,7 +26,7 @@ test.describe('at 02:00 in a night shift', () => {
     await addBlock(driver, 'work', '10T22:00', '11T06:00');
     await signIn(page, driver);
     const taps = await countTaps(page, async () => {
-      await button(page, 'Add shift').click();
+      await tap(page, 'Add shift');
       await expect(field(page, 'Start')).toHaveValue('22:00');
       await save(page);
     });
@@ -34,10 +35,10 @@ test.describe('at 02:00 in a night shift', () => {
   });
 
   test('the first one offers to keep a night shift on one day', async ({ page, driver }) => {
-    await button(page, 'Add shift').click();
+    await tap(page, 'Add shift');
     await fillTimes(page, '22.00', '6');
     await saveButton(page).click();
-    await button(page, 'Keep on one day').click();
+    await tap(page, 'Keep on one day');
     await expectBlocks(driver, ['work 11T22:00 12T06:00']);
     await expect.poll(async () => (await driver.api.get('/profile')).nightShiftAsOneDay).toBe(true);
   });
@@ -48,7 +49,7 @@ test('a split duty is typed in one go, and copied to other days', async ({ page,
   await addBlock(driver, 'work', '14T10:00', '14T18:00');
   await signIn(page, driver);
   await page.goto('/add-block?kind=work&date=2025-03-11');
-  await button(page, 'Add a second part').click();
+  await tap(page, 'Add a second part');
   await field(page, 'Start').click();
   const typing = { Start: '0544', End: '1051', 'Start of second part': '1230', 'End of second part': '1530' };
   for (const [name, digits] of Object.entries(typing)) {
@@ -58,7 +59,7 @@ test('a split duty is typed in one go, and copied to other days', async ({ page,
   await expect(saveButton(page)).toHaveText('Save · 8 h 7 min');
   await expect(field(page, 'Start')).toHaveValue('05:44');
 
-  await button(page, 'Copy to other days').click();
+  await tap(page, 'Copy to other days');
   await expect(page.getByRole('checkbox', { name: 'Fri 14 Mar, taken' })).toBeDisabled();
   await page.getByRole('checkbox', { name: 'Thu 13 Mar' }).click();
   await expectUsableScreen(page);
@@ -68,11 +69,11 @@ test('a split duty is typed in one go, and copied to other days', async ({ page,
 });
 
 test('a double tap on Save makes one shift, and Undo takes it back', async ({ page, driver }) => {
-  await button(page, 'Add shift').click();
+  await tap(page, 'Add shift');
   await fillTimes(page, '6:00', '14:00');
   await saveButton(page).dblclick();
   await expectBlocks(driver, ['work 12T06:00 12T14:00']);
-  await button(page, 'Undo').click();
+  await tap(page, 'Undo');
   await expectBlocks(driver, []);
 });
 
@@ -80,7 +81,7 @@ test('an overlapping shift is refused, naming the other', async ({ page, newDriv
   const driver = await newDriver();
   await addBlock(driver, 'work', '12T06:00', '12T14:00');
   await signIn(page, driver);
-  await button(page, 'Add shift').click();
+  await tap(page, 'Add shift');
   await fillTimes(page, '13:00', '18:00');
   await saveButton(page).click();
   await expect(page.getByRole('alert')).toContainText('This overlaps your shift on Wed 12 Mar, 06:00–14:00.');
@@ -106,17 +107,17 @@ test('a split duty is moved and deleted whole, each with Undo', async ({ page, n
 
   // The first part moves onto the second's old place.
   await entry(page, 'Tue 11 Mar').click();
-  await choice(page, '10:00–13:00, 14:00–18:00').click();
+  await tap(page, '10:00–13:00, 14:00–18:00', 'radio');
   await save(page);
   await expectBlocks(driver, [...monday, 'work 11T10:00 11T13:00', 'work 11T14:00 11T18:00']);
-  await button(page, 'Undo').click();
+  await tap(page, 'Undo');
   await expectBlocks(driver, before);
 
   await entry(page, 'Tue 11 Mar').click();
-  await button(page, 'Delete').click();
+  await tap(page, 'Delete');
   await expectBlocks(driver, monday);
   await expect(page.getByLabel('Work: 7 h')).toBeVisible();
-  await button(page, 'Undo').click();
+  await tap(page, 'Undo');
   await expectBlocks(driver, before);
 });
 
@@ -124,7 +125,7 @@ test.describe('after the clocks went forward', () => {
   test.use({ now: '2025-03-30T06:20:00+02:00' });
 
   test('the night is an hour shorter, and the form says why', async ({ page, driver }) => {
-    await button(page, 'Add shift').click();
+    await tap(page, 'Add shift');
     await fillTimes(page, '19:30', '06:00');
     await expect(saveButton(page)).toHaveText('Save · 9 h 30 min');
     await expect(page.getByText('The clocks go forward, which makes this 1 h shorter.')).toBeVisible();

@@ -1,9 +1,10 @@
-import { addBlock, button, expectBlocks, field, save, saveButton } from './blockSteps';
+import { addBlock, expectBlocks, save, saveButton } from './blockSteps';
 import { countTaps, expect, expectUsableScreen, signIn, test } from './support/fixtures';
+import { field, tap } from './support/screen';
 
 async function tapsForUsualSleep(page, start) {
   return countTaps(page, async () => {
-    await button(page, 'Add sleep').click();
+    await tap(page, 'Add sleep');
     await expect(field(page, 'Start')).toHaveValue(start);
     await save(page);
   });
@@ -38,15 +39,15 @@ test('a nap in a shift is saved only once confirmed', async ({ page, newDriver }
   const driver = await newDriver();
   await addBlock(driver, 'work', '12T06:00', '12T14:00');
   await signIn(page, driver);
-  await button(page, 'Add sleep').click();
-  await button(page, 'Nap of 20 min, just ended').click();
+  await tap(page, 'Add sleep');
+  await tap(page, 'Nap of 20 min, just ended');
   await expectUsableScreen(page);
 
   await saveButton(page).click();
   await expect(page.getByText('This overlaps your shift on Wed 12 Mar, 06:00–14:00.')).toBeVisible();
-  await button(page, 'Cancel').click();
+  await tap(page, 'Cancel');
   await expect(field(page, 'Start')).toHaveValue('11:40');
   await saveButton(page).click();
-  await button(page, 'Save anyway').click();
+  await tap(page, 'Save anyway');
   await expectBlocks(driver, ['work 12T06:00 12T14:00', 'sleep 12T11:40 12T12:00']);
 });

@@ -132,6 +132,16 @@ describe('the usual sleep', () => {
     expect(usualSleep(occasion('02-05 10:00', blocks))).toEqual(offer('02-05', '22:45-03:05'));
   });
 
+  test('keeps to early nights in a run of early duties, and drops them after it', () => {
+    const earlies = ['02-05', '02-06'].flatMap((day) => [
+      sleep(day, '21:30-04:45'),
+      work(day, '05:44-15:30'),
+    ]);
+    const blocks = [...nights, ...earlies];
+    expect(usualSleep(occasion('02-07 08:00', blocks))).toEqual(offer('02-07', '21:30-04:45'));
+    expect(usualSleep(occasion('02-09 08:00', blocks))).toEqual(offer('02-09', '22:45-06:30'));
+  });
+
   test('ends now for a driver who is up early', () => {
     expect(usualSleep(occasion('02-05 05:12', nights))).toEqual(offer('02-05', '22:45-05:10'));
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { instantAt } from '@driver-health/core/time/instants';
 import { api, letTimePass, reconnect, startApp, startAppAs } from './support/appOnFake';
+import { press } from './support/screen';
 
 const at = (text) => instantAt(`2025-03-${text.slice(0, 2)}`, text.slice(3));
 const addBlock = (driver, kind, start, end) =>
@@ -11,11 +12,11 @@ const blocksOf = (driver) =>
     .map(({ kind, start, end }) => `${kind} ${start.slice(8, 16)} ${end.slice(8, 16)}`)
     .sort();
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+async function pressAndSync(name) {
+  await press(name);
   await letTimePass();
 }
-const save = () => press(/^Save( ·| \d|$)/);
+const save = () => pressAndSync(/^Save( ·| \d|$)/);
 
 function type(times) {
   for (const [label, text] of Object.entries(times)) fireEvent.changeText(screen.getByLabelText(label), text);
@@ -36,10 +37,10 @@ test('the usual split duty is offered, and saved offline with one tap', async ()
 test('a time can be picked with the system picker', async () => {
   const driver = api.addDriver();
   await startAppAs(driver, '/add-block?kind=sleep');
-  await press('Pick end on a clock');
+  await pressAndSync('Pick end on a clock');
   fireEvent(screen.getByTestId('system-picker'), 'valueChange', {}, new Date('2000-01-12T05:35:00'));
-  if (screen.queryByText('Done')) await press('Done');
-  await press('Start 15 minutes later');
+  if (screen.queryByText('Done')) await pressAndSync('Done');
+  await pressAndSync('Start 15 minutes later');
   await save();
   expect(blocksOf(driver)).toEqual(['sleep 11T23:15 12T05:35']);
 });
@@ -55,7 +56,7 @@ test('times that cannot be saved get a message at the field, and stay', async ()
 
   type({ Start: '600' });
   type({ End: '10.00' });
-  await press('Add a second part');
+  await pressAndSync('Add a second part');
   type({ 'Start of second part': '9:30' });
   type({ 'End of second part': '14' });
   await save();
@@ -71,7 +72,7 @@ test('an edit that stretches a shift over a sleep asks first', async () => {
   type({ End: '1530' });
   await save();
   expect(screen.getByText(/This overlaps your sleep on Tue 11 Mar, 15:00–16:00/)).toBeOnTheScreen();
-  await press('Save anyway');
+  await pressAndSync('Save anyway');
   expect(blocksOf(driver)).toContain('work 11T06:00 11T15:30');
 });
 
@@ -81,11 +82,11 @@ test('two parts become one, and Undo splits them again', async () => {
   const { id } = addBlock(driver, 'work', '11 10:00', '11 14:00');
   const before = blocksOf(driver);
   await startAppAs(driver, `/add-block?id=${id}`);
-  await press('Remove part 2');
+  await pressAndSync('Remove part 2');
   type({ End: '14:00' });
   await save();
   expect(blocksOf(driver)).toEqual(['work 11T06:00 11T14:00']);
-  await press('Undo');
+  await pressAndSync('Undo');
   expect(blocksOf(driver)).toEqual(before);
 });
 
@@ -98,8 +99,8 @@ test('a declined offer to keep a night shift on one day is not made again', asyn
   }
   await startAppAs(driver, '/add-block?kind=work');
   await saveNight();
-  await press('No, by the calendar');
-  await press('Undo');
+  await pressAndSync('No, by the calendar');
+  await pressAndSync('Undo');
 
   await startApp('/add-block?kind=work');
   await saveNight();
@@ -118,7 +119,7 @@ test('a shift that the server refused opens for fixing', async () => {
   await save();
 
   await startApp('/not-saved');
-  await press(/^Fix/);
+  await pressAndSync(/^Fix/);
   expect(await screen.findByLabelText('End')).toHaveDisplayValue('16:00');
   type({ Start: '09:30' });
   await save();
@@ -134,6 +135,6 @@ test("the week totals its own blocks, and lists Sunday's night without counting 
   expect(await screen.findByLabelText('Work: 7 h')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sleep: 6 h 30 min')).toBeOnTheScreen();
   expect(screen.getByText('Shift · 8 h · counts in the week before')).toBeOnTheScreen();
-  await press('Previous week');
+  await pressAndSync('Previous week');
   expect(screen.getByLabelText('Work: 8 h')).toBeOnTheScreen();
 });

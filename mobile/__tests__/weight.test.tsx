@@ -1,13 +1,14 @@
 import { datesIn, periodEnding } from '@driver-health/core/time/dates';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { api, letTimePass, reconnect, startAppAs, TODAY } from './support/appOnFake';
+import { press } from './support/screen';
 
 const YESTERDAY = '2025-03-11';
 const weightsOf = (driver) => Object.fromEntries(driver.records('weights').map(({ date, kg }) => [date, kg]));
 const type = (text) => fireEvent.changeText(screen.getByLabelText('Weight'), text);
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+async function pressAndSync(name) {
+  await press(name);
   await letTimePass();
 }
 
@@ -19,7 +20,7 @@ test('a held stepper keeps stepping from the last weight until it is let go', as
   for (let step = 0; step < 4; step++) await letTimePass(110);
   fireEvent(stepper, 'pressOut');
   await letTimePass();
-  await press('Save');
+  await pressAndSync('Save');
   expect(weightsOf(driver)).toEqual({ [YESTERDAY]: 80, [TODAY]: 80.4 });
 });
 
@@ -27,23 +28,23 @@ test('a jump of over 5 kg is questioned, and unreadable text gets a message', as
   const driver = api.addDriver({ weighedOn: YESTERDAY });
   await startAppAs(driver, '/add-weight');
   type('80kg5');
-  await press('Save');
+  await pressAndSync('Save');
   expect(screen.getByText('Use digits, with at most one comma or point.')).toBeOnTheScreen();
 
   type(' 88,5 ');
-  await press('Save');
+  await pressAndSync('Save');
   expect(screen.getByText('That is 8.5 kg more than on Tue 11 Mar.')).toBeOnTheScreen();
-  await press('Correct it');
+  await pressAndSync('Correct it');
   expect(weightsOf(driver)).toEqual({ [YESTERDAY]: 80 });
-  await press('Save');
-  await press('Yes, save it');
+  await pressAndSync('Save');
+  await pressAndSync('Yes, save it');
   expect(weightsOf(driver)[TODAY]).toBe(88.5);
 });
 
 test('a future date is refused', async () => {
   const driver = api.addDriver({ weighedOn: YESTERDAY });
   await startAppAs(driver, '/add-weight?date=2025-03-13');
-  await press('Save');
+  await pressAndSync('Save');
   expect(screen.getByText('A weight cannot be logged for a future date.')).toBeOnTheScreen();
   expect(weightsOf(driver)).toEqual({ [YESTERDAY]: 80 });
 });
@@ -52,11 +53,11 @@ test('an edit that moves onto a taken date replaces its weight, and Undo restore
   const driver = api.addDriver({ weighedOn: YESTERDAY });
   const { id } = driver.add('weights', { date: TODAY, kg: 80.25 });
   await startAppAs(driver, `/add-weight?id=${id}`);
-  await press('Previous day');
-  await press('Save');
-  await press('Replace');
+  await pressAndSync('Previous day');
+  await pressAndSync('Save');
+  await pressAndSync('Replace');
   expect(weightsOf(driver)).toEqual({ [YESTERDAY]: 80.25 });
-  await press('Undo');
+  await pressAndSync('Undo');
   expect(weightsOf(driver)).toEqual({ [YESTERDAY]: 80, [TODAY]: 80.25 });
 });
 
@@ -65,9 +66,9 @@ test('a replacement that is undone offline leaves the first weight, and nothing 
   await startAppAs(driver, '/add-weight');
   api.fail();
   type('79');
-  await press('Save');
-  await press('Replace');
-  await press('Undo');
+  await pressAndSync('Save');
+  await pressAndSync('Replace');
+  await pressAndSync('Undo');
   await reconnect();
   expect(weightsOf(driver)).toEqual({ [TODAY]: 80 });
   expect(screen.queryByLabelText(/^Sync: /)).toBeNull();

@@ -19,6 +19,8 @@ const TRAVEL_MINUTES = 60;
 const EARLIEST_MORNING_DUTY = 3 * 60;
 /** A sign-off from 23:00 on moves the sleep after it. */
 const LATE_SIGN_OFF = -60;
+/** A sign-on before 08:00 sets an alarm, which makes that night unlike the others. */
+const EARLY_SIGN_ON = 8 * 60;
 
 const toFiveMinutes = (minute: number): number => Math.floor(minute / 5) * 5;
 
@@ -51,12 +53,16 @@ function typicalOf(nights: readonly Night[]): Night | undefined {
 
 function habitOn(day: PlainDate, sleeps: readonly TimeBlock[], duties: readonly Duty[]): Night {
   const { signOff, signOn } = workAround(day, duties);
+  const isEarly = (minute: number | undefined): boolean => minute !== undefined && minute < EARLY_SIGN_ON;
+  // The day's duty is often logged after its sleep; until then, the day before stands in for it.
+  const expectsAlarm = isEarly(signOn ?? workAround(plusDays(day, -1), duties).signOn);
   const nights = sleeps
     .filter((sleep) => sleep === mainSleepOn(dateOf(sleep.end), sleeps))
     .map(({ start, end }) => ({
       bed: minuteOn(dateOf(end), start),
       wake: minuteOn(dateOf(end), end),
       after: workAround(dateOf(end), duties).signOff,
+      hadAlarm: isEarly(workAround(dateOf(end), duties).signOn),
     }));
   const alike = nights.filter(({ after }) =>
     after === undefined || signOff === undefined
@@ -64,7 +70,9 @@ function habitOn(day: PlainDate, sleeps: readonly TimeBlock[], duties: readonly 
       : Math.abs(after - signOff) <= SIMILAR_SIGN_OFF_MINUTES,
   );
   const ordinary = nights.filter(({ after }) => after === undefined || after < LATE_SIGN_OFF);
-  let { bed, wake } = typicalOf(alike) ?? typicalOf(ordinary) ?? FIRST_GUESS;
+  const fits = (night: { hadAlarm: boolean }): boolean => night.hadAlarm === expectsAlarm;
+  let { bed, wake } =
+    typicalOf(alike.filter(fits)) ?? typicalOf(ordinary.filter(fits)) ?? typicalOf(ordinary) ?? FIRST_GUESS;
 
   if (signOff !== undefined && bed <= signOff) {
     const delay = toFiveMinutes(signOff + TRAVEL_MINUTES) - bed;
