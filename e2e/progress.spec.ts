@@ -4,7 +4,7 @@ import { tap } from './support/screen';
 
 const EMPTY = 'Log at least 3 days to see analysis';
 
-async function sleepThreeNights(page, start, end) {
+async function sleepThreeNights(page, driver, start, end) {
   for (const day of ['10', '11', '12']) {
     await tap(page, 'Add sleep');
     await expect(page.getByRole('heading', { name: 'Add sleep' })).toBeVisible();
@@ -12,6 +12,7 @@ async function sleepThreeNights(page, start, end) {
     await fillTimes(page, start, end);
     await save(page);
   }
+  await expect.poll(() => driver.api.get('/time-blocks')).toHaveLength(3);
   await openProgress(page, 'Rhythm');
 }
 
@@ -30,14 +31,14 @@ test('check 8: with fewer than 3 days of data, Rhythm shows the empty message', 
 });
 
 test('check 9: 5 hours of sleep on each of 3 days gives the low-sleep warning', async ({ page, driver }) => {
-  await sleepThreeNights(page, '23:00', '04:00');
+  await sleepThreeNights(page, driver, '23:00', '04:00');
   await expect(page.getByTestId('Average sleep')).toContainText('5.0 h');
   await expect(page.getByText('Low sleep: under 6 hours on average.')).toBeVisible();
   await expectUsableScreen(page);
 });
 
 test('three 7-hour nights give no sleep warning', async ({ page, driver }) => {
-  await sleepThreeNights(page, '23:00', '06:00');
+  await sleepThreeNights(page, driver, '23:00', '06:00');
   await expect(page.getByTestId('Average sleep')).toContainText(/7\.0 h.*from 3 days/);
   await expect(page.getByText('Low sleep')).toHaveCount(0);
   await page.getByRole('button', { name: /^Shift & Sleep/ }).click();
