@@ -5,8 +5,8 @@ export const PASSWORD = 'depot-to-terminus';
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
 
 /** Calls give the answer's body, and throw on any status but 2xx. */
-export function apiClient(url, token) {
-  async function send(method, path, body) {
+export function apiClient(url, token?) {
+  async function send(method, path, body?) {
     const answer = await fetch(url + path, {
       method,
       headers: {

@@ -1,22 +1,25 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { ROOT } from '../../scripts/lib/run.js';
 
+export const FROM_BUILD = [join(ROOT, 'dist/cli.js')];
 const FROM_SOURCE = ['--import', 'tsx', join(ROOT, 'server/src/cli.ts')];
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
-  const { port } = probe.address();
+  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
   return port;
 }
+
+export type Server = Awaited<ReturnType<typeof startServer>>;
 
 /** The real server in a process of its own, on a free port and a throwaway database. */
 export async function startServer({ settings = {}, program = FROM_SOURCE, cwd = ROOT } = {}) {
@@ -24,9 +27,10 @@ export async function startServer({ settings = {}, program = FROM_SOURCE, cwd = 
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   // The developer's own database and mail server must never be reached from a test.
-  const { DATABASE_URL, SMTP_URL, ...inherited } = process.env;
   const env = {
-    ...inherited,
+    ...process.env,
+    DATABASE_URL: '',
+    SMTP_URL: '',
     HOST: '127.0.0.1',
     PORT: String(port),
     DATA_DIR: dataDir,
@@ -34,7 +38,7 @@ export async function startServer({ settings = {}, program = FROM_SOURCE, cwd = 
     REQUESTS_PER_MINUTE: '1000000',
     ...settings,
   };
-  let child;
+  let child: ChildProcess;
   const isRunning = () => child?.exitCode === null && child.signalCode === null;
   const isAnswering = () =>
     fetch(`${url}/health`).then(
@@ -69,7 +73,7 @@ export async function startServer({ settings = {}, program = FROM_SOURCE, cwd = 
     stop,
     restart: () => stop().then(start),
     /** Runs a `driver-health` command on this server's database, and gives what it printed. */
-    async cli(...args) {
+    async cli(...args: string[]) {
       const { stdout } = await promisify(execFile)(process.execPath, [...program, ...args], {
         cwd,
         env,

@@ -19,16 +19,13 @@ export async function watchForFaults(context, serverUrl, faults) {
 
 /** Counts the taps that `steps` makes. Type with `page.keyboard`, which needs the focus as a thumb does. */
 export async function countTaps(page, steps) {
-  await page.evaluate(() => {
-    const counter = (window.tapCounter = { taps: 0, stop: new AbortController() });
-    const options = { capture: true, signal: counter.stop.signal };
-    addEventListener('pointerdown', () => counter.taps++, options);
+  const counter = await page.evaluateHandle(() => {
+    const seen = { taps: 0 };
+    addEventListener('pointerdown', () => seen.taps++, { capture: true });
+    return seen;
   });
   await steps();
-  return page.evaluate(() => {
-    window.tapCounter.stop.abort();
-    return window.tapCounter.taps;
-  });
+  return counter.evaluate(({ taps }) => taps);
 }
 
 /** Waits until the service worker holds the whole app. Needs `serviceWorkers: 'allow'`. */

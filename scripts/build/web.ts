@@ -6,6 +6,7 @@ import { runExpo } from '../lib/expo';
 import { filesUnder } from '../lib/paths';
 import { trimFonts } from './fonts';
 import { writeManifest } from './manifest';
+import { preloadTags } from './preload';
 import { writeWorker } from './worker';
 
 interface WebOptions {
@@ -14,9 +15,10 @@ interface WebOptions {
   sourceMaps?: boolean;
 }
 
-function addToHead(outDir: string, tags: string[]): void {
+/** Puts tags into index.html, ahead of the first match of `before`. */
+function addTags(outDir: string, tags: string[], before: string | RegExp = '</head>'): void {
   const page = join(outDir, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `  ${tags.join('\n    ')}\n  </head>`));
+  writeFileSync(page, readFileSync(page, 'utf8').replace(before, `${tags.join('\n')}\n$&`));
 }
 
 /** The server sends these copies as they are, so it never compresses a file itself. */
@@ -36,9 +38,10 @@ export async function buildWeb(outDir: string, { quick, sourceMaps }: WebOptions
     TRIMMED_FONTS_DIR: await trimFonts(),
   });
   rmSync(join(outDir, 'metadata.json'));
-  addToHead(outDir, writeManifest(outDir));
+  addTags(outDir, writeManifest(outDir));
+  addTags(outDir, preloadTags(outDir), /<script src="[^"]*\/entry-/);
   if (quick) return;
-  addToHead(outDir, ['<script src="/register-worker.js" defer></script>']);
+  addTags(outDir, ['<script src="/register-worker.js" defer></script>']);
   await writeWorker(outDir);
   await precompress(outDir);
 }

@@ -1,14 +1,13 @@
 import { createHash } from 'node:crypto';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
-import { sourceFiles } from '../lib/paths';
+import { routeNames } from '../lib/paths';
 import { ROOT } from '../lib/run.js';
 
 /** The app's own addresses, from its route files. Any other address is the server's to answer. */
 function screenPaths(): string[] {
-  return sourceFiles(['mobile/app'])
-    .map((file) => basename(file, '.tsx'))
+  return routeNames()
     .filter((name) => /^[a-z]/.test(name))
     .map((name) => (name === 'index' ? '/' : `/${name}`));
 }

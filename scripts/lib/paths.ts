@@ -1,5 +1,5 @@
 import { readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { ROOT } from './run.js';
 
 export const DIST = join(ROOT, 'dist');
@@ -19,4 +19,9 @@ export function filesUnder(path: string, leaveOut: string[] = []): string[] {
 /** The files that a build is made from, below paths given from the project's root. */
 export function sourceFiles(paths: string[]): string[] {
   return paths.flatMap((path) => filesUnder(join(ROOT, path), NOT_SOURCE));
+}
+
+/** The names of the app's route files, such as `add-food` and `_layout`. */
+export function routeNames(): string[] {
+  return sourceFiles(['mobile/app']).map((file) => basename(file, '.tsx'));
 }

@@ -1,0 +1,25 @@
+// React holds back a screen whose chunk it had to wait for by 300 ms, so chunks are loaded ahead.
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { routeNames } from '../lib/paths';
+
+const CHUNKS = '/_expo/static/js/web';
+const FIRST_SCREEN = ['_layout', 'index'];
+
+/** A route above this carries a library of its own, and loads when it is opened. */
+const SMALL_CHUNK_BYTES = 100_000;
+
+/** The tags that load Today's chunks with the page, and the other screens' once it is idle. */
+export function preloadTags(outDir: string): string[] {
+  const chunksOf = (routes: string[]): string[] =>
+    readdirSync(join(outDir, CHUNKS))
+      .filter((file) => routes.includes(file.replace(/-[0-9a-f]{32}\.js$/, '')))
+      .map((file) => `${CHUNKS}/${file}`);
+  const later = chunksOf(routeNames().filter((name) => !FIRST_SCREEN.includes(name))).filter(
+    (chunk) => statSync(join(outDir, chunk)).size < SMALL_CHUNK_BYTES,
+  );
+  return [
+    ...chunksOf(FIRST_SCREEN).map((chunk) => `<script src="${chunk}" defer></script>`),
+    `<script src="/load-screens.js" data-chunks="${later.join(' ')}" defer></script>`,
+  ];
+}
