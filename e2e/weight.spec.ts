@@ -68,6 +68,7 @@ test('the steppers and the dial set the weight, and a double tap saves it once',
 
   await saveButton(page).dblclick();
   await expectWeights(driver, { [LAST_WEEK]: 80, [TODAY]: 79.2 });
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
 test('the chart follows its period, and a weight is deleted with Undo', async ({ page, newDriver }) => {

@@ -29,11 +29,11 @@ function NewActivity(): ReactNode {
   const time = useEntryTime({ day: useDateParam() });
   const { activities } = useDiaryRange(periodEnding(time.calendarToday, HABIT_DAYS));
   const kg = weighingOn(useWeighings(), time.date)?.kg;
-  const { saveEntries } = useEntryActions();
+  const { commitDrafts } = useEntryActions();
   const [opened, setOpened] = useState<WorkoutStart | null>(null);
 
   const log = (workout: Workout): Promise<boolean> =>
-    saveEntries('activities', [{ ...workout, id: newId() }], {
+    commitDrafts('activities', [{ ...workout, id: newId() }], {
       text: `Added ${workout.type}, ${kcalText(workout.kcal)}${time.elsewhere}`,
     });
   const kcalOf = ({ met, minutes, kcal }: WorkoutStart): number | undefined =>
@@ -73,14 +73,14 @@ function NewActivity(): ReactNode {
 
 function EditActivity({ activity }: { activity: Activity }): ReactNode {
   const time = useEntryTime({ day: useDateParam(), original: activity.doneAt });
-  const { saveEntries, deleteEntry } = useEntryActions();
+  const { commitDrafts, deleteEntry } = useEntryActions();
   return (
     <ActivityForm
       title={EDIT_TITLE}
       start={activity}
       time={time}
       onSave={(workout) =>
-        saveEntries('activities', [{ ...workout, id: activity.id }], {
+        commitDrafts('activities', [{ ...workout, id: activity.id }], {
           text: `Saved ${workout.type}${time.elsewhere}`,
           previous: [activity],
         })

@@ -13,7 +13,6 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useForm } from '@/components/ui/useForm';
 import { BodyField } from './BodyField';
 import { ExerciseCategoryChoice, PictureChoice } from './ExerciseChoices';
-import { useBrowserExitGuard } from './useBrowserExitGuard';
 import { useContentWrites } from './useContentWrites';
 
 const STATUSES = [
@@ -32,7 +31,6 @@ export function ContentForm({ type, item }: { type: ContentType; item?: Content 
   const readings = readContent(type, draft);
   const { busy, failure, save, remove } = useContentWrites(type, item);
   const { one } = TYPE_WORDS[type];
-  useBrowserExitGuard(form.changed);
 
   const seconds = readings.durationSec.value;
   const firstError = Object.values(readings).find((reading) => reading.error)?.error;

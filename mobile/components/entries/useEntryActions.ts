@@ -16,7 +16,7 @@ interface Outcome {
 
 interface EntryActions {
   /** `previous` holds what the save edits or replaces, which Undo brings back. Resolves false on failure. */
-  saveEntries<C extends Collection>(
+  commitDrafts<C extends Collection>(
     collection: C,
     drafts: readonly Draft<C>[],
     outcome: Outcome & { previous?: readonly RecordOf[C][] },
@@ -61,7 +61,7 @@ export function useEntryActions(): EntryActions {
   }
 
   return {
-    saveEntries(collection, drafts, { previous = [], ...outcome }) {
+    commitDrafts(collection, drafts, { previous = [], ...outcome }) {
       const edited = previous.filter((record) => drafts.some((draft) => draft.id === record.id));
       const write = async (): Promise<void> => {
         for (const draft of drafts) await save(collection, draft);

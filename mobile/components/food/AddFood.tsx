@@ -34,7 +34,7 @@ export function AddFood(): ReactNode {
   const { foodLogs: logs } = useDiaryRange(periodEnding(today, HABIT_DAYS));
   const finders = useFinders();
   const { save } = useDiaryActions();
-  const { saveEntries } = useEntryActions();
+  const { commitDrafts } = useEntryActions();
   const { showFailure } = useToaster();
 
   const [meal, setMeal] = useState<MealSlot>(
@@ -51,7 +51,7 @@ export function AddFood(): ReactNode {
     const drafts = helpings.map((helping) => ({ ...helping, id: newId(), meal, eatenAt }));
     const what = helpings.length === 1 ? helpings[0]!.foodName : countText(helpings.length, 'food');
     setJustLogged([...justLogged, ...drafts.map(({ id }) => id)]);
-    return saveEntries('food-logs', drafts, {
+    return commitDrafts('food-logs', drafts, {
       text: `Added ${what}, ${kcalText(totalKcal(helpings))}${time.elsewhere}`,
       stay,
     });

@@ -21,7 +21,7 @@ export function EditFoodLog(): ReactNode {
 }
 
 function LogForm({ log }: { log: FoodLog }): ReactNode {
-  const { saveEntries, deleteEntry } = useEntryActions();
+  const { commitDrafts, deleteEntry } = useEntryActions();
   const [meal, setMeal] = useState(log.meal);
   const time = useEntryTime({ day: useDateParam(), original: log.eatenAt });
   // The figures are the log's own; only the portion chips come from the food as it is today.
@@ -32,7 +32,7 @@ function LogForm({ log }: { log: FoodLog }): ReactNode {
     sitting: { meal, setMeal, time },
     unsaved: time.changed || meal !== log.meal,
     onSave: (helping, eatenAt) =>
-      saveEntries('food-logs', [{ ...helping, id: log.id, foodId: log.foodId, meal, eatenAt }], {
+      commitDrafts('food-logs', [{ ...helping, id: log.id, foodId: log.foodId, meal, eatenAt }], {
         text: `Saved ${helping.foodName}${time.elsewhere}`,
         previous: [log],
       }),

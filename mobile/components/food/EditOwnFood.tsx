@@ -8,14 +8,14 @@ import { OwnFoodForm } from './OwnFoodForm';
 
 export function EditOwnFood(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { saveEntries, deleteEntry } = useEntryActions();
+  const { commitDrafts, deleteEntry } = useEntryActions();
   const stored = useOwnFoods().find((candidate) => candidate.id === id);
   const food = useFirstSeen(useRefusedRecord('foods', id) ?? stored);
   if (!food) return <MissingEntry title="Edit custom food" status="ready" />;
   return (
     <OwnFoodForm
       subject={food}
-      onSave={(draft) => saveEntries('foods', [draft], { text: `Saved ${draft.name}`, previous: [food] })}
+      onSave={(draft) => commitDrafts('foods', [draft], { text: `Saved ${draft.name}`, previous: [food] })}
       onDelete={() => deleteEntry('foods', food, { text: `Deleted ${food.name}` })}
     />
   );

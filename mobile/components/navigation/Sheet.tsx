@@ -10,6 +10,7 @@ import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
 import { useToaster } from '@/context/ToasterContext';
 import { Page, type PageProps } from './Page';
+import { useBrowserExitGuard } from './useBrowserExitGuard';
 import { useDiscardQuestion, useLeaveGuard, useSheetExit } from './useSheetExit';
 
 interface SheetProps extends PageProps {
@@ -42,6 +43,7 @@ export function Sheet({ title, action, unsaved = false, onBack, ...page }: Sheet
   const { leave } = useSheetExit();
   const mayDiscard = useDiscardQuestion();
   useLeaveGuard(unsaved);
+  useBrowserExitGuard(unsaved);
   useFreshStart();
 
   const stepBack = useCallback(async () => {

@@ -22,7 +22,7 @@ export function useBlockActions(
   stored: readonly TimeBlock[],
   others: readonly TimeBlock[],
 ): BlockActions {
-  const { saveEntries } = useEntryActions();
+  const { commitDrafts } = useEntryActions();
   const { remove } = useDiaryActions();
   const { confirm } = useDialog();
   const { showFailure } = useToaster();
@@ -31,7 +31,7 @@ export function useBlockActions(
   async function replaceStored(drafts: Draft<'time-blocks'>[], text: string): Promise<boolean> {
     const dropped = stored.filter(({ id }) => !drafts.some((draft) => draft.id === id));
     for (const { id } of dropped) await remove('time-blocks', id);
-    return saveEntries('time-blocks', inSafeOrder(drafts, stored), {
+    return commitDrafts('time-blocks', inSafeOrder(drafts, stored), {
       text,
       previous: inSafeOrder(stored, drafts),
     });

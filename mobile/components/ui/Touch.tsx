@@ -1,5 +1,12 @@
 import { useRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TARGET } from '@/constants/metrics';
 
 export type PressHandler = () => unknown;
@@ -10,11 +17,21 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+let lastPressed: object | undefined;
+
+/** A browser changes screens at once, so a double tap's second half can land on a control that just appeared. */
+function isStraySecondTap(control: object, event?: GestureResponderEvent): boolean {
+  const { detail: tapCount = 1 } = (event?.nativeEvent ?? {}) as { detail?: number };
+  if (tapCount > 1 && control !== lastPressed) return true;
+  lastPressed = control;
+  return false;
+}
+
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
 export function Touch({ onPress, style, disabled, ...pressable }: TouchProps): ReactNode {
   const busy = useRef(false);
-  const press = (): void => {
-    if (busy.current) return;
+  const press = (event?: GestureResponderEvent): void => {
+    if (isStraySecondTap(busy, event) || busy.current) return;
     const outcome = onPress();
     if (!(outcome instanceof Promise)) return;
     busy.current = true;

@@ -12,7 +12,7 @@ interface WeightActions {
 
 export function useWeightActions(stored: Weighing | null): WeightActions {
   const weighings = useWeighings();
-  const { saveEntries, deleteEntry } = useEntryActions();
+  const { commitDrafts, deleteEntry } = useEntryActions();
   const agreeOn = useWeightQuestion();
 
   return {
@@ -20,7 +20,7 @@ export function useWeightActions(stored: Weighing | null): WeightActions {
       const agreed = await agreeOn(weighing);
       if (!agreed) return;
       const previous = weighings.filter(({ id, date }) => id === weighing.id || date === weighing.date);
-      await saveEntries('weights', [agreed], {
+      await commitDrafts('weights', [agreed], {
         text: `${kgText(weighing.kg)} saved`,
         previous,
       });

@@ -1,17 +1,18 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { useSheetExit } from '@/components/navigation/useSheetExit';
+import { useSheetExit } from './useSheetExit';
 
 /** Asks before the browser's own back, reload or close throws typed text away. */
 export function useBrowserExitGuard(unsaved: boolean): void {
-  const { leave } = useSheetExit();
+  const { leave, isFinished } = useSheetExit();
   const leaveAfterAsking = useEffectEvent(leave);
+  const isSaved = useEffectEvent(isFinished);
   const focused = useIsFocused();
   useEffect(() => {
     if (!unsaved || !focused) return undefined;
     // On the browser's back the router resets itself, which no sheet can prevent. So leave as the arrow does.
     const stepBack = (event: NavigateEvent): void => {
-      if (event.navigationType !== 'traverse' || !event.cancelable) return;
+      if (event.navigationType !== 'traverse' || !event.cancelable || isSaved()) return;
       event.preventDefault();
       leaveAfterAsking();
     };
