@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
+import { RangeGap } from '@/components/entries/RangeGap';
 import { Sheet } from '@/components/navigation/Sheet';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
-import { EmptyNote, Spinner } from '@/components/ui/Notice';
-import { useDiaryActions } from '@/context/DiaryContext';
+import { EmptyNote } from '@/components/ui/Notice';
 import type { ContentList } from './usePublished';
 
 interface ContentGapProps {
@@ -17,21 +16,11 @@ interface ContentGapProps {
 
 /** Stands where there is nothing to show, and tells an empty list from one that was never fetched. */
 export function ContentGap({ status, ...empty }: ContentGapProps): ReactNode {
-  const { refresh } = useDiaryActions();
-  if (status === 'loading') return <Spinner />;
+  if (status !== 'ready')
+    return <RangeGap status={status} text="Connect once, and it stays here to read offline." />;
   return (
     <Card>
-      {status === 'ready' ? (
-        <EmptyNote {...empty} />
-      ) : (
-        <EmptyNote
-          icon="cloud-offline-outline"
-          title="Not on this device"
-          text="Connect once, and it stays here to read offline."
-        >
-          <Button kind="tinted" label="Try again" onPress={refresh} />
-        </EmptyNote>
-      )}
+      <EmptyNote {...empty} />
     </Card>
   );
 }
