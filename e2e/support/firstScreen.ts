@@ -9,10 +9,11 @@ export const FIRST_SCREEN_BUDGET_KB = 520;
 export async function firstScreenKb(page) {
   const scripts = new Set();
   const note = (request) => request.resourceType() === 'script' && scripts.add(request.url());
-  // The other screens follow on a timer, and a slow machine must not count them.
-  await page.route('/load-screens.js', (route) =>
-    route.fulfill({ body: '', contentType: 'text/javascript' }),
-  );
+  // The other screens and the food table follow on timers of 2 s, and a slow machine must not count them.
+  await page.addInitScript(() => {
+    const soon = setTimeout;
+    window.setTimeout = (run, ms, ...rest) => (ms >= 2000 ? 0 : soon(run, ms, ...rest));
+  });
   await page.goto('about:blank');
   page.on('request', note);
   await Promise.all([page.waitForResponse('/profile'), page.goto('/')]);

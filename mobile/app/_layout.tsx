@@ -9,12 +9,13 @@ import { useAppFonts } from '@/utils/useAppFonts';
 export default function AppFrame(): ReactNode {
   const fontsReady = useAppFonts();
   return (
-    <AppearanceProvider>
-      <ToasterProvider>
-        <DialogProvider>
-          <SessionProvider>{fontsReady && <AppRoutes />}</SessionProvider>
-        </DialogProvider>
-      </ToasterProvider>
-    </AppearanceProvider>
+    // In this order, the diary, the appearance and the fonts are all read at the same time.
+    <ToasterProvider>
+      <DialogProvider>
+        <SessionProvider>
+          <AppearanceProvider>{fontsReady && <AppRoutes />}</AppearanceProvider>
+        </SessionProvider>
+      </DialogProvider>
+    </ToasterProvider>
   );
 }

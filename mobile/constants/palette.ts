@@ -60,7 +60,9 @@ const DARK: typeof LIGHT = {
 };
 
 export type Palette = typeof LIGHT & { scheme: Scheme; accent: string; wash: string };
-export type Tone = 'ink' | 'quiet' | 'accent' | 'onAccent' | 'error' | 'caution' | 'work' | 'sleep';
+
+export const TONES = ['ink', 'quiet', 'accent', 'onAccent', 'error', 'caution', 'work', 'sleep'] as const;
+export type Tone = (typeof TONES)[number];
 
 export function paletteFor(scheme: Scheme, accentName: AccentName): Palette {
   const [accent, wash] = ACCENTS[accentName][scheme];

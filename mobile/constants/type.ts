@@ -2,6 +2,7 @@ export const FACE = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  icons: 'ionicons',
 } as const;
 
 export interface TextLook {

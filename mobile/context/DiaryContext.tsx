@@ -1,5 +1,5 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
-import type { OwnFood, Profile, Weighing } from '@driver-health/core/records';
+import type { OwnFood, Profile, TimeBlock, Weighing } from '@driver-health/core/records';
 import type { DateRange } from '@driver-health/core/time/dates';
 import { useCallback, useEffect } from 'react';
 import { device } from '@/sync/device';
@@ -12,7 +12,7 @@ import {
   type SyncSummary,
 } from '@/sync/outboxViews';
 import { profileOf } from '@/sync/profileViews';
-import { allRecords, diaryRange, type DiaryRange } from '@/sync/recordViews';
+import { allRecords, diaryRange, recordsIn, type DiaryRange } from '@/sync/recordViews';
 import type { DiaryState } from '@/sync/state';
 import { todayIn } from '@/sync/surroundings';
 import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
@@ -22,6 +22,8 @@ import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
 const selectProfile = (state: DiaryState): Profile => profileOf(state, todayIn(device));
 const selectWeighings = (state: DiaryState): readonly Weighing[] => allRecords(state, 'weights');
 const selectOwnFoods = (state: DiaryState): readonly OwnFood[] => allRecords(state, 'foods');
+const selectTimeBlocks = (state: DiaryState, range: DateRange): TimeBlock[] =>
+  recordsIn(state, 'time-blocks', range);
 
 export function useProfile(): Profile {
   return useDiaryView(selectProfile);
@@ -37,11 +39,21 @@ export function useOwnFoods(): readonly OwnFood[] {
   return useDiaryView(selectOwnFoods);
 }
 
-/** The records that touch a range, oldest first. Its months are loaded or fetched while it is in use. */
-export function useDiaryRange({ from, to }: DateRange): DiaryRange {
+/** The range's months are loaded or fetched while it is in use. */
+function useRangeView<T>({ from, to }: DateRange, select: (state: DiaryState, range: DateRange) => T): T {
   const diary = useOpenDiary();
   useEffect(() => diary?.fetcher.watch({ from, to }), [diary, from, to]);
-  return useDiaryView(useCallback((state) => diaryRange(state, { from, to }), [from, to]));
+  return useDiaryView(useCallback((state) => select(state, { from, to }), [select, from, to]));
+}
+
+/** The records that touch a range, oldest first. */
+export function useDiaryRange(range: DateRange): DiaryRange {
+  return useRangeView(range, diaryRange);
+}
+
+/** The shifts and sleeps alone, for a screen that need not follow the meals. */
+export function useTimeBlocks(range: DateRange): readonly TimeBlock[] {
+  return useRangeView(range, selectTimeBlocks);
 }
 
 /** A record as it waits under "Not saved". Saving it again takes it off that list. */
@@ -67,6 +79,7 @@ const SIGNED_OUT: DiaryActions = {
   remove: signedOut,
   changeProfile: signedOut,
   mark: signedOut,
+  together: (work) => work(),
   refresh: () => Promise.resolve(),
   wholeDiary: signedOut,
   searchFoods: signedOut,

@@ -23,6 +23,8 @@ export interface DiaryActions {
   remove(collection: Collection, id: string): Promise<void>;
   changeProfile(change: ProfileChange): Promise<void>;
   mark(change: MarkChange): Promise<void>;
+  /** Screens show the writes of `work` in one update, when it has ended. It must not wait for the driver. */
+  together<R>(work: () => Promise<R>): Promise<R>;
   /** Sends what waits and fetches what is new. It never rejects. */
   refresh(): Promise<void>;
   wholeDiary(): Promise<WholeDiary>;
@@ -66,6 +68,7 @@ export class Diary {
         change: { changedOn: todayIn(this.around), ...definedFields(change) },
       })),
     mark: (change) => this.queue(() => ({ kind: 'mark', change: definedFields(change) })),
+    together: (work) => this.copy.state.together(work),
     refresh: async () => {
       await Promise.all([this.sender.send(), this.fetcher.refresh(), this.content.refresh()]);
     },

@@ -17,6 +17,7 @@ export class Signal<T = void> {
 export class Observable<T> {
   private readonly changed = new Signal();
   readonly subscribe = this.changed.subscribe;
+  private holds = 0;
 
   constructor(private value: T) {}
 
@@ -25,6 +26,16 @@ export class Observable<T> {
   set(value: T): void {
     if (value === this.value) return;
     this.value = value;
-    this.changed.emit();
+    if (this.holds === 0) this.changed.emit();
+  }
+
+  /** Subscribers hear of what changes during `work` once, when it has ended. */
+  async together<R>(work: () => Promise<R>): Promise<R> {
+    this.holds++;
+    try {
+      return await work();
+    } finally {
+      if (--this.holds === 0) this.changed.emit();
+    }
   }
 }

@@ -86,9 +86,16 @@ export function withOutbox<C extends Collection>(
 
 const NO_PAGES: Shelf<never> = {};
 const sortedShelves = new WeakMap<Shelf, readonly object[]>();
+const viewsByState = new WeakMap<DiaryState, { [C in Collection]?: readonly RecordOf[C][] }>();
 
-/** Everything of a collection that is in memory. A shelf is sorted once, however many screens ask. */
+/** Everything of a collection that is in memory. It is worked out once, however many screens ask. */
 export function allRecords<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
+  if (!viewsByState.has(state)) viewsByState.set(state, {});
+  const views: { [K in C]?: readonly RecordOf[K][] } = viewsByState.get(state)!;
+  return (views[collection] ??= wholeShelf(state, collection));
+}
+
+function wholeShelf<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
   const shelf = (shelfOf(state.shelves, collection) ?? NO_PAGES) as Shelf<RecordOf[C]>;
   if (!sortedShelves.has(shelf)) {
     sortedShelves.set(shelf, sorted(collection, distinct(Object.values(shelf).flatMap(({ rows }) => rows))));
@@ -109,7 +116,7 @@ export function findRecord<C extends Collection>(
   return overlaid(collection, stored, state.outbox).find((record) => record.id === id);
 }
 
-function recordsIn<C extends MonthlyCollection>(
+export function recordsIn<C extends MonthlyCollection>(
   state: DiaryState,
   collection: C,
   range: DateRange,

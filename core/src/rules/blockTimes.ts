@@ -1,11 +1,17 @@
 import type { BlockKind } from '../choices';
 import { MAX_BLOCK_HOURS } from '../limits';
 import { plusDays, type PlainDate } from '../time/dates';
-import { clockOf, dateOf, editedInstant, epochOf, minuteOfDay, type Clock } from '../time/instants';
+import {
+  clockOf,
+  dateOf,
+  DAY_MINUTES,
+  editedInstant,
+  epochOf,
+  minuteOfDay,
+  type Clock,
+} from '../time/instants';
 import { spanMinutes, spanProblem, type Span } from './blocks';
 import { dayOfSpan, extentOf } from './duties';
-
-export const DAY_MINUTES = 24 * 60;
 
 /** A start and an end as a roster gives them, without a date. */
 export interface ClockSpan {

@@ -2,9 +2,8 @@ import type { BlockKind } from '../choices';
 import { sumOf } from '../numbers';
 import type { TimeBlock } from '../records';
 import { isInRange, type DateRange, type PlainDate } from '../time/dates';
-import { clockOf, dateOf, minuteOfDay } from '../time/instants';
+import { clockOf, dateOf, DAY_MINUTES, minuteOfDay } from '../time/instants';
 import { spanMinutes, type Span } from './blocks';
-import { DAY_MINUTES } from './blockTimes';
 
 export function totalMinutes(spans: readonly Span[]): number {
   return sumOf(spans, spanMinutes);

@@ -1,5 +1,5 @@
 import type { TimeBlock } from '../records';
-import { dateOf, epochOf, minutesFromTo, type Instant } from '../time/instants';
+import { dateOf, DAY_MINUTES, epochOf, minutesFromTo, type Instant } from '../time/instants';
 import type { Span } from './blocks';
 import { blocksOfKind, dutiesOf, isNap, longestOf } from './duties';
 
@@ -24,7 +24,7 @@ export function lastSleep(
   const sameDay = begun.filter((sleep) => dateOf(sleep.end) === dateOf(latest.end));
   // A nap in a night shift comes a date after the day sleep that it adds to.
   const lastFull = begun.findLast(
-    (sleep) => !isNap(sleep) && minutesFromTo(sleep.end, latest.start) < 24 * 60,
+    (sleep) => !isNap(sleep) && minutesFromTo(sleep.end, latest.start) < DAY_MINUTES,
   );
   const sleeps = lastFull && !sameDay.includes(lastFull) ? begun.slice(begun.indexOf(lastFull)) : sameDay;
   const main = longestOf(sleeps)!;

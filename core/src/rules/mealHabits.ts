@@ -1,7 +1,7 @@
 import type { MealSlot } from '../choices';
 import type { FoodLog, OwnFood } from '../records';
 import type { PlainDate } from '../time/dates';
-import { clockOf, dateOf, minuteOfDay, minutesFromTo, type Clock } from '../time/instants';
+import { clockOf, dateOf, DAY_MINUTES, minuteOfDay, minutesFromTo, type Clock } from '../time/instants';
 import { favourites } from './favourites';
 import { isOwnFoodId } from './foodLogs';
 
@@ -25,7 +25,7 @@ const COMMON_CLOCKS: Record<MealSlot, Clock> = {
 
 function minutesApart(a: Clock, b: Clock): number {
   const gap = Math.abs(minuteOfDay(a) - minuteOfDay(b));
-  return Math.min(gap, 24 * 60 - gap);
+  return Math.min(gap, DAY_MINUTES - gap);
 }
 
 /** The slot that this driver uses around a time of day, since a night worker may lunch at 02:00. */

@@ -8,6 +8,7 @@ export type Clock = string;
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MINUTES = 24 * 60;
 
 export function epochOf(instant: Instant): number {
   return Date.parse(instant);

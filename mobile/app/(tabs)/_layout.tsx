@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { FloatingTabs } from '@/components/navigation/FloatingTabs';
+import { SCENES } from '@/components/navigation/scenes';
 import { usePalette } from '@/context/AppearanceContext';
 import { useSession } from '@/context/SessionContext';
 
@@ -10,6 +11,7 @@ export default function TabFrame(): ReactNode {
   return (
     <Tabs
       tabBar={(bar) => <FloatingTabs {...bar} />}
+      screenLayout={SCENES.layout}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }}
     >
       <Tabs.Protected guard={role === 'driver'}>

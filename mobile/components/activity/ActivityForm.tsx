@@ -9,6 +9,7 @@ import { dateOf } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
 import { EntryTimeFields } from '@/components/entries/EntryTimeFields';
 import type { EntryTime } from '@/components/entries/useEntryTime';
+import { SaveRow } from '@/components/entries/SaveRow';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -63,12 +64,7 @@ export function ActivityForm({ title, start, time, onSave, onDelete, onBack }: A
     return values && onSave({ ...values, met });
   }
 
-  const footer = (
-    <Inline align="stretch">
-      {onDelete && <Button flex={1} kind="danger" label="Delete" onPress={onDelete} />}
-      <Button flex={2} label="Save" onPress={save} />
-    </Inline>
-  );
+  const footer = <SaveRow onSave={save} onDelete={onDelete} />;
   return (
     <Sheet title={title} onBack={onBack} unsaved={form.changed || (!onBack && time.changed)} footer={footer}>
       {start.met === null ? (

@@ -13,7 +13,8 @@ import type { WorkoutStart } from './ActivityForm';
 
 const USUAL_MINUTES = 30;
 const RECENT_ROWS = 6;
-const FIRST_ROWS = 8;
+/** A screenful is drawn at once; the rest follows without holding up a tap. */
+const FIRST_ROWS = 10;
 
 interface ActivityPickerProps {
   recents: readonly Activity[];
@@ -43,22 +44,16 @@ export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: Activit
     .map(({ name, met }) => ({ type: name, met, minutes: USUAL_MINUTES }));
 
   const rows = (workouts: WorkoutStart[]): ReactNode =>
-    workouts.map((workout, index) => {
-      const kcal = kcalOf(workout);
-      const duration = durationText(workout.minutes);
-      return (
-        <Row
-          key={workout.type}
-          divided={index > 0}
-          title={workout.type}
-          detail={kcal === undefined ? duration : `${duration} · ${kcalText(kcal)}`}
-          onPress={() => onOpen(workout)}
-          trailing={
-            <AddNowButton label={`Add ${workout.type}, ${duration}`} onPress={() => onAdd(workout)} />
-          }
-        />
-      );
-    });
+    workouts.map((workout, index) => (
+      <WorkoutRow
+        key={workout.type}
+        workout={workout}
+        kcal={kcalOf(workout)}
+        divided={index > 0}
+        onOpen={onOpen}
+        onAdd={onAdd}
+      />
+    ));
 
   const footer = (
     <>
@@ -77,7 +72,7 @@ export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: Activit
       {rows(familiar)}
       {!finders && <Spinner />}
       {others.length > 0 && <ListHeading>All activities</ListHeading>}
-      {rows(settled ? others : others.slice(0, FIRST_ROWS))}
+      {rows(settled ? others : others.slice(0, FIRST_ROWS - familiar.length))}
       {finders && familiar.length + others.length === 0 && (
         <EmptyNote
           icon="search"
@@ -86,5 +81,24 @@ export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: Activit
         />
       )}
     </Sheet>
+  );
+}
+
+interface WorkoutRowProps extends Pick<ActivityPickerProps, 'onOpen' | 'onAdd'> {
+  workout: WorkoutStart;
+  kcal: number | undefined;
+  divided: boolean;
+}
+
+function WorkoutRow({ workout, kcal, divided, onOpen, onAdd }: WorkoutRowProps): ReactNode {
+  const duration = durationText(workout.minutes);
+  return (
+    <Row
+      divided={divided}
+      title={workout.type}
+      detail={kcal === undefined ? duration : `${duration} · ${kcalText(kcal)}`}
+      onPress={() => onOpen(workout)}
+      trailing={<AddNowButton label={`Add ${workout.type}, ${duration}`} onPress={() => onAdd(workout)} />}
+    />
   );
 }

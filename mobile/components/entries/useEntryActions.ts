@@ -3,9 +3,8 @@ import { useSheetExit } from '@/components/navigation/useSheetExit';
 import { useDiaryActions } from '@/context/DiaryContext';
 import { useToaster } from '@/context/ToasterContext';
 import { newId } from '@/storage/newId';
+import type { RecordInput } from '@/sync/newWrites';
 import { confirmByTouch } from '@/utils/haptics';
-
-export type Draft<C extends Collection> = Omit<RecordOf[C], 'editedAt'> & Consents;
 
 interface Outcome {
   /** What the toast says. */
@@ -18,7 +17,7 @@ interface EntryActions {
   /** `previous` holds what the save edits or replaces, which Undo brings back. Resolves false on failure. */
   commitDrafts<C extends Collection>(
     collection: C,
-    drafts: readonly Draft<C>[],
+    drafts: readonly RecordInput<C>[],
     outcome: Outcome & { previous?: readonly RecordOf[C][] },
   ): Promise<boolean>;
   deleteEntry<C extends Collection>(collection: C, record: RecordOf[C], outcome: Outcome): Promise<boolean>;
@@ -29,7 +28,7 @@ const RESTORED: Partial<Record<Collection, Consents>> = { 'time-blocks': { confi
 
 /** Saving and deleting as every diary form does it: into the outbox, a toast with Undo, then back. */
 export function useEntryActions(): EntryActions {
-  const { save, remove } = useDiaryActions();
+  const { save, remove, together } = useDiaryActions();
   const { show, showFailure } = useToaster();
   const { finish, isFinished } = useSheetExit();
 
@@ -40,17 +39,23 @@ export function useEntryActions(): EntryActions {
   ): Promise<boolean> {
     // The second tap of a double tap can land while the sheet slides away.
     if (isFinished()) return false;
-    return write().then(
-      () => {
-        confirmByTouch();
-        show({ text: outcome.text, action: { label: 'Undo', onPress: () => undo().catch(showFailure) } });
-        if (!outcome.stay) finish();
-        return true;
-      },
-      (error: unknown) => {
-        showFailure(error);
-        return false;
-      },
+    // The sheet closes before screens hear of the write, so it is not drawn once more for nothing.
+    return together(() =>
+      write().then(
+        () => {
+          confirmByTouch();
+          show({
+            text: outcome.text,
+            action: { label: 'Undo', onPress: () => together(undo).catch(showFailure) },
+          });
+          if (!outcome.stay) finish();
+          return true;
+        },
+        (error: unknown) => {
+          showFailure(error);
+          return false;
+        },
+      ),
     );
   }
 

@@ -4,7 +4,7 @@ import { dateForClock, diaryDayOf } from '@driver-health/core/rules/diaryDay';
 import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import { clockOf, dateOf, editedInstant, type Clock, type Instant } from '@driver-health/core/time/instants';
 import { useState } from 'react';
-import { useDiaryRange } from '@/context/DiaryContext';
+import { useTimeBlocks } from '@/context/DiaryContext';
 import { dayText } from '@/utils/format';
 import { useDiaryToday } from './useDiaryToday';
 
@@ -33,7 +33,7 @@ interface EntryTimeOptions {
 export function useEntryTime({ day, original, pastClock }: EntryTimeOptions): EntryTime {
   const { now, today, rules: todaysRules } = useDiaryToday();
   const viewedDay = day ?? today;
-  const { timeBlocks } = useDiaryRange({ from: viewedDay, to: plusDays(viewedDay, 1) });
+  const timeBlocks = useTimeBlocks({ from: viewedDay, to: plusDays(viewedDay, 1) });
   const rules = { ...todaysRules, timeBlocks: [...timeBlocks, ...todaysRules.timeBlocks] };
   const [pickedDate, setDate] = useState<PlainDate | null>(null);
   const [typedClock, setClockText] = useState<string | null>(null);

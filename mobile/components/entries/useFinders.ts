@@ -3,11 +3,20 @@ import { useEffect, useState } from 'react';
 export type Finders = typeof import('./finders');
 
 const RETRY_MS = 2000;
+const AHEAD_AFTER_MS = 2000;
 let loaded: Finders | null = null;
 
 export async function loadFinders(): Promise<Finders> {
   loaded ??= await import('./finders');
   return loaded;
+}
+
+/** Loads the tables once the first screen is up, so that Add food opens whole. */
+export function useFindersAhead(): void {
+  useEffect(() => {
+    const timer = setTimeout(() => loadFinders().catch(() => undefined), AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 }
 
 /** The food and activity tables, or null until they have loaded. Recents work without them. */

@@ -5,7 +5,7 @@ import { HABIT_DAYS, likelyMeal, likelyMealClock } from '@driver-health/core/rul
 import { periodEnding } from '@driver-health/core/time/dates';
 import { clockOf, dateOf, type Instant } from '@driver-health/core/time/instants';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useDateParam } from '@/components/entries/useDateParam';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useEntryTime } from '@/components/entries/useEntryTime';
@@ -42,7 +42,8 @@ export function AddFood(): ReactNode {
   );
   const time = useEntryTime({ day, pastClock: likelyMealClock(meal, logs) });
   const [step, setStep] = useState<Step>({ show: 'list' });
-  const [lastQuery, setLastQuery] = useState('');
+  // Not state: a keystroke must not draw this component again.
+  const lastSearch = useRef('');
   const [justLogged, setJustLogged] = useState<readonly string[]>([]);
   const [staying, setStaying] = useState(false);
   const habits = useFoodHabits({ logs, justLogged, meal, date: time.date, today, finders });
@@ -50,7 +51,7 @@ export function AddFood(): ReactNode {
   function log(helpings: Helping[], eatenAt: Instant, stay: boolean): Promise<boolean> {
     const drafts = helpings.map((helping) => ({ ...helping, id: newId(), meal, eatenAt }));
     const what = helpings.length === 1 ? helpings[0]!.foodName : countText(helpings.length, 'food');
-    setJustLogged([...justLogged, ...drafts.map(({ id }) => id)]);
+    if (stay) setJustLogged([...justLogged, ...drafts.map(({ id }) => id)]);
     return commitDrafts('food-logs', drafts, {
       text: `Added ${what}, ${kcalText(totalKcal(helpings))}${time.elsewhere}`,
       stay,
@@ -67,7 +68,7 @@ export function AddFood(): ReactNode {
     async onAddAnother(helping, eatenAt) {
       if (!(await log([helping], eatenAt, true))) return;
       setStaying(true);
-      setLastQuery('');
+      lastSearch.current = '';
       toList();
     },
   };
@@ -97,8 +98,8 @@ export function AddFood(): ReactNode {
           sitting={sitting}
           finders={finders}
           staying={staying}
-          lastQuery={lastQuery}
-          onQueryLeft={setLastQuery}
+          lastSearch={() => lastSearch.current}
+          onSearch={(text) => (lastSearch.current = text)}
           onOpen={(offer) => setStep({ show: 'offer', offer })}
           onCreate={(name) => setStep({ show: 'create', name })}
           onKcalOnly={(name) => setStep({ show: 'kcal', name })}

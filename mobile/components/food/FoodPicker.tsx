@@ -1,6 +1,7 @@
 import { LIMITS } from '@driver-health/core/limits';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { SearchBox } from '@/components/entries/PickList';
 import type { Finders } from '@/components/entries/useFinders';
 import { Sheet } from '@/components/navigation/Sheet';
@@ -11,7 +12,6 @@ import { Spinner } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { SPACE } from '@/constants/metrics';
 import { useOwnFoods } from '@/context/DiaryContext';
-import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { FoodResults } from './FoodResults';
 import { FoodShelf, type MealOffer } from './FoodShelf';
 import type { Sitting } from './HelpingForm';
@@ -29,18 +29,18 @@ interface FoodPickerProps extends OfferHandlers {
   meals: readonly MealOffer[];
   /** Whether "Add another" has been used, after which adding keeps the screen open. */
   staying: boolean;
-  /** The search to come back to. */
-  lastQuery: string;
-  onQueryLeft(query: string): void;
+  /** The search to come back to, as `onSearch` last heard it. */
+  lastSearch(): string;
+  onSearch(text: string): void;
   onCreate(name: string): void;
   onKcalOnly(name: string): void;
 }
 
 export function FoodPicker(props: FoodPickerProps): ReactNode {
-  const { sitting, finders, recents, meals, onAdd } = props;
+  const { sitting, finders, recents, meals, staying, onSearch, onOpen, onAdd: addOffers } = props;
   const ownFoods = useOwnFoods();
   const { finish } = useSheetExit();
-  const [text, setText] = useState(props.lastQuery);
+  const [text, setText] = useState(props.lastSearch);
   const query = text.trim();
   const searching = query.length >= LIMITS.foodQuery.min;
 
@@ -49,40 +49,25 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
     return () => clearTimeout(idle);
   }, [finders]);
 
-  const leaving =
-    <T,>(next: (value: T) => void) =>
-    (value: T): void => {
-      props.onQueryLeft(text);
-      next(value);
-    };
-  const handlers: OfferHandlers = {
-    onOpen: leaving(props.onOpen),
-    async onAdd(offers) {
-      const added = await onAdd(offers);
-      if (added && props.staying) setText('');
-      return added;
-    },
+  const search = (typed: string): void => {
+    setText(typed);
+    onSearch(typed);
+  };
+  const onAdd = async (offers: readonly Offer[]): Promise<unknown> => {
+    const added = await addOffers(offers);
+    if (added && staying) search('');
+    return added;
   };
   const footer = (
     <>
       <Inline align="stretch">
-        <Button
-          flex={2}
-          kind="tinted"
-          label="Create custom food"
-          onPress={() => leaving(props.onCreate)(query)}
-        />
-        <Button
-          flex={1.1}
-          kind="partner"
-          label="Kcal only"
-          onPress={() => leaving(props.onKcalOnly)(query)}
-        />
+        <Button flex={2} kind="tinted" label="Create custom food" onPress={() => props.onCreate(query)} />
+        <Button flex={1.1} kind="partner" label="Kcal only" onPress={() => props.onKcalOnly(query)} />
       </Inline>
-      <SearchBox label="Search foods" value={text} onChangeText={setText} autoFocus={recents.length === 0} />
+      <SearchBox label="Search foods" value={text} onChangeText={search} autoFocus={recents.length === 0} />
     </>
   );
-  const done = props.staying && <Button kind="link" label="Done" onPress={finish} />;
+  const done = staying && <Button kind="link" label="Done" onPress={finish} />;
 
   return (
     <Sheet
@@ -98,12 +83,19 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
             <Segmented label="Meal" options={SLOT_OPTIONS} value={sitting.meal} onChange={sitting.setMeal} />
             <EntryTimeLine time={sitting.time} />
           </Column>
-          <FoodShelf recents={recents} meals={meals} ownFoods={ownFoods} {...handlers} />
+          <FoodShelf recents={recents} meals={meals} ownFoods={ownFoods} onOpen={onOpen} onAdd={onAdd} />
         </>
       )}
       {searching && !finders && <Spinner />}
       {searching && finders && (
-        <FoodResults query={query} finders={finders} ownFoods={ownFoods} recents={recents} {...handlers} />
+        <FoodResults
+          query={query}
+          finders={finders}
+          ownFoods={ownFoods}
+          recents={recents}
+          onOpen={onOpen}
+          onAdd={onAdd}
+        />
       )}
     </Sheet>
   );

@@ -5,10 +5,10 @@ import { ListHeading } from '@/components/entries/PickList';
 import type { Finders } from '@/components/entries/useFinders';
 import { EmptyNote } from '@/components/ui/Notice';
 import { OfferRow, type OfferHandlers } from './OfferRow';
-import { foundOffer, type Offer } from './offers';
+import { foundOffer, localOffers, type Offer } from './offers';
 import { useServerFoods } from './useServerFoods';
 
-/** As many rows as fit above a keyboard are drawn with the keystroke; the rest follow a frame later. */
+/** As many rows as fit above a keyboard are drawn with the keystroke; the rest follow without holding up the next. */
 const FIRST_ROWS = 6;
 
 interface FoodResultsProps extends OfferHandlers {
@@ -18,39 +18,55 @@ interface FoodResultsProps extends OfferHandlers {
   recents: readonly Offer[];
 }
 
-export function FoodResults({ query, finders, ownFoods, recents, ...handlers }: FoodResultsProps): ReactNode {
-  const serverFoods = useServerFoods(query);
+export function FoodResults(props: FoodResultsProps): ReactNode {
+  const { query, finders, ownFoods, recents, onOpen, onAdd } = props;
   const settled = useDeferredValue(query, '') === query;
-  const mine = { own: ownFoods, recent: recents.flatMap(({ food }) => food ?? []) };
   if (query.length > LIMITS.foodQuery.max)
     return <EmptyNote icon="search" title={limitMessage(LIMITS.foodQuery)} />;
 
-  const localFoods = finders.findFoods(query, mine);
-  const local = [
-    ...recents.filter(
-      ({ food, helping }) => !food && helping.foodName.toLowerCase().includes(query.toLowerCase()),
-    ),
-    ...localFoods.map((food) => foundOffer(food, query, recents, finders)),
-  ];
-  // The server's rows only ever go beneath, so a late answer moves nothing under the thumb.
-  const further = serverFoods
-    .filter(({ id }) => !localFoods.some((food) => food.id === id))
-    .map((food) => foundOffer(food, query, recents, finders));
-  const rows = (offers: Offer[]): ReactNode =>
-    offers.map((offer, index) => <OfferRow key={index} offer={offer} divided={index > 0} {...handlers} />);
-
+  const local = localOffers(query, ownFoods, recents, finders);
   return (
     <>
-      {local.length === 0 && further.length === 0 && (
-        <EmptyNote
-          icon="search"
-          title="No food found"
-          text="Create it as a custom food, or log its kcal only."
-        />
-      )}
-      {rows(settled ? local : local.slice(0, FIRST_ROWS))}
-      {further.length > 0 && <ListHeading>More foods</ListHeading>}
-      {rows(further)}
+      <OfferRows offers={local} limit={settled ? undefined : FIRST_ROWS} onOpen={onOpen} onAdd={onAdd} />
+      <FurtherResults {...props} local={local} />
     </>
   );
+}
+
+/** The server's rows only ever go beneath, so a late answer moves nothing under the thumb. */
+function FurtherResults(props: FoodResultsProps & { local: readonly Offer[] }): ReactNode {
+  const { query, finders, recents, local, onOpen, onAdd } = props;
+  const further = useServerFoods(query)
+    .filter(({ id }) => !local.some(({ food }) => food?.id === id))
+    .map((food) => foundOffer(food, query, recents, finders));
+  if (further.length > 0) {
+    return (
+      <>
+        <ListHeading>More foods</ListHeading>
+        <OfferRows offers={further} onOpen={onOpen} onAdd={onAdd} />
+      </>
+    );
+  }
+  return (
+    local.length === 0 && (
+      <EmptyNote
+        icon="search"
+        title="No food found"
+        text="Create it as a custom food, or log its kcal only."
+      />
+    )
+  );
+}
+
+function OfferRows({
+  offers,
+  limit,
+  onOpen,
+  onAdd,
+}: OfferHandlers & { offers: readonly Offer[]; limit?: number }): ReactNode {
+  return offers
+    .slice(0, limit)
+    .map((offer, index) => (
+      <OfferRow key={index} offer={offer} divided={index > 0} onOpen={onOpen} onAdd={onAdd} />
+    ));
 }

@@ -22,7 +22,7 @@ interface FoodShelfProps extends OfferHandlers {
 }
 
 /** What Add Food shows before a search: recents, earlier meals and the driver's own foods. */
-export function FoodShelf({ recents, meals, ownFoods, ...handlers }: FoodShelfProps): ReactNode {
+export function FoodShelf({ recents, meals, ownFoods, onOpen, onAdd }: FoodShelfProps): ReactNode {
   const router = useRouter();
   if (recents.length + ownFoods.length === 0) {
     return (
@@ -37,7 +37,9 @@ export function FoodShelf({ recents, meals, ownFoods, ...handlers }: FoodShelfPr
   return (
     <>
       <Shelf title="Recent" items={recents} shown={6}>
-        {(offer, index) => <OfferRow key={index} offer={offer} divided={index > 0} {...handlers} />}
+        {(offer, index) => (
+          <OfferRow key={index} offer={offer} divided={index > 0} onOpen={onOpen} onAdd={onAdd} />
+        )}
       </Shelf>
       <Shelf title="Earlier meals" items={meals} shown={2}>
         {({ title, offers }, index) => (
@@ -46,13 +48,13 @@ export function FoodShelf({ recents, meals, ownFoods, ...handlers }: FoodShelfPr
             divided={index > 0}
             title={`${title} · ${kcalText(totalKcal(offers.map(({ helping }) => helping)))}`}
             detail={offers.map(({ helping }) => helping.foodName).join(' + ')}
-            trailing={<AddNowButton label={`Repeat ${title}`} onPress={() => handlers.onAdd(offers)} />}
+            trailing={<AddNowButton label={`Repeat ${title}`} onPress={() => onAdd(offers)} />}
           />
         )}
       </Shelf>
       <Shelf title="Custom foods" items={byName} shown={4}>
         {(food, index) => (
-          <OfferRow key={food.id} offer={usualOffer(food)} divided={index > 0} {...handlers}>
+          <OfferRow key={food.id} offer={usualOffer(food)} divided={index > 0} onOpen={onOpen} onAdd={onAdd}>
             <IconButton
               icon="pencil"
               tone="quiet"

@@ -5,9 +5,8 @@ import type { Instant } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
 import { EntryTimeFields } from '@/components/entries/EntryTimeFields';
 import type { EntryTime } from '@/components/entries/useEntryTime';
+import { SaveRow } from '@/components/entries/SaveRow';
 import { Sheet } from '@/components/navigation/Sheet';
-import { Button } from '@/components/ui/Button';
-import { Inline } from '@/components/ui/Layout';
 import { Segmented } from '@/components/ui/Segmented';
 import { SLOT_OPTIONS } from './words';
 
@@ -48,11 +47,11 @@ export function HelpingForm({ host, typed, tried, submit, children }: HelpingFor
     return entry && handler(entry.helping, entry.eatenAt);
   };
   const footer = (
-    <Inline align="stretch">
-      {onAddAnother && <Button flex={1} kind="partner" label="Add another" onPress={send(onAddAnother)} />}
-      {onDelete && <Button flex={0.6} kind="danger" label="Delete" onPress={onDelete} />}
-      <Button flex={1.2} label="Save" onPress={send(host.onSave)} />
-    </Inline>
+    <SaveRow
+      onSave={send(host.onSave)}
+      onDelete={onDelete}
+      onAddAnother={onAddAnother && send(onAddAnother)}
+    />
   );
   return (
     <Sheet title={host.title} onBack={host.onBack} unsaved={typed || host.unsaved} footer={footer}>

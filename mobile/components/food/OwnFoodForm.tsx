@@ -1,21 +1,21 @@
 import { readOwnFood, type OwnFoodText } from '@driver-health/core/input/ownFood';
 import type { OwnFood } from '@driver-health/core/records';
 import { useState, type ReactNode } from 'react';
-import type { Draft } from '@/components/entries/useEntryActions';
+import { SaveRow } from '@/components/entries/SaveRow';
 import { Sheet } from '@/components/navigation/Sheet';
-import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Segmented } from '@/components/ui/Segmented';
 import { Txt } from '@/components/ui/Txt';
 import { useForm } from '@/components/ui/useForm';
 import { newId } from '@/storage/newId';
+import type { RecordInput } from '@/sync/newWrites';
 import { NUTRIENTS } from './words';
 
 interface OwnFoodFormProps {
   /** The food being edited, or the name of a new one. */
   subject: OwnFood | string;
-  onSave(food: Draft<'foods'>): Promise<unknown>;
+  onSave(food: RecordInput<'foods'>): Promise<unknown>;
   onDelete?(): Promise<unknown>;
   onBack?(): void;
 }
@@ -58,12 +58,7 @@ export function OwnFoodForm({ subject, onSave, onDelete, onBack }: OwnFoodFormPr
     return onSave({ id, source: 'custom', providerId: null, ...figures, portions });
   }
 
-  const footer = (
-    <Inline align="stretch">
-      {onDelete && <Button flex={1} kind="danger" label="Delete" onPress={onDelete} />}
-      <Button flex={2} label={isNew ? 'Save food' : 'Save'} onPress={save} />
-    </Inline>
-  );
+  const footer = <SaveRow label={isNew ? 'Save food' : 'Save'} onSave={save} onDelete={onDelete} />;
   return (
     <Sheet
       title={isNew ? 'Custom food' : 'Edit custom food'}

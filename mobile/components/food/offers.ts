@@ -34,3 +34,19 @@ export function foundOffer(food: Food, query: string, recents: readonly Offer[],
   const recent = recents.find(({ helping }) => helping.foodId === food.id);
   return recent && !namesAmount ? recent : { food, helping: helpingOf(food, grams) };
 }
+
+/** What this device finds for a query: kcal-only entries logged before, then foods. */
+export function localOffers(
+  query: string,
+  own: readonly OwnFood[],
+  recents: readonly Offer[],
+  finders: Finders,
+): Offer[] {
+  const foods = finders.findFoods(query, { own, recent: recents.flatMap(({ food }) => food ?? []) });
+  return [
+    ...recents.filter(
+      ({ food, helping }) => !food && helping.foodName.toLowerCase().includes(query.toLowerCase()),
+    ),
+    ...foods.map((food) => foundOffer(food, query, recents, finders)),
+  ];
+}

@@ -1,6 +1,6 @@
 import { isWithin, LIMITS } from '@driver-health/core/limits';
 import type { Food } from '@driver-health/core/records';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useDiaryActions } from '@/context/DiaryContext';
 
 const TYPING_PAUSE_MS = 250;
@@ -16,7 +16,10 @@ export function useServerFoods(query: string): readonly Food[] {
     const pause = setTimeout(() => {
       searchFoods(query).then(
         // The driver's own foods come from this device, which knows of edits that still wait.
-        (foods) => wanted && setAnswer({ query, foods: foods.filter(({ source }) => source === 'provider') }),
+        (foods) => {
+          const tableFoods = foods.filter(({ source }) => source === 'provider');
+          if (wanted) startTransition(() => setAnswer({ query, foods: tableFoods }));
+        },
         () => undefined,
       );
     }, TYPING_PAUSE_MS);

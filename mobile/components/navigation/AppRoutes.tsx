@@ -7,6 +7,7 @@ import { DialogView } from '@/components/ui/DialogView';
 import { ToastView } from '@/components/ui/ToastView';
 import { usePalette } from '@/context/AppearanceContext';
 import { useSession } from '@/context/SessionContext';
+import { SCENES } from './scenes';
 
 /** Every route, under who may open it. The first one allowed is where a user lands. */
 export function AppRoutes(): ReactNode {
@@ -39,7 +40,14 @@ export function AppRoutes(): ReactNode {
     <View style={{ flex: 1, backgroundColor: page }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {status !== 'starting' && (
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
+        <Stack
+          screenLayout={SCENES.layout}
+          screenOptions={{
+            headerShown: false,
+            presentation: SCENES.presentation,
+            contentStyle: { backgroundColor: page },
+          }}
+        >
           {groups.map(({ open, names }) => (
             <Stack.Protected key={names[0]} guard={open}>
               {names.map((name) => (

@@ -1,9 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncMark } from '@/components/sync/SyncMark';
+import { Gradient } from '@/components/ui/Gradient';
 import { Fill } from '@/components/ui/Layout';
 import { Txt } from '@/components/ui/Txt';
 import { COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT } from '@/constants/metrics';
@@ -26,7 +25,6 @@ export function TabPage({ title, children, action, dock }: TabPageProps): ReactN
   const { top, bottom } = useSafeAreaInsets();
   const { refresh } = useDiaryActions();
   const [refreshing, setRefreshing] = useState(false);
-  const focused = useIsFocused();
   const aboveTabBar = bottom + TAB_BAR_HEIGHT + 2 * SPACE.sm;
   const barsHeight = aboveTabBar + (dock?.height ?? 0);
 
@@ -35,8 +33,7 @@ export function TabPage({ title, children, action, dock }: TabPageProps): ReactN
     void refresh().finally(() => setRefreshing(false));
   };
   return (
-    // A browser keeps tabs that are out of view in the page, where the keyboard would still reach them.
-    <View style={[styles.page, { paddingTop: top }, !focused && styles.behind]}>
+    <View style={[styles.page, { paddingTop: top }]}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={
@@ -55,9 +52,10 @@ export function TabPage({ title, children, action, dock }: TabPageProps): ReactN
         </View>
         {children}
       </ScrollView>
-      <LinearGradient
-        colors={[`${page}00`, page, page]}
-        locations={[0, 0.4, 1]}
+      <Gradient
+        from={`${page}00`}
+        to={page}
+        until={0.4}
         style={[styles.fade, { height: barsHeight + SPACE.sm }]}
       />
       {dock && <View style={[styles.column, styles.dock, { bottom: aboveTabBar }]}>{dock.view}</View>}
@@ -67,7 +65,6 @@ export function TabPage({ title, children, action, dock }: TabPageProps): ReactN
 
 const useStyles = themedSheet((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  behind: Platform.OS === 'web' ? { display: 'none' } : {},
   column: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,

@@ -10,14 +10,14 @@ import { isInRange, plusDays, type PlainDate } from '@driver-health/core/time/da
 import { dateOf } from '@driver-health/core/time/instants';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { SaveRow } from '@/components/entries/SaveRow';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateStrip } from '@/components/ui/DateStrip';
 import { Labelled } from '@/components/ui/Labelled';
-import { Inline } from '@/components/ui/Layout';
 import { Banner } from '@/components/ui/Notice';
-import { useDiaryRange } from '@/context/DiaryContext';
+import { useTimeBlocks } from '@/context/DiaryContext';
 import { newId } from '@/storage/newId';
 import { countText, dateText, durationText } from '@/utils/format';
 import { BLOCK_LOOKS, entryName } from './blockLooks';
@@ -47,7 +47,7 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
   const [tried, setTried] = useState(false);
 
   const reach = copyRange(day);
-  const nearby = useDiaryRange({ from: plusDays(reach.from, -1), to: plusDays(reach.to, 1) }).timeBlocks;
+  const nearby = useTimeBlocks({ from: plusDays(reach.from, -1), to: plusDays(reach.to, 1) });
   const others = [...new Set([...nearby, ...occasion.blocks])].filter(({ id }) => !ids.includes(id));
   const actions = useBlockActions(kind, stored, others);
 
@@ -68,24 +68,20 @@ export function BlockForm({ kind, occasion, stored }: BlockFormProps): ReactNode
   ).filter((entry) => dayOfSpan(kind, extentOf(entry)) === day);
   const isEdit = stored.length > 0;
 
-  function save(): Promise<void> | undefined {
-    setTried(true);
-    if (!blocks || refusal) return undefined;
-    // What is saved must not change under the thumb when the diary does.
+  async function save(): Promise<void> {
+    if (!blocks || refusal) return setTried(true);
+    const text = many ? `${many} saved` : `${entryName(kind, blocks)} saved for ${dateText(day)}`;
+    await actions.save(blocks, copies.flat(), text);
+    // If the form is still open, a second try must save the same times, whatever the diary now suggests.
     draft.setTexts(draft.texts);
     draft.setDay(day);
-    const text = many ? `${many} saved` : `${entryName(kind, blocks)} saved for ${dateText(day)}`;
-    return actions.save(blocks, copies.flat(), text);
   }
 
   const saveLabel = many ? `Save ${many}` : valid ? `Save · ${durationText(totalMinutes(valid))}` : 'Save';
   const footer = (
     <>
       {refusal && <Banner tone="error" text={refusal.message} />}
-      <Inline align="stretch">
-        {isEdit && <Button kind="danger" label="Delete" flex={1} onPress={actions.remove} />}
-        <Button label={saveLabel} flex={2} onPress={save} />
-      </Inline>
+      <SaveRow label={saveLabel} onSave={save} onDelete={isEdit ? actions.remove : undefined} />
     </>
   );
   const week = (

@@ -2,11 +2,12 @@ import type { BlockKind } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
 import { inSafeOrder } from '@driver-health/core/rules/blockCopies';
 import { blockConflict, type Span } from '@driver-health/core/rules/blocks';
-import { useEntryActions, type Draft } from '@/components/entries/useEntryActions';
+import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useDiaryActions } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';
 import { useToaster } from '@/context/ToasterContext';
 import { newId } from '@/storage/newId';
+import type { RecordInput } from '@/sync/newWrites';
 import { entryName } from './blockLooks';
 import { useNightShiftOffer } from './useNightShiftOffer';
 
@@ -28,7 +29,7 @@ export function useBlockActions(
   const { showFailure } = useToaster();
   const offerNightSetting = useNightShiftOffer();
 
-  async function replaceStored(drafts: Draft<'time-blocks'>[], text: string): Promise<boolean> {
+  async function replaceStored(drafts: RecordInput<'time-blocks'>[], text: string): Promise<boolean> {
     const dropped = stored.filter(({ id }) => !drafts.some((draft) => draft.id === id));
     for (const { id } of dropped) await remove('time-blocks', id);
     return commitDrafts('time-blocks', inSafeOrder(drafts, stored), {

@@ -23,11 +23,6 @@ export function EnergyCard({ entries, target }: { entries: DayEntries; target: n
   const expenditure = totalKcal(entries.activities);
   const balance = target === null ? null : energyBalance(entries, target);
   const surplus = target !== null && energyVerdict(intake - expenditure, target) === 'surplus';
-  const lines = [
-    { label: 'Intake', kcal: intake },
-    { label: 'Expenditure', kcal: expenditure },
-    ...(target === null ? [] : [{ label: 'Target', kcal: target }]),
-  ];
 
   return (
     <Card>
@@ -39,37 +34,45 @@ export function EnergyCard({ entries, target }: { entries: DayEntries; target: n
               {balance > 0 ? `${kcalText(balance)} over` : `${kcalText(-balance)} left`}
             </Txt>
           )}
-          {lines.map(({ label, kcal }) => (
-            <Inline
-              key={label}
-              wrap
-              gap="xs"
-              accessible
-              role="group"
-              aria-label={`${label}: ${kcalText(kcal)}`}
-              style={styles.line}
-            >
-              <Txt variant="caption">{label}</Txt>
-              <Txt variant="label">{kcalText(kcal)}</Txt>
-            </Inline>
-          ))}
+          <EnergyLine label="Intake" kcal={intake} />
+          <EnergyLine label="Expenditure" kcal={expenditure} />
+          {target !== null && <EnergyLine label="Target" kcal={target} />}
         </Column>
       </Inline>
       {entries.foodLogs.length > 0 && (
         <Inline wrap style={styles.nutrients}>
-          {NUTRIENTS.map(({ key, label, hue }) => {
-            const grams = `${roundHalfUp(nutrientGrams(entries.foodLogs, key))} g`;
-            return (
-              <Inline key={key} gap="xs" accessible role="group" aria-label={`${label}: ${grams}`}>
-                <View style={[styles.dot, { backgroundColor: palette[hue] }]} />
-                <Txt variant="caption">{label}</Txt>
-                <Txt variant="label">{grams}</Txt>
-              </Inline>
-            );
-          })}
+          {NUTRIENTS.map(({ key, label, hue }) => (
+            <NutrientLine
+              key={key}
+              label={label}
+              color={palette[hue]}
+              grams={nutrientGrams(entries.foodLogs, key)}
+            />
+          ))}
         </Inline>
       )}
     </Card>
+  );
+}
+
+function EnergyLine({ label, kcal }: { label: string; kcal: number }): ReactNode {
+  const text = kcalText(kcal);
+  return (
+    <Inline wrap gap="xs" accessible role="group" aria-label={`${label}: ${text}`} style={styles.line}>
+      <Txt variant="caption">{label}</Txt>
+      <Txt variant="label">{text}</Txt>
+    </Inline>
+  );
+}
+
+function NutrientLine({ label, color, grams }: { label: string; color: string; grams: number }): ReactNode {
+  const text = `${roundHalfUp(grams)} g`;
+  return (
+    <Inline gap="xs" accessible role="group" aria-label={`${label}: ${text}`}>
+      <View style={[styles.dot, { backgroundColor: color }]} />
+      <Txt variant="caption">{label}</Txt>
+      <Txt variant="label">{text}</Txt>
+    </Inline>
   );
 }
 

@@ -1,8 +1,9 @@
 import { MEAL_SLOTS } from '@driver-health/core/choices';
+import type { Activity, FoodLog } from '@driver-health/core/records';
 import { totalKcal, type DayEntries } from '@driver-health/core/rules/dayTotals';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { clockOf } from '@driver-health/core/time/instants';
-import { useRouter, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SLOT_NAMES } from '@/components/food/words';
@@ -15,91 +16,105 @@ import { SPACE } from '@/constants/metrics';
 import { durationText, kcalText } from '@/utils/format';
 import { dayParams } from './dayParams';
 
-/** A card for each meal and one for activity, which together list every entry of the day. */
-export function EntryCards({
-  entries,
-  day,
-  today,
-}: {
-  entries: DayEntries;
+interface Days {
   day: PlainDate;
   today: PlainDate;
-}): ReactNode {
-  const router = useRouter();
-  const edit = (pathname: '/edit-food' | '/add-activity', id: string) => (): void =>
-    router.navigate({ pathname, params: { id, date: day } });
+}
+
+// Each row and header is a component with plain props, so that a save draws only what it changed.
+
+/** A card for each meal and one for activity, which together list every entry of the day. */
+export function EntryCards({
+  entries: { foodLogs, activities },
+  day,
+  today,
+}: Days & { entries: DayEntries }): ReactNode {
   return (
     <>
       {MEAL_SLOTS.map((meal) => {
-        const logs = entries.foodLogs.filter((log) => log.meal === meal);
+        const logs = foodLogs.filter((log) => log.meal === meal);
         return (
-          <EntryCard
-            key={meal}
-            title={SLOT_NAMES[meal]}
-            entries={logs}
-            addAt={{ pathname: '/add-food', params: { ...dayParams(day, today), meal } }}
-          >
-            {logs.map(({ id, foodName, eatenAt, grams, kcal }) => (
-              <Row
-                key={id}
-                divided
-                title={foodName}
-                detail={grams === null ? clockOf(eatenAt) : `${clockOf(eatenAt)} · ${grams} g`}
-                value={kcalText(kcal)}
-                onPress={edit('/edit-food', id)}
-              />
+          <Card key={meal} flush testID={`${meal}-card`}>
+            <CardHeader meal={meal} kcal={kcalIn(logs)} day={day} today={today} />
+            {logs.map((log) => (
+              <FoodRow key={log.id} log={log} day={day} />
             ))}
-          </EntryCard>
+          </Card>
         );
       })}
-      <EntryCard
-        title="Activity"
-        entries={entries.activities}
-        addAt={{ pathname: '/add-activity', params: dayParams(day, today) }}
-      >
-        {entries.activities.map(({ id, type, doneAt, minutes, kcal }) => (
-          <Row
-            key={id}
-            divided
-            title={type}
-            detail={`${clockOf(doneAt)} · ${durationText(minutes)}`}
-            value={kcalText(kcal)}
-            valueTone="accent"
-            onPress={edit('/add-activity', id)}
-          />
+      <Card flush testID="activity-card">
+        <CardHeader kcal={kcalIn(activities)} day={day} today={today} />
+        {activities.map((activity) => (
+          <ActivityRow key={activity.id} activity={activity} day={day} />
         ))}
-      </EntryCard>
+      </Card>
     </>
   );
 }
 
-interface EntryCardProps {
-  title: string;
-  entries: readonly { kcal: number }[];
-  addAt: Href;
-  children: ReactNode;
+const kcalIn = (entries: readonly { kcal: number }[]): number | null =>
+  entries.length > 0 ? totalKcal(entries) : null;
+
+/** Without a meal, it heads the activities. */
+function CardHeader({
+  meal,
+  kcal,
+  day,
+  today,
+}: Days & { meal?: FoodLog['meal']; kcal: number | null }): ReactNode {
+  const title = meal ? SLOT_NAMES[meal] : 'Activity';
+  const add = (): void =>
+    router.navigate({
+      pathname: meal ? '/add-food' : '/add-activity',
+      params: { ...dayParams(day, today), ...(meal && { meal }) },
+    });
+  return (
+    <Inline style={styles.header}>
+      <Fill style={styles.titles}>
+        <Txt variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Txt>
+        {kcal !== null && <Txt variant="caption">{kcalText(kcal)}</Txt>}
+      </Fill>
+      <IconButton icon="add-circle-outline" size={30} label={`Add to ${title}`} onPress={add} />
+    </Inline>
+  );
 }
 
-function EntryCard({ title, entries, addAt, children }: EntryCardProps): ReactNode {
-  const router = useRouter();
+function FoodRow({
+  log: { id, foodName, eatenAt, grams, kcal },
+  day,
+}: {
+  log: FoodLog;
+  day: PlainDate;
+}): ReactNode {
   return (
-    <Card flush testID={`${title.toLowerCase()}-card`}>
-      <Inline style={styles.header}>
-        <Fill style={styles.titles}>
-          <Txt variant="heading" role="heading" aria-level={2}>
-            {title}
-          </Txt>
-          {entries.length > 0 && <Txt variant="caption">{kcalText(totalKcal(entries))}</Txt>}
-        </Fill>
-        <IconButton
-          icon="add-circle-outline"
-          size={30}
-          label={`Add to ${title}`}
-          onPress={() => router.navigate(addAt)}
-        />
-      </Inline>
-      {children}
-    </Card>
+    <Row
+      divided
+      title={foodName}
+      detail={grams === null ? clockOf(eatenAt) : `${clockOf(eatenAt)} · ${grams} g`}
+      value={kcalText(kcal)}
+      onPress={() => router.navigate({ pathname: '/edit-food', params: { id, date: day } })}
+    />
+  );
+}
+
+function ActivityRow({
+  activity: { id, type, doneAt, minutes, kcal },
+  day,
+}: {
+  activity: Activity;
+  day: PlainDate;
+}): ReactNode {
+  return (
+    <Row
+      divided
+      title={type}
+      detail={`${clockOf(doneAt)} · ${durationText(minutes)}`}
+      value={kcalText(kcal)}
+      valueTone="accent"
+      onPress={() => router.navigate({ pathname: '/add-activity', params: { id, date: day } })}
+    />
   );
 }
 

@@ -7,12 +7,13 @@ import { useState, type ReactNode } from 'react';
 import { DailyTipCard } from '@/components/coach/DailyTipCard';
 import { RangeGap } from '@/components/entries/RangeGap';
 import { useDiaryToday } from '@/components/entries/useDiaryToday';
+import { useFindersAhead } from '@/components/entries/useFinders';
 import { TabPage } from '@/components/navigation/TabPage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateStrip } from '@/components/ui/DateStrip';
 import { Banner, EmptyNote } from '@/components/ui/Notice';
-import { useDiaryRange, useProfile, useWeighings } from '@/context/DiaryContext';
+import { useDiaryRange, useProfile, useTimeBlocks, useWeighings } from '@/context/DiaryContext';
 import { DayFacts } from './DayFacts';
 import { EnergyCard } from './EnergyCard';
 import { EntryCards } from './EntryCards';
@@ -23,6 +24,7 @@ const LOOK_BACK_DAYS = 28;
 
 export function Today(): ReactNode {
   const { now, today } = useDiaryToday();
+  useFindersAhead();
   // A day picked yesterday is forgotten, so that a new day's entries never land on it.
   const [picked, setPicked] = useState<{ day: PlainDate; on: PlainDate } | null>(null);
   const day = picked?.on === today ? picked.day : today;
@@ -32,8 +34,9 @@ export function Today(): ReactNode {
   const target = targetOn(profile, useWeighings(), day);
   const dayRange = { from: day, to: day };
   const { status } = useDiaryRange(dayRange);
-  const nearby = useDiaryRange({ from: plusDays(day, -LOOK_BACK_DAYS), to: plusDays(day, 1) });
-  const { timeBlocks } = nearby;
+  // An entry of a night shift can lie on the date after its diary day.
+  const nearby = useDiaryRange({ from: day, to: plusDays(day, 1) });
+  const timeBlocks = useTimeBlocks({ from: plusDays(day, -LOOK_BACK_DAYS), to: plusDays(day, 1) });
   const entries = entriesOn(day, nearby, { nightShiftAsOneDay: profile.nightShiftAsOneDay, timeBlocks });
   const hasEntries = entries.foodLogs.length + entries.activities.length > 0;
   const hasBlocks = timeBlocks.some((block) => touchesRange('time-blocks', block, dayRange));

@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CORNER, SHADOW, SPACE } from '@/constants/metrics';
 import { themedSheet, usePalette } from '@/context/AppearanceContext';
+import { Gradient } from './Gradient';
 import { Txt } from './Txt';
 
 interface CardProps extends ViewProps {
@@ -16,7 +16,7 @@ export function Card({ children, eyebrow, flush, style, ...view }: CardProps): R
   const { cardTop, cardBottom } = usePalette();
   return (
     <View style={[styles.card, !flush && styles.padded, style]} {...view}>
-      <LinearGradient colors={[cardTop, cardBottom]} style={styles.sheen} />
+      <Gradient from={cardTop} to={cardBottom} style={styles.sheen} />
       {eyebrow !== undefined && (
         <Txt variant="eyebrow" role="heading" aria-level={2} style={flush && styles.flushEyebrow}>
           {eyebrow}

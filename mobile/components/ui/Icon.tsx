@@ -1,21 +1,33 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import type { Tone } from '@/constants/palette';
-import { usePalette } from '@/context/AppearanceContext';
+import { FACE } from '@/constants/type';
+import { useToneStyles } from './useToneStyles';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof GLYPHS;
 
-/** Decoration only: the control around it carries the label. */
-export function Icon({
-  name,
-  size = 20,
-  tone = 'quiet',
-}: {
+interface IconProps {
   name: IconName;
   size?: number;
   tone?: Tone;
-}): ReactNode {
+}
+
+/**
+ * Decoration only: the control around it carries the label.
+ * The font loads with the others, where the library's component would draw every icon twice to wait for it.
+ */
+export function Icon({ name, size = 20, tone = 'quiet' }: IconProps): ReactNode {
+  const tones = useToneStyles();
   return (
-    <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden style={{ minWidth: size }} />
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, tones[tone], { fontSize: size, minWidth: size }]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: FACE.icons, userSelect: 'none' } });

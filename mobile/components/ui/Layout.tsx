@@ -7,7 +7,7 @@ interface SpacedProps extends ViewProps {
 }
 
 export function Column({ gap = 'sm', style, ...view }: SpacedProps): ReactNode {
-  return <View style={[{ gap: SPACE[gap] }, style]} {...view} />;
+  return <View style={[gaps[gap], style]} {...view} />;
 }
 
 interface InlineProps extends SpacedProps {
@@ -16,12 +16,7 @@ interface InlineProps extends SpacedProps {
 }
 
 export function Inline({ gap = 'sm', wrap, align = 'center', style, ...view }: InlineProps): ReactNode {
-  return (
-    <View
-      style={[styles.inline, wrap && styles.wrap, { gap: SPACE[gap], alignItems: align }, style]}
-      {...view}
-    />
-  );
+  return <View style={[styles.inline, wrap && styles.wrap, gaps[gap], styles[align], style]} {...view} />;
 }
 
 /** Takes the free width of a row, and lets its text wrap. */
@@ -29,8 +24,16 @@ export function Fill({ style, ...view }: ViewProps): ReactNode {
   return <View style={[styles.fill, style]} {...view} />;
 }
 
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
+
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row' },
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },
 });

@@ -41,7 +41,7 @@ function ToastCard({ toast: { text, note, action, tone = 'done' } }: { toast: Sh
   const lingers = action !== undefined || tone === 'error';
 
   useEffect(() => {
-    Animated.spring(drop, { toValue: 0, speed: 24, useNativeDriver: Platform.OS !== 'web' }).start();
+    Animated.timing(drop, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [drop]);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken);

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { TEXT_LOOKS, type TextVariant } from '@/constants/type';
-import { usePalette } from '@/context/AppearanceContext';
 import { fontStyle } from '@/utils/fontStyle';
+import { useToneStyles } from './useToneStyles';
 
 interface TxtProps extends TextProps {
   variant?: TextVariant;
@@ -14,7 +14,7 @@ interface TxtProps extends TextProps {
 }
 
 export function Txt({ variant = 'body', tone, centered, maxScale, style, ...text }: TxtProps): ReactNode {
-  const palette = usePalette();
+  const tones = useToneStyles();
   const look = TEXT_LOOKS[variant];
   const quietByDefault = variant === 'caption' || variant === 'eyebrow';
   return (
@@ -25,7 +25,7 @@ export function Txt({ variant = 'body', tone, centered, maxScale, style, ...text
         maxScale !== undefined && fontStyle({ ...look, maxScale }),
         variant === 'eyebrow' && styles.eyebrow,
         centered && styles.centered,
-        { color: palette[tone ?? (quietByDefault ? 'quiet' : 'ink')] },
+        tones[tone ?? (quietByDefault ? 'quiet' : 'ink')],
         style,
       ]}
       {...text}

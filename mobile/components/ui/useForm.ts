@@ -7,7 +7,7 @@ export interface Form<D> {
   draft: D;
   /** Whether anything differs from how the form opened. */
   changed: boolean;
-  /** Whether saving has been tried, after which every error shows. */
+  /** Whether a save has met an error, after which every error shows. */
   tried: boolean;
   set(change: Partial<D>): void;
   /** Props for a text field. Its error shows once the field was left or saving was tried. */
@@ -43,9 +43,11 @@ export function useForm<D extends Record<string, unknown>>(initial: D | (() => D
         setFaulted((others) => ({ ...others, [name]: error !== undefined && draft[name] !== '' })),
     }),
     submit<R extends Record<string, Reading<unknown>>>(readings: R) {
-      setTried(true);
       const entries = Object.entries(readings);
-      if (entries.some(([, reading]) => reading.error !== undefined)) return null;
+      if (entries.some(([, reading]) => reading.error !== undefined)) {
+        setTried(true);
+        return null;
+      }
       return Object.fromEntries(entries.map(([name, reading]) => [name, reading.value])) as Values<R>;
     },
   };

@@ -6,6 +6,7 @@ import { STEP_KG, steppedKg, weighingDateProblem } from '@driver-health/core/rul
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { SaveRow } from '@/components/entries/SaveRow';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
 import { DateStrip } from '@/components/ui/DateStrip';
@@ -74,10 +75,7 @@ export function WeightForm({ stored, day, today }: WeightFormProps): ReactNode {
         />
         {stepper(1)}
       </Inline>
-      <Inline align="stretch">
-        {stored && <Button kind="danger" label="Delete" flex={1} onPress={actions.remove} />}
-        <Button label="Save" flex={2} onPress={save} />
-      </Inline>
+      <SaveRow onSave={save} onDelete={stored ? actions.remove : undefined} />
     </>
   );
   const chart = (

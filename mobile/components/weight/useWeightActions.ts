@@ -1,12 +1,13 @@
 import type { Weighing } from '@driver-health/core/records';
-import { useEntryActions, type Draft } from '@/components/entries/useEntryActions';
+import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useWeighings } from '@/context/DiaryContext';
+import type { RecordInput } from '@/sync/newWrites';
 import { kgText } from '@/utils/format';
 import { useWeightQuestion } from './useWeightQuestion';
 
 interface WeightActions {
   /** Asks first about a taken date or a jump, in one question. */
-  save(weighing: Draft<'weights'>): Promise<void>;
+  save(weighing: RecordInput<'weights'>): Promise<void>;
   remove(): Promise<void>;
 }
 

@@ -1,8 +1,8 @@
 import type { Weighing } from '@driver-health/core/records';
 import { kgChange, weighingChecks } from '@driver-health/core/rules/weightTrend';
-import type { Draft } from '@/components/entries/useEntryActions';
 import { useWeighings } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';
+import type { RecordInput } from '@/sync/newWrites';
 import { dateText, kgText } from '@/utils/format';
 
 function jumpText(kg: number, from: Weighing): string {
@@ -11,7 +11,9 @@ function jumpText(kg: number, from: Weighing): string {
 }
 
 /** Asks about a taken date or a jump, in one question. Gives the weighing to save, or null. */
-export function useWeightQuestion(): (weighing: Draft<'weights'>) => Promise<Draft<'weights'> | null> {
+export function useWeightQuestion(): (
+  weighing: RecordInput<'weights'>,
+) => Promise<RecordInput<'weights'> | null> {
   const weighings = useWeighings();
   const { confirm } = useDialog();
 
