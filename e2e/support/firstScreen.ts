@@ -12,7 +12,7 @@ export async function firstScreenKb(page) {
   // The other screens and the food table follow on timers of 2 s, and a slow machine must not count them.
   await page.addInitScript(() => {
     const soon = setTimeout;
-    window.setTimeout = (run, ms, ...rest) => (ms >= 2000 ? 0 : soon(run, ms, ...rest));
+    Object.assign(window, { setTimeout: (run, ms, ...rest) => (ms >= 2000 ? 0 : soon(run, ms, ...rest)) });
   });
   await page.goto('about:blank');
   page.on('request', note);

@@ -1,3 +1,4 @@
+import { checksumOf } from '@driver-health/core/checksum';
 import type { Page } from './pages';
 
 /** Android reads at most about 2 MB a value, and a character takes up to three bytes. */
@@ -7,12 +8,9 @@ const CHECKSUM_CHARS = 8;
 
 type Table = [complete: boolean, fields: string[], rows: unknown[][]];
 
-/** FNV-1a. It spots any damage without a schema library having to load before the first screen. */
+/** It spots damage without a schema library having to load before the first screen. */
 function checksum(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++)
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  return (hash >>> 0).toString(16).padStart(CHECKSUM_CHARS, '0');
+  return checksumOf(text).toString(16).padStart(CHECKSUM_CHARS, '0');
 }
 
 /** A checksum, then a table that names its fields once, which halves the size. */

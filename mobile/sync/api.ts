@@ -1,5 +1,6 @@
 import type { ContentType } from '@driver-health/core/choices';
 import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
+import { listTag } from '@driver-health/core/listTag';
 import type { Content, ContentMark, Food, Profile } from '@driver-health/core/records';
 import {
   accountDeletionSchema,
@@ -22,6 +23,7 @@ import { profileSchema, type ProfileChange } from '@driver-health/core/schemas/p
 import type { DateRange } from '@driver-health/core/time/dates';
 import { z } from 'zod';
 import { checked, exchange, type ApiRequest, type Transport } from './exchange';
+import { isRefusal } from './failure';
 
 export interface Credentials {
   email: string;
@@ -45,7 +47,8 @@ export interface Api {
   deleteAccount(password: string): Promise<void>;
   profile(): Promise<Profile>;
   changeProfile(change: ProfileChange): Promise<Profile>;
-  list<C extends Collection>(collection: C, range?: DateRange): Promise<RecordOf[C][]>;
+  /** `held` is the list as this device has it, and is given back if the server's is the same. */
+  list<C extends Collection>(collection: C, range?: DateRange, held?: RecordOf[C][]): Promise<RecordOf[C][]>;
   create<C extends Collection>(collection: C, record: RecordOf[C] & Consents): Promise<RecordOf[C]>;
   update<C extends Collection>(collection: C, record: RecordOf[C] & Consents): Promise<RecordOf[C]>;
   remove(collection: Collection, id: string): Promise<void>;
@@ -81,6 +84,15 @@ function storedSchema<C extends Collection>(collection: C): z.ZodType<RecordOf[C
   return stored as z.ZodType as z.ZodType<RecordOf[C]>;
 }
 
+/** The record that a 409 names is kept on the device like any other, so it is read like any other. */
+function readingConflict(collection: Collection): (error: unknown) => never {
+  return (error) => {
+    if (isRefusal(error, 409))
+      error.detail.conflict = storedSchema(collection).safeParse(error.detail.conflict).data;
+    throw error;
+  };
+}
+
 export function createApi(transport: Transport, token?: string): Api {
   const call = <T = void>(request: ApiRequest, shape?: z.ZodType<T>): Promise<T> =>
     exchange(transport, { ...request, token }, shape);
@@ -104,14 +116,15 @@ export function createApi(transport: Transport, token?: string): Api {
     profile: () => call({ method: 'GET', path: '/profile' }, profileSchema),
     changeProfile: (change) => put('/profile', change, profileSchema),
 
-    list: (collection, range) =>
-      list(
-        `/${collection}`,
-        storedSchema(collection),
-        range ? { query: { ...range } } : { timeoutMs: WHOLE_LIST_TIMEOUT_MS },
-      ),
-    create: (collection, record) => post(`/${collection}`, record, storedSchema(collection)),
-    update: (collection, record) => put(`/${collection}/${record.id}`, record, storedSchema(collection)),
+    list: async (collection, range, held = []) =>
+      (await list(`/${collection}`, storedSchema(collection), {
+        ...(range ? { query: { ...range } } : { timeoutMs: WHOLE_LIST_TIMEOUT_MS }),
+        ifNoneMatch: held.length > 0 ? listTag(held) : undefined,
+      })) ?? held,
+    create: (collection, record) =>
+      post(`/${collection}`, record, storedSchema(collection)).catch(readingConflict(collection)),
+    update: (collection, record) =>
+      put(`/${collection}/${record.id}`, record, storedSchema(collection)).catch(readingConflict(collection)),
     remove: (collection, id) => call({ method: 'DELETE', path: `/${collection}/${id}` }),
     searchFoods: (q) => list('/foods', foodSchema, { query: { q }, timeoutMs: SEARCH_TIMEOUT_MS }),
 

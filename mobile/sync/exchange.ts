@@ -9,6 +9,7 @@ export interface ApiRequest {
   body?: object;
   token?: string;
   timeoutMs?: number;
+  ifNoneMatch?: string;
 }
 
 export interface ApiReply {
@@ -39,7 +40,7 @@ function failureOf({ status, body, retryAfter }: ApiReply): ApiFailure {
   return new ApiFailure(status === 401 ? 'unauthorized' : 'refused', detail, status);
 }
 
-/** Resolves only with a success in the API's own shape. Without a shape, that is a 204. */
+/** Resolves only with a success in the API's own shape. Without a shape, that is a 204. A 304 gives `undefined`. */
 export async function exchange<T = void>(
   transport: Transport,
   request: ApiRequest,
@@ -48,7 +49,8 @@ export async function exchange<T = void>(
   const reply = await transport(request).catch(() => {
     throw unreachable();
   });
-  if (!shape && reply.status === 204) return undefined as T;
+  if ((!shape && reply.status === 204) || (request.ifNoneMatch && reply.status === 304))
+    return undefined as T;
   const answer = reply.status < 300 ? shape?.safeParse(reply.body) : undefined;
   if (answer?.success) return answer.data;
   throw failureOf(reply);

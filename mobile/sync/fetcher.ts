@@ -15,18 +15,13 @@ import { sortedMarks } from './contentViews';
 import type { Link } from './link';
 import type { LocalCopy } from './localCopy';
 import { standingOf } from './profileViews';
-import { monthStatus } from './recordViews';
+import { monthStatus, storedRecords } from './recordViews';
 import { afterList, afterReplacing } from './revisions';
 import { todayIn, type Cancel, type Surroundings } from './surroundings';
 
 const WAITS = { firstMs: 5000, longestMs: 300_000 };
 
 type Revise = (shelves: Shelves) => PageChange[];
-
-async function listed(api: Api, collection: Collection, range?: DateRange): Promise<Revise> {
-  const records = await api.list(collection, range);
-  return (shelves) => afterList(shelves, collection, records, range);
-}
 
 /** Keeps the pages up to date with the server. */
 export class Fetcher {
@@ -87,7 +82,7 @@ export class Fetcher {
     await this.copy.revisePages((shelves) => afterReplacing(shelves, 'profile', [profile]));
     await this.fetchAndStore((api) => [
       api.marks().then((marks) => (shelves: Shelves) => afterReplacing(shelves, 'marks', sortedMarks(marks))),
-      ...(this.hasDiary ? [listed(api, 'weights'), listed(api, 'foods')] : []),
+      ...(this.hasDiary ? [this.listed(api, 'weights'), this.listed(api, 'foods')] : []),
     ]);
     const thisMonth = monthOf(todayIn(this.around));
     await this.fetchMonths([
@@ -106,9 +101,18 @@ export class Fetcher {
       let last = first;
       while (due.includes(plusMonths(last, 1))) last = plusMonths(last, 1);
       const range = { from: rangeOfMonth(first).from, to: rangeOfMonth(last).to };
-      await this.fetchAndStore((api) => MONTHLY.map((collection) => listed(api, collection, range)));
+      await this.fetchAndStore((api) => MONTHLY.map((collection) => this.listed(api, collection, range)));
       monthsIn(range).forEach((month) => this.fresh.add(month));
     }
+  }
+
+  private async listed(api: Api, collection: Collection, range?: DateRange): Promise<Revise> {
+    const records = await api.list(
+      collection,
+      range,
+      storedRecords(this.copy.state.get(), collection, range),
+    );
+    return (shelves) => afterList(shelves, collection, records, range);
   }
 
   private async fetchAndStore(requests: (api: Api) => Promise<Revise>[]): Promise<void> {

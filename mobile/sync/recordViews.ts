@@ -98,7 +98,7 @@ export function allRecords<C extends Collection>(state: DiaryState, collection: 
 function wholeShelf<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
   const shelf = (shelfOf(state.shelves, collection) ?? NO_PAGES) as Shelf<RecordOf[C]>;
   if (!sortedShelves.has(shelf)) {
-    sortedShelves.set(shelf, sorted(collection, distinct(Object.values(shelf).flatMap(({ rows }) => rows))));
+    sortedShelves.set(shelf, sorted(collection, storedRecords(state, collection)));
   }
   const stored = sortedShelves.get(shelf) as readonly RecordOf[C][];
   const records = overlaid(collection, stored, state.outbox);
@@ -116,15 +116,28 @@ export function findRecord<C extends Collection>(
   return overlaid(collection, stored, state.outbox).find((record) => record.id === id);
 }
 
+/** The server's records as last seen, without the waiting writes. Only monthly collections take a range. */
+export function storedRecords<C extends Collection>(
+  state: DiaryState,
+  collection: C,
+  range?: DateRange,
+): RecordOf[C][] {
+  const shelf = (shelfOf(state.shelves, collection) ?? NO_PAGES) as Shelf<RecordOf[C]>;
+  if (!range) return distinct(Object.values(shelf).flatMap(({ rows }) => rows));
+  const rows = monthsIn(range).flatMap((month) => shelf[month]?.rows ?? []);
+  return distinct(rows.filter((record) => touchesRange(collection, record, range)));
+}
+
 export function recordsIn<C extends MonthlyCollection>(
   state: DiaryState,
   collection: C,
   range: DateRange,
 ): RecordOf[C][] {
-  const shelf = shelfOf(state.shelves, collection) as Shelf<RecordOf[C]> | undefined;
-  const isInRange = (record: RecordOf[C]): boolean => touchesRange(collection, record, range);
-  const stored = distinct(monthsIn(range).flatMap((month) => shelf?.[month]?.rows.filter(isInRange) ?? []));
-  return sorted(collection, overlaid(collection, stored, state.outbox).filter(isInRange));
+  const records = overlaid(collection, storedRecords(state, collection, range), state.outbox);
+  return sorted(
+    collection,
+    records.filter((record) => touchesRange(collection, record, range)),
+  );
 }
 
 export function monthStatus({ shelves, unread, missed, account }: DiaryState, month: Month): LoadStatus {

@@ -10,7 +10,8 @@ const TIMEOUT_MS = 15_000;
 const bearer = (token?: string): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
-export const transport: Transport = async ({ method, path, query, body, token, timeoutMs = TIMEOUT_MS }) => {
+export const transport: Transport = async (request) => {
+  const { method, path, query, body, token, ifNoneMatch, timeoutMs = TIMEOUT_MS } = request;
   const { status, data, headers } = await axios.request<unknown>({
     baseURL: serverAddress(),
     url: path,
@@ -18,7 +19,11 @@ export const transport: Transport = async ({ method, path, query, body, token, t
     params: query,
     data: body,
     // Without a body, Android's client would still name a content type, which the server cannot read.
-    headers: { ...bearer(token), 'Content-Type': body ? 'application/json' : false },
+    headers: {
+      ...bearer(token),
+      'Content-Type': body ? 'application/json' : false,
+      'If-None-Match': ifNoneMatch ?? false,
+    },
     timeout: timeoutMs,
     validateStatus: null,
   });

@@ -55,6 +55,28 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
     return { api: createApi(backend.transport, token), email, token, profile };
   }
 
+  test.for([
+    ['weights', weighing(80, '2025-03-11'), weighing(81, '2025-03-12')],
+    ['food-logs', meal('Soup'), meal('Tea')],
+    ['foods', ownFood(), ownFood()],
+  ])(
+    'a list of %s is sent again only if it differs from the one held',
+    async ([collection, first, second]) => {
+      const { api } = await enter();
+      const held = [await api.create(collection, version(first))];
+      expect(await api.list(collection, undefined, held)).toBe(held);
+
+      const edited = await api.update(collection, version(first, 1));
+      expect(await api.list(collection, undefined, held)).toEqual([edited]);
+      const added = await api.create(collection, version(second, 2));
+      const both = [added, edited];
+      expect(await api.list(collection, undefined, [edited])).toHaveLength(2);
+      expect(await api.list(collection, undefined, both)).toBe(both);
+      await api.remove(collection, first.id);
+      expect(await api.list(collection, undefined, both)).toEqual([added]);
+    },
+  );
+
   test('registration, sign-in and sign-out', async () => {
     const { api, email, profile } = await enter();
     expect(profile).toMatchObject({

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { diaryRange } from '@/sync/recordViews';
 import { stableView } from '@/sync/sameValue';
 import { FakeApi, PASSWORD } from '../support/fakeApi';
-import { block, meal, ownFood } from './support/entries';
+import { block, meal, ownFood, weighing } from './support/entries';
 import { calls, driverWithPhone, heard, mealsOn, names, signedInPhone } from './support/onFake';
 import { Phone, TODAY } from './support/Phone';
 
@@ -30,6 +30,43 @@ test('a new phone gets 13 months and the custom foods, and fetches older months 
   await phone.actions.refresh();
   expect(phone.range('2024-02-29')).toMatchObject({ status: 'ready', foodLogs: [{ foodName: 'Older' }] });
   expect(phone.store.keys('2024-02')).toEqual([]);
+});
+
+test("a refresh downloads no record again, even after a restart or the phone's own writes", async () => {
+  const { api, driver, phone } = await driverWithPhone();
+  await phone.actions.save('weights', weighing(79, TODAY));
+  await phone.actions.save('food-logs', meal('Soup'));
+  await phone.pass();
+  await phone.start();
+
+  const downloaded = [];
+  api.disturb('GET', Infinity, (answer) => {
+    const reply = answer();
+    if (Array.isArray(reply.body)) downloaded.push(...reply.body.map(({ kg, foodName }) => kg ?? foodName));
+    return reply;
+  });
+  await phone.pass();
+  expect(calls(api, 'GET /weights')).toHaveLength(3);
+  expect(downloaded).toEqual([]);
+
+  driver.add('food-logs', meal('From the other phone'));
+  await phone.actions.refresh();
+  expect(downloaded.sort()).toEqual(['From the other phone', 'Soup']);
+  expect(mealsOn(phone).sort()).toEqual(['From the other phone', 'Soup']);
+});
+
+test('screens hear once of writes that are made together, even if the work fails', async () => {
+  const { phone } = await driverWithPhone();
+  const updates = heard(phone.diary.copy.state);
+  const work = phone.actions.together(async () => {
+    await phone.actions.save('food-logs', meal('Soup'));
+    await phone.actions.save('food-logs', meal('Tea'));
+    expect(updates).toHaveLength(0);
+    throw new Error('The third failed');
+  });
+  await expect(work).rejects.toThrow('The third failed');
+  expect(updates).toHaveLength(1);
+  expect(mealsOn(phone).sort()).toEqual(['Soup', 'Tea']);
 });
 
 test('an account made on this device is known to be empty, even if the signal goes at once', async () => {

@@ -5,7 +5,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { idParams, noContent } from '../http/api';
 import { invalid } from '../http/apiError';
-import { jsonArray, sendJson } from '../http/json';
+import { sendJson } from '../http/json';
+import { sendList, unchanged } from './lists';
 import { deleteRecord, listRecords, type Shelf } from './queries';
 import { rangeQuery, recordSchema } from './schemas';
 import { createRecord, editRecord } from './writes';
@@ -30,11 +31,10 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
         schema: {
           summary: 'List by local date, oldest first',
           querystring: rangeQuery,
-          response: { 200: z.array(record) },
+          response: { 200: z.array(record), 304: unchanged },
         },
       },
-      async (request, reply) =>
-        sendJson(reply, jsonArray(await listRecords(db, shelfOf(request), request.query))),
+      async (request, reply) => sendList(reply, await listRecords(db, shelfOf(request), request.query)),
     );
   }
 

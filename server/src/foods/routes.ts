@@ -4,7 +4,8 @@ import { createFoodSearch } from '@driver-health/core/foods/search';
 import { LIMITS } from '@driver-health/core/limits';
 import { textWithin } from '@driver-health/core/schemas/fields';
 import { z } from 'zod';
-import { readRecords } from '../diary/queries';
+import { sendList, unchanged } from '../diary/lists';
+import { listRecords, readRecords } from '../diary/queries';
 import { rangeQuery, recordSchema } from '../diary/schemas';
 import type { Api } from '../http/api';
 
@@ -29,12 +30,14 @@ export function addFoodRoutes(app: Api): void {
       schema: {
         summary: 'List the custom foods or, with `q`, search them and the food table',
         querystring: rangeQuery.safeExtend({ q: textWithin(LIMITS.foodQuery).optional() }),
-        response: { 200: foodList },
+        response: { 200: foodList, 304: unchanged },
       },
     },
-    async ({ session, query: { q } }) => {
-      const own = await readRecords(app.database.db, { uid: session.uid, collection: 'foods' });
-      return q === undefined ? own : searchFoods(q, own.length > 0 ? { own, recent: [] } : undefined);
+    async ({ session, query: { q } }, reply) => {
+      const shelf = { uid: session.uid, collection: 'foods' } as const;
+      if (q === undefined) return sendList(reply, await listRecords(app.database.db, shelf));
+      const own = await readRecords(app.database.db, shelf);
+      return searchFoods(q, own.length > 0 ? { own, recent: [] } : undefined);
     },
   );
 }

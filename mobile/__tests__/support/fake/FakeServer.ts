@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@driver-health/core/choices';
 import { COLLECTIONS } from '@driver-health/core/collections';
+import { listTag } from '@driver-health/core/listTag';
 import type { Content, Food } from '@driver-health/core/records';
 import * as accountSchemas from '@driver-health/core/schemas/accounts';
 import { contentWriteSchema, markChangeSchema } from '@driver-health/core/schemas/content';
@@ -155,7 +156,7 @@ export class FakeServer {
     return reply(204);
   }
 
-  private answerDiary({ method, path, query = {}, body }: ApiRequest, account: FakeAccount) {
+  private answerDiary({ method, path, query = {}, body, ifNoneMatch }: ApiRequest, account: FakeAccount) {
     const [, collection, id] = path.split('/');
     if (!COLLECTIONS.includes(collection)) return NOT_FOUND;
     if (account.role === 'editor') return refusal(403, 'forbidden', 'An editor account has no diary.');
@@ -166,7 +167,10 @@ export class FakeServer {
         foods.filter(({ name }) => name.toLowerCase().includes(query.q.toLowerCase())),
       );
     }
-    if (method === 'GET') return reply(200, account.records(collection, query));
+    if (method === 'GET') {
+      const records = account.records(collection, query);
+      return ifNoneMatch === listTag(records) ? reply(304) : reply(200, records);
+    }
     if (method === 'POST') return account.create(collection, body);
     if (method === 'PUT') return account.update(collection, id, body);
     account.remove(collection, id);
