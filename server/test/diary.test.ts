@@ -179,6 +179,17 @@ test('search gives at most 30 foods, best first, with portions', async () => {
   expect(foods[0].portions).not.toEqual([]);
 });
 
+test("a repeated search has each driver's own foods, and nobody else's", async () => {
+  const colleague = await server.register();
+  await driver.post('/foods', bodyFor('foods', { name: 'Porridge from home' }));
+  const mine = await list('/foods?q=porridge');
+  const { body: theirs } = await colleague.get('/foods?q=porridge');
+  expect(mine[0]).toMatchObject({ name: 'Porridge from home', source: 'custom' });
+  expect(theirs[0]).toMatchObject({ name: expect.stringMatching(/^Porridge/), source: 'provider' });
+  expect(theirs.slice(0, mine.length - 1)).toEqual(mine.slice(1));
+  expect(await list('/foods?q=porridge')).toEqual(mine);
+});
+
 test("a driver's text stays text", async () => {
   const name = `'); drop table diary; -- <b>Käse</b> 🧀 "50%" \\u0000`;
   await driver.post('/foods', bodyFor('foods', { name }));

@@ -18,6 +18,12 @@ export interface FoodSearch {
   warm(): void;
 }
 
+/** Keeps what the table has for a query, which is the same for every driver. */
+export interface TableCache {
+  get(query: string): readonly Food[] | undefined;
+  set(query: string, foods: readonly Food[]): void;
+}
+
 function lazyIndex(foods: readonly SearchableFood[]): () => NameIndex<SearchableFood> {
   let index: NameIndex<SearchableFood> | undefined;
   return () =>
@@ -36,11 +42,12 @@ function isSameList(a: readonly Food[], b: readonly Food[]): boolean {
  * The one ranking of phone and server: the driver's own and recent foods, then everyday foods, then reference
  * foods. Each has an index of its own, so the everyday foods come in the same order on both sides.
  */
-export function createFoodSearch(table: readonly SearchableFood[]): FoodSearch {
+export function createFoodSearch(table: readonly SearchableFood[], cache?: TableCache): FoodSearch {
   const everydayFoods = table.filter(({ standing }) => standing !== 'reference');
   const synonymsById = new Map(everydayFoods.map(({ id, synonyms }) => [id, synonyms]));
   const everyday = lazyIndex(everydayFoods);
   const reference = lazyIndex(table.filter(({ standing }) => standing === 'reference'));
+  const plainFoods = new Map<SearchableFood, Food>();
   let last: { foods: Food[]; index: NameIndex<Food> } | undefined;
 
   function indexOfMine({ own, recent }: MyFoods): NameIndex<Food> {
@@ -60,17 +67,26 @@ export function createFoodSearch(table: readonly SearchableFood[]): FoodSearch {
       .map(({ item }) => item);
   }
 
+  function shown(food: SearchableFood): Food {
+    if (!plainFoods.has(food)) plainFoods.set(food, plainFood(food));
+    return plainFoods.get(food)!;
+  }
+
+  function tableMatches(query: string): readonly Food[] {
+    const known = cache?.get(query);
+    if (known) return known;
+    const first = bestMatches(everyday(), query);
+    const rest = first.length < MAX_FOOD_RESULTS ? fullMatches(reference(), query) : [];
+    const foods = first.concat(rest).slice(0, MAX_FOOD_RESULTS).map(shown);
+    cache?.set(query, foods);
+    return foods;
+  }
+
   function search(query: string, mine?: MyFoods): Food[] {
     const found = new Map<string, Food>();
-    function offer<T extends Food>(foods: readonly T[], shown: (food: T) => Food): void {
-      for (const food of foods) {
-        if (found.size < MAX_FOOD_RESULTS && !found.has(food.id)) found.set(food.id, shown(food));
-      }
+    for (const food of [...(mine ? fullMatches(indexOfMine(mine), query) : []), ...tableMatches(query)]) {
+      if (found.size < MAX_FOOD_RESULTS && !found.has(food.id)) found.set(food.id, food);
     }
-
-    if (mine) offer(fullMatches(indexOfMine(mine), query), (food) => food);
-    offer(bestMatches(everyday(), query), plainFood);
-    if (found.size < MAX_FOOD_RESULTS) offer(fullMatches(reference(), query), plainFood);
     return [...found.values()];
   }
 

@@ -2,14 +2,27 @@ import { EVERYDAY_FOODS } from '@driver-health/core/foods/everyday';
 import { REFERENCE_FOODS } from '@driver-health/core/foods/reference';
 import { createFoodSearch } from '@driver-health/core/foods/search';
 import { LIMITS } from '@driver-health/core/limits';
+import type { Food } from '@driver-health/core/records';
 import { textWithin } from '@driver-health/core/schemas/fields';
+import { LruMap } from 'toad-cache';
 import { z } from 'zod';
 import { sendList, unchanged } from '../diary/lists';
 import { listRecords, readRecords } from '../diary/queries';
 import { rangeQuery, recordSchema } from '../diary/schemas';
 import type { Api } from '../http/api';
+import { jsonArray, sendJson } from '../http/json';
 
-const searchFoods = createFoodSearch([...EVERYDAY_FOODS, ...REFERENCE_FOODS]);
+const QUERIES_KEPT = 5000;
+const searchFoods = createFoodSearch([...EVERYDAY_FOODS, ...REFERENCE_FOODS], new LruMap(QUERIES_KEPT));
+
+const tableJson = new Map<string, string>();
+
+/** The table never changes, so each of its foods is written out once. */
+function jsonOf(food: Food): string {
+  if (food.source === 'custom') return JSON.stringify(food);
+  if (!tableJson.has(food.id)) tableJson.set(food.id, JSON.stringify(food));
+  return tableJson.get(food.id)!;
+}
 
 const ownFood = recordSchema('foods');
 const tableFood = ownFood.omit({ uid: true, ownerUid: true, editedAt: true }).extend({
@@ -37,7 +50,8 @@ export function addFoodRoutes(app: Api): void {
       const shelf = { uid: session.uid, collection: 'foods' } as const;
       if (q === undefined) return sendList(reply, await listRecords(app.database.db, shelf));
       const own = await readRecords(app.database.db, shelf);
-      return searchFoods(q, own.length > 0 ? { own, recent: [] } : undefined);
+      const found = searchFoods(q, own.length > 0 ? { own, recent: [] } : undefined);
+      return sendJson(reply, jsonArray(found.map(jsonOf)));
     },
   );
 }
