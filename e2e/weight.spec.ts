@@ -92,3 +92,17 @@ test('the chart follows its period, and a weight is deleted with Undo', async ({
   await expect(page.getByLabel('Latest: 80.6 kg')).toBeVisible();
   await expectWeights(driver, { '2025-01-10': 84, [LAST_WEEK]: 81, [TODAY]: 80.6 });
 });
+
+test('a chart whose code fails to download leaves the screen usable, and follows later', async ({
+  page,
+  driver,
+}) => {
+  await page.route('**/plots-*.js', (route) => route.abort());
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().includes('/plots-')),
+    page.goto('/weight'),
+  ]);
+  await expect(rows(page)).toHaveCount((await driver.api.get('/weights')).length);
+  await page.unroute('**/plots-*.js');
+  await expect(page.getByTestId('weighings')).toHaveAttribute('d', /^M[\d.]+ [\d.]+h0\.01$/);
+});

@@ -86,5 +86,7 @@ test('with ten years of weights, the chart is drawn and only the first rows are'
   fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 320 } } });
   await letTimePass();
   expect(plot.findAll((node) => node.props.content === '9 Mar')).not.toHaveLength(0);
+  const dots = screen.getByTestId('weighings', { includeHiddenElements: true }).props.d;
+  expect(dots.match(/M[\d.]+ [\d.]+h/g)).toHaveLength(30);
   expect(screen.getByLabelText('Change: −1.0 kg')).toBeOnTheScreen();
 });

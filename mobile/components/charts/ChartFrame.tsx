@@ -1,25 +1,26 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Spinner } from '@/components/ui/Notice';
 import { CORNER } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
+import { lazyModule, useLazyModule } from '@/utils/lazyModule';
 import type { PlotSize } from './plots';
 
-// The chart library is large. Reached only through these imports, it loads with the first chart on screen.
-export const WeightPlot = lazy(async () => ({ default: (await import('./plots')).WeightPlot }));
-export const EnergyPlot = lazy(async () => ({ default: (await import('./plots')).EnergyPlot }));
+// The chart library is large. Reached only through this import, it loads with the first chart on screen.
+const PLOTS = lazyModule(() => import('./plots'));
 
 const HEIGHT = 200;
 
 interface ChartFrameProps {
   /** The chart in words. */
   spoken: string;
-  draw(size: PlotSize): ReactNode;
+  draw(plots: typeof import('./plots'), size: PlotSize): ReactNode;
 }
 
 /** The inset that holds a plot, and tells it its size. */
 export function ChartFrame({ spoken, draw }: ChartFrameProps): ReactNode {
   const styles = useStyles();
+  const plots = useLazyModule(PLOTS);
   const [width, setWidth] = useState(0);
   return (
     <View accessible role="img" aria-label={spoken} style={styles.inset}>
@@ -29,7 +30,7 @@ export function ChartFrame({ spoken, draw }: ChartFrameProps): ReactNode {
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
       >
-        <Suspense fallback={<Spinner />}>{width > 0 && draw({ width, height: HEIGHT })}</Suspense>
+        {plots ? width > 0 && draw(plots, { width, height: HEIGHT }) : <Spinner />}
       </View>
     </View>
   );

@@ -2,7 +2,8 @@ import type { EnergyDay } from '@driver-health/core/rules/energyPeriod';
 import type { TrendPoint } from '@driver-health/core/rules/weightTrend';
 import { dateFromDayNumber, dayNumber, daysFromTo, type DateRange } from '@driver-health/core/time/dates';
 import type { ReactElement, ReactNode } from 'react';
-import { VictoryAxis, VictoryBar, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
+import { Path } from 'react-native-svg';
+import { VictoryAxis, VictoryBar, VictoryChart, VictoryLine } from 'victory-native';
 import { FACE } from '@/constants/type';
 import { usePalette } from '@/context/AppearanceContext';
 import { dateText } from '@/utils/format';
@@ -64,6 +65,27 @@ function DateChart({ period, values, children, ...size }: DateChartProps): React
   );
 }
 
+interface DotsProps {
+  points: readonly { x: number; kg: number }[];
+  /** The chart gives it to its children. */
+  scale?: Record<'x' | 'y', (value: number) => number>;
+}
+
+/** The weighings as one path of round stubs. A scatter plot would draw a component for each day of a year. */
+function Dots({ points, scale }: DotsProps): ReactNode {
+  const { quiet } = usePalette();
+  const stubs = points.map(({ x, kg }) => `M${scale?.x(x)} ${scale?.y(kg)}h0.01`).join('');
+  return (
+    <Path
+      testID="weighings"
+      d={stubs}
+      stroke={quiet}
+      strokeWidth={points.length > 60 ? 3 : 6}
+      strokeLinecap="round"
+    />
+  );
+}
+
 export function WeightPlot({
   points,
   ...chart
@@ -71,14 +93,11 @@ export function WeightPlot({
   const palette = usePalette();
   const data = points.map((point) => ({ ...point, x: dayNumber(point.date) }));
   const kgs = points.flatMap(({ kg, trendKg }) => [kg, trendKg]);
+  const lowest = Math.floor(Math.min(...kgs) - 0.3);
+  const highest = Math.ceil(Math.max(...kgs) + 0.3);
   return (
-    <DateChart {...chart} values={[Math.floor(Math.min(...kgs) - 0.3), Math.ceil(Math.max(...kgs) + 0.3)]}>
-      <VictoryScatter
-        data={data}
-        y="kg"
-        size={points.length > 60 ? 1.5 : 3}
-        style={{ data: { fill: palette.quiet } }}
-      />
+    <DateChart {...chart} values={[lowest, highest]}>
+      <Dots points={data} />
       <VictoryLine
         data={data}
         y="trendKg"

@@ -48,7 +48,7 @@ const RULES: RenderRules = {
     ),
 };
 
-export default function MarkdownText({ markdown }: { markdown: string }): ReactNode {
+export function MarkdownText({ markdown }: { markdown: string }): ReactNode {
   return (
     <Markdown markdownit={parser} rules={RULES} style={useMarkdownStyles()} mergeStyle={false}>
       {markdown}

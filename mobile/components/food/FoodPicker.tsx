@@ -1,6 +1,6 @@
 import { LIMITS } from '@driver-health/core/limits';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { SearchBox } from '@/components/entries/PickList';
 import type { Finders } from '@/components/entries/useFinders';
@@ -16,10 +16,11 @@ import { FoodResults } from './FoodResults';
 import { FoodShelf, type MealOffer } from './FoodShelf';
 import type { Sitting } from './HelpingForm';
 import type { OfferHandlers } from './OfferRow';
-import type { Offer } from './offers';
+import { findOnDevice, type Offer } from './offers';
 import { SLOT_NAMES, SLOT_OPTIONS } from './words';
 
-/** Long enough for the sheet to have been drawn. */
+/** Once the sheet is drawn, a search that nobody sees builds the indexes for the first real one. */
+const WARM_UP_QUERY = 'egg';
 const WARM_UP_DELAY_MS = 150;
 
 interface FoodPickerProps extends OfferHandlers {
@@ -45,9 +46,12 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   const searching = query.length >= LIMITS.foodQuery.min;
 
   useEffect(() => {
-    const idle = setTimeout(() => finders?.findFoods.warm(), WARM_UP_DELAY_MS);
+    const idle = setTimeout(
+      () => finders && findOnDevice(WARM_UP_QUERY, ownFoods, recents, finders),
+      WARM_UP_DELAY_MS,
+    );
     return () => clearTimeout(idle);
-  }, [finders]);
+  }, [finders, ownFoods, recents]);
 
   const search = (typed: string): void => {
     setText(typed);
@@ -77,15 +81,14 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
       footer={footer}
       scrollKey={searching ? query : ''}
     >
-      {!searching && (
-        <>
-          <Column gap="xs" style={styles.sitting}>
-            <Segmented label="Meal" options={SLOT_OPTIONS} value={sitting.meal} onChange={sitting.setMeal} />
-            <EntryTimeLine time={sitting.time} />
-          </Column>
-          <FoodShelf recents={recents} meals={meals} ownFoods={ownFoods} onOpen={onOpen} onAdd={onAdd} />
-        </>
-      )}
+      {/* Hidden, not removed: taking it down would cost the keystroke more than drawing the results. */}
+      <View style={searching && styles.hidden}>
+        <Column gap="xs" style={styles.sitting}>
+          <Segmented label="Meal" options={SLOT_OPTIONS} value={sitting.meal} onChange={sitting.setMeal} />
+          <EntryTimeLine time={sitting.time} />
+        </Column>
+        <FoodShelf recents={recents} meals={meals} ownFoods={ownFoods} onOpen={onOpen} onAdd={onAdd} />
+      </View>
       {searching && !finders && <Spinner />}
       {searching && finders && (
         <FoodResults
@@ -101,4 +104,7 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ sitting: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md } });
+const styles = StyleSheet.create({
+  sitting: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md },
+  hidden: { display: 'none' },
+});

@@ -1,11 +1,11 @@
 import { LIMITS, limitMessage } from '@driver-health/core/limits';
-import type { OwnFood } from '@driver-health/core/records';
+import type { Food, OwnFood } from '@driver-health/core/records';
 import { useDeferredValue, type ReactNode } from 'react';
 import { ListHeading } from '@/components/entries/PickList';
 import type { Finders } from '@/components/entries/useFinders';
 import { EmptyNote } from '@/components/ui/Notice';
 import { OfferRow, type OfferHandlers } from './OfferRow';
-import { foundOffer, localOffers, type Offer } from './offers';
+import { foundOffer, findOnDevice, type Offer } from './offers';
 import { useServerFoods } from './useServerFoods';
 
 /** As many rows as fit above a keyboard are drawn with the keystroke; the rest follow without holding up the next. */
@@ -24,49 +24,52 @@ export function FoodResults(props: FoodResultsProps): ReactNode {
   if (query.length > LIMITS.foodQuery.max)
     return <EmptyNote icon="search" title={limitMessage(LIMITS.foodQuery)} />;
 
-  const local = localOffers(query, ownFoods, recents, finders);
+  const foods = findOnDevice(query, ownFoods, recents, finders);
+  const kcalOnly = recents.filter(
+    ({ food, helping }) => !food && helping.foodName.toLowerCase().includes(query.toLowerCase()),
+  );
   return (
     <>
-      <OfferRows offers={local} limit={settled ? undefined : FIRST_ROWS} onOpen={onOpen} onAdd={onAdd} />
-      <FurtherResults {...props} local={local} />
+      {kcalOnly.map((offer, index) => (
+        <OfferRow key={index} offer={offer} divided={index > 0} onOpen={onOpen} onAdd={onAdd} />
+      ))}
+      {foods.slice(0, settled ? undefined : FIRST_ROWS).map((food, index) => (
+        <FoundRow key={index} {...props} food={food} divided={kcalOnly.length + index > 0} />
+      ))}
+      <FurtherResults {...props} local={foods} noneYet={kcalOnly.length + foods.length === 0} />
     </>
   );
 }
 
 /** The server's rows only ever go beneath, so a late answer moves nothing under the thumb. */
-function FurtherResults(props: FoodResultsProps & { local: readonly Offer[] }): ReactNode {
-  const { query, finders, recents, local, onOpen, onAdd } = props;
-  const further = useServerFoods(query)
-    .filter(({ id }) => !local.some(({ food }) => food?.id === id))
-    .map((food) => foundOffer(food, query, recents, finders));
-  if (further.length > 0) {
-    return (
-      <>
-        <ListHeading>More foods</ListHeading>
-        <OfferRows offers={further} onOpen={onOpen} onAdd={onAdd} />
-      </>
-    );
+function FurtherResults({
+  local,
+  noneYet,
+  ...props
+}: FoodResultsProps & { local: readonly Food[]; noneYet: boolean }): ReactNode {
+  const further = useServerFoods(props.query).filter(({ id }) => !local.some((food) => food.id === id));
+  if (further.length === 0) {
+    const text = 'Create it as a custom food, or log its kcal only.';
+    return noneYet && <EmptyNote icon="search" title="No food found" text={text} />;
   }
   return (
-    local.length === 0 && (
-      <EmptyNote
-        icon="search"
-        title="No food found"
-        text="Create it as a custom food, or log its kcal only."
-      />
-    )
+    <>
+      <ListHeading>More foods</ListHeading>
+      {further.map((food, index) => (
+        <FoundRow key={index} {...props} food={food} divided={index > 0} />
+      ))}
+    </>
   );
 }
 
-function OfferRows({
-  offers,
-  limit,
-  onOpen,
-  onAdd,
-}: OfferHandlers & { offers: readonly Offer[]; limit?: number }): ReactNode {
-  return offers
-    .slice(0, limit)
-    .map((offer, index) => (
-      <OfferRow key={index} offer={offer} divided={index > 0} onOpen={onOpen} onAdd={onAdd} />
-    ));
+function FoundRow(props: FoodResultsProps & { food: Food; divided: boolean }): ReactNode {
+  const { food, query, recents, finders, divided, onOpen, onAdd } = props;
+  return (
+    <OfferRow
+      offer={foundOffer(food, query, recents, finders)}
+      divided={divided}
+      onOpen={onOpen}
+      onAdd={onAdd}
+    />
+  );
 }

@@ -35,18 +35,11 @@ export function foundOffer(food: Food, query: string, recents: readonly Offer[],
   return recent && !namesAmount ? recent : { food, helping: helpingOf(food, grams) };
 }
 
-/** What this device finds for a query: kcal-only entries logged before, then foods. */
-export function localOffers(
+export function findOnDevice(
   query: string,
   own: readonly OwnFood[],
   recents: readonly Offer[],
   finders: Finders,
-): Offer[] {
-  const foods = finders.findFoods(query, { own, recent: recents.flatMap(({ food }) => food ?? []) });
-  return [
-    ...recents.filter(
-      ({ food, helping }) => !food && helping.foodName.toLowerCase().includes(query.toLowerCase()),
-    ),
-    ...foods.map((food) => foundOffer(food, query, recents, finders)),
-  ];
+): Food[] {
+  return finders.findFoods(query, { own, recent: recents.flatMap(({ food }) => food ?? []) });
 }

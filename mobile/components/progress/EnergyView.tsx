@@ -3,7 +3,7 @@ import { targetOn } from '@driver-health/core/rules/target';
 import { periodEnding, plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ChartFrame, EnergyPlot } from '@/components/charts/ChartFrame';
+import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartKey } from '@/components/charts/ChartKey';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import { RangeGap } from '@/components/entries/RangeGap';
@@ -49,7 +49,7 @@ export function EnergyView(): ReactNode {
           <>
             <ChartFrame
               spoken={`Intake, expenditure and target over ${length} days. The list below gives the figures.`}
-              draw={(size) => <EnergyPlot {...size} period={period} days={days} />}
+              draw={({ EnergyPlot }, size) => <EnergyPlot {...size} period={period} days={days} />}
             />
             <ChartKey
               entries={[

@@ -1,7 +1,7 @@
 import { weightCourse } from '@driver-health/core/rules/weightTrend';
 import { periodEnding, type PlainDate } from '@driver-health/core/time/dates';
 import { useState, type ReactNode } from 'react';
-import { ChartFrame, WeightPlot } from '@/components/charts/ChartFrame';
+import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartKey } from '@/components/charts/ChartKey';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import { Card } from '@/components/ui/Card';
@@ -31,7 +31,7 @@ export function WeightTrendCard({ today }: { today: PlainDate }): ReactNode {
               `${kgText(course.latest.kg)} on ${dateText(course.latest.date)}. ` +
               `The trend stands at ${kgText(course.latest.trendKg)}.`
             }
-            draw={(size) => <WeightPlot {...size} period={period} points={course.points} />}
+            draw={({ WeightPlot }, size) => <WeightPlot {...size} period={period} points={course.points} />}
           />
           <ChartKey
             entries={[
