@@ -79,7 +79,7 @@ const SIGNED_OUT: DiaryActions = {
   remove: signedOut,
   changeProfile: signedOut,
   mark: signedOut,
-  together: (work) => work(),
+  holdUpdates: () => () => undefined,
   refresh: () => Promise.resolve(),
   wholeDiary: signedOut,
   searchFoods: signedOut,

@@ -12,7 +12,7 @@ import { NewsletterStream } from './newsletterStream';
 import { definedFields, recordWrite, type RecordInput } from './newWrites';
 import { Sender } from './sender';
 import type { DiaryState } from './state';
-import { todayIn, type Surroundings } from './surroundings';
+import { todayIn, type Cancel, type Surroundings } from './surroundings';
 import { findRecord } from './recordViews';
 import { wholeDiary } from './wholeDiary';
 
@@ -23,8 +23,8 @@ export interface DiaryActions {
   remove(collection: Collection, id: string): Promise<void>;
   changeProfile(change: ProfileChange): Promise<void>;
   mark(change: MarkChange): Promise<void>;
-  /** Screens show the writes of `work` in one update, when it has ended. It must not wait for the driver. */
-  together<R>(work: () => Promise<R>): Promise<R>;
+  /** Keeps changes from the screens until the hold is ended, so that several writes show as one update. */
+  holdUpdates(): Cancel;
   /** Sends what waits and fetches what is new. It never rejects. */
   refresh(): Promise<void>;
   wholeDiary(): Promise<WholeDiary>;
@@ -68,7 +68,7 @@ export class Diary {
         change: { changedOn: todayIn(this.around), ...definedFields(change) },
       })),
     mark: (change) => this.queue(() => ({ kind: 'mark', change: definedFields(change) })),
-    together: (work) => this.copy.state.together(work),
+    holdUpdates: () => this.copy.state.hold(),
     refresh: async () => {
       await Promise.all([this.sender.send(), this.fetcher.refresh(), this.content.refresh()]);
     },

@@ -29,13 +29,11 @@ export class Observable<T> {
     if (this.holds === 0) this.changed.emit();
   }
 
-  /** Subscribers hear of what changes during `work` once, when it has ended. */
-  async together<R>(work: () => Promise<R>): Promise<R> {
+  /** Subscribers hear of changes only when the hold is ended, and then once. */
+  hold(): Cancel {
     this.holds++;
-    try {
-      return await work();
-    } finally {
+    return () => {
       if (--this.holds === 0) this.changed.emit();
-    }
+    };
   }
 }

@@ -1,7 +1,7 @@
 import { FONT_FILES } from '@/constants/fontFiles';
 import { FACE } from '@/constants/type';
 
-// Asked for before the first render, the fonts are there in time for the first layout.
+// The page has fetched them ahead, so they are there in time for the first layout.
 for (const [family, file] of Object.entries(FONT_FILES)) {
   const face = new FontFace(family, `url(${file})`, { display: family === FACE.icons ? 'block' : 'swap' });
   document.fonts.add(face);

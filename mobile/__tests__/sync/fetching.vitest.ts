@@ -55,16 +55,14 @@ test("a refresh downloads no record again, even after a restart or the phone's o
   expect(mealsOn(phone).sort()).toEqual(['From the other phone', 'Soup']);
 });
 
-test('screens hear once of writes that are made together, even if the work fails', async () => {
+test('screens hear once of the writes made during a hold, when it ends', async () => {
   const { phone } = await driverWithPhone();
   const updates = heard(phone.diary.copy.state);
-  const work = phone.actions.together(async () => {
-    await phone.actions.save('food-logs', meal('Soup'));
-    await phone.actions.save('food-logs', meal('Tea'));
-    expect(updates).toHaveLength(0);
-    throw new Error('The third failed');
-  });
-  await expect(work).rejects.toThrow('The third failed');
+  const release = phone.actions.holdUpdates();
+  await phone.actions.save('food-logs', meal('Soup'));
+  await phone.actions.save('food-logs', meal('Tea'));
+  expect(updates).toHaveLength(0);
+  release();
   expect(updates).toHaveLength(1);
   expect(mealsOn(phone).sort()).toEqual(['Soup', 'Tea']);
 });

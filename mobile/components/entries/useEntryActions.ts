@@ -28,7 +28,7 @@ const RESTORED: Partial<Record<Collection, Consents>> = { 'time-blocks': { confi
 
 /** Saving and deleting as every diary form does it: into the outbox, a toast with Undo, then back. */
 export function useEntryActions(): EntryActions {
-  const { save, remove, together } = useDiaryActions();
+  const { save, remove, holdUpdates } = useDiaryActions();
   const { show, showFailure } = useToaster();
   const { finish, isFinished } = useSheetExit();
 
@@ -39,23 +39,21 @@ export function useEntryActions(): EntryActions {
   ): Promise<boolean> {
     // The second tap of a double tap can land while the sheet slides away.
     if (isFinished()) return false;
-    // The sheet closes before screens hear of the write, so it is not drawn once more for nothing.
-    return together(() =>
-      write().then(
-        () => {
-          confirmByTouch();
-          show({
-            text: outcome.text,
-            action: { label: 'Undo', onPress: () => together(undo).catch(showFailure) },
-          });
-          if (!outcome.stay) finish();
-          return true;
-        },
-        (error: unknown) => {
-          showFailure(error);
-          return false;
-        },
-      ),
+    // The entry, the toast and the closing are drawn in one pass, and the sheet never shows its own write.
+    const release = holdUpdates();
+    return write().then(
+      () => {
+        release();
+        confirmByTouch();
+        show({ text: outcome.text, action: { label: 'Undo', onPress: () => undo().catch(showFailure) } });
+        if (!outcome.stay) finish();
+        return true;
+      },
+      (error: unknown) => {
+        release();
+        showFailure(error);
+        return false;
+      },
     );
   }
 

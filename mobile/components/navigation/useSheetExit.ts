@@ -15,9 +15,10 @@ interface SheetExit {
 
 export function useSheetExit(): SheetExit {
   const router = useRouter();
+  const navigation = useNavigation();
   const { key } = useRoute();
-  // A sheet opened by its link has nothing behind it.
-  const leave = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+  // A sheet opened by its link has nothing behind it. `router.back` would wait for a render of its own.
+  const leave = (): void => (navigation.canGoBack() ? navigation.goBack() : router.replace('/'));
   return {
     leave,
     finish() {

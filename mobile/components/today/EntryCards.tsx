@@ -4,7 +4,7 @@ import { totalKcal, type DayEntries } from '@driver-health/core/rules/dayTotals'
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { clockOf } from '@driver-health/core/time/instants';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SLOT_NAMES } from '@/components/food/words';
 import { IconButton } from '@/components/ui/Button';
@@ -15,6 +15,9 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/metrics';
 import { durationText, kcalText } from '@/utils/format';
 import { dayParams } from './dayParams';
+
+/** The cards that a phone shows without scrolling are drawn at the start; the rest follow a moment later. */
+const FIRST_CARDS = 2;
 
 interface Days {
   day: PlainDate;
@@ -29,9 +32,10 @@ export function EntryCards({
   day,
   today,
 }: Days & { entries: DayEntries }): ReactNode {
+  const whole = useDeferredValue(true, false);
   return (
     <>
-      {MEAL_SLOTS.map((meal) => {
+      {MEAL_SLOTS.slice(0, whole ? undefined : FIRST_CARDS).map((meal) => {
         const logs = foodLogs.filter((log) => log.meal === meal);
         return (
           <Card key={meal} flush testID={`${meal}-card`}>
@@ -42,12 +46,14 @@ export function EntryCards({
           </Card>
         );
       })}
-      <Card flush testID="activity-card">
-        <CardHeader kcal={kcalIn(activities)} day={day} today={today} />
-        {activities.map((activity) => (
-          <ActivityRow key={activity.id} activity={activity} day={day} />
-        ))}
-      </Card>
+      {whole && (
+        <Card flush testID="activity-card">
+          <CardHeader kcal={kcalIn(activities)} day={day} today={today} />
+          {activities.map((activity) => (
+            <ActivityRow key={activity.id} activity={activity} day={day} />
+          ))}
+        </Card>
+      )}
     </>
   );
 }
