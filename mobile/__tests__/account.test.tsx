@@ -121,3 +121,22 @@ test('deleting the account needs the password and a connection', async () => {
   expect(api.accounts.size).toBe(0);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test('a profile change that the server refused opens for fixing, with what was typed', async () => {
+  const driver = api.addDriver();
+  await startAppAs(driver, '/my-profile');
+  api.refuse('PUT /profile', { times: 1 });
+  await type('Height', '183');
+  await press('Save');
+  await letTimePass();
+
+  await startApp('/my-profile');
+  expect(await screen.findByLabelText('Height')).toHaveDisplayValue('180');
+  await startApp('/not-saved');
+  await press(/^Fix/);
+  expect(await screen.findByLabelText('Height')).toHaveDisplayValue('183');
+  await press('Save');
+  await letTimePass();
+  expect(driver.profile.heightCm).toBe(183);
+  expect(screen.queryByRole('button', { name: /^Fix/ })).toBeNull();
+});

@@ -1,11 +1,13 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { OwnFood, Profile, TimeBlock, Weighing } from '@driver-health/core/records';
+import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import type { DateRange } from '@driver-health/core/time/dates';
 import { useCallback, useEffect } from 'react';
 import { device } from '@/sync/device';
 import type { DiaryActions } from '@/sync/diary';
 import {
   outboxView,
+  refusedProfileChange,
   refusedRecord,
   syncSummary,
   type OutboxView,
@@ -64,6 +66,11 @@ export function useRefusedRecord<C extends Collection>(
   return useDiaryView(
     useCallback((state) => (id ? refusedRecord(state, collection, id) : undefined), [collection, id]),
   );
+}
+
+/** The fields of the profile that wait under "Not saved". */
+export function useRefusedProfileChange(): ProfileChange {
+  return useDiaryView(refusedProfileChange);
 }
 
 export function useSyncSummary(): SyncSummary {

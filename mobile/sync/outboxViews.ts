@@ -1,4 +1,5 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
+import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import { isAbout, supersedes, type OutboxEntry } from '../storage/writes';
 import type { DiaryState } from './state';
 
@@ -56,6 +57,13 @@ export function refusedRecord<C extends Collection>(
 ): RecordOf[C] | undefined {
   const write = refusedEntryFor(state, collection, id)?.write;
   return write?.kind === 'save' ? (write.record as RecordOf[C]) : undefined;
+}
+
+export function refusedProfileChange(state: DiaryState): ProfileChange {
+  return refusedEntries(state).reduce<ProfileChange>(
+    (earlier, { write }) => (write.kind === 'profile' ? { ...earlier, ...write.change } : earlier),
+    {},
+  );
 }
 
 export function outboxView(state: DiaryState): OutboxView {

@@ -1,18 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Sheet } from '@/components/navigation/Sheet';
 import { useSheetExit } from '@/components/navigation/useSheetExit';
+import { useRefusedProfileChange } from '@/context/DiaryContext';
 import { useToaster } from '@/context/ToasterContext';
 import { ProfileForm } from './ProfileForm';
 
 export function MyProfile(): ReactNode {
   const { finish } = useSheetExit();
   const { show } = useToaster();
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  const refused = useRefusedProfileChange();
   const onSaved = (): void => {
     show({ text: 'Profile saved' });
     finish();
   };
   return (
-    <ProfileForm onSaved={onSaved}>
+    <ProfileForm toFix={from === 'not-saved' ? refused : undefined} onSaved={onSaved}>
       {({ fields, footer, unsaved }) => (
         <Sheet title="Profile" footer={footer} unsaved={unsaved}>
           {fields}

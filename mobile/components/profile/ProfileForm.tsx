@@ -4,6 +4,7 @@ import { readDecimal, readOptional, readWhole } from '@driver-health/core/input/
 import type { Reading } from '@driver-health/core/input/reading';
 import { LIMITS } from '@driver-health/core/limits';
 import { ageOn, birthDateProblem } from '@driver-health/core/rules/body';
+import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
@@ -33,6 +34,8 @@ interface ProfileDraft extends Record<string, unknown> {
 }
 
 interface ProfileFormProps {
+  /** Values that the server refused, which the form opens with. */
+  toFix?: ProfileChange;
   onSaved?(): void;
   /** Puts the fields and the footer on a screen. */
   children(parts: { fields: ReactNode; footer: ReactNode; unsaved: boolean }): ReactNode;
@@ -65,18 +68,19 @@ function readBirthDate(text: string, stored: PlainDate | null, today: PlainDate)
 }
 
 /** The one profile form, for onboarding and for Settings. */
-export function ProfileForm({ onSaved, children }: ProfileFormProps): ReactNode {
+export function ProfileForm({ toFix, onSaved, children }: ProfileFormProps): ReactNode {
   const profile = useProfile();
   const latestKg = useWeighings().at(-1)?.kg;
   const today = dateOf(useNow());
+  const start = { ...profile, ...toFix };
   const form = useForm<ProfileDraft>({
-    height: String(profile.heightCm ?? ''),
+    height: String(start.heightCm ?? ''),
     weight: String(latestKg ?? ''),
-    birthDate: profile.birthDate ? typedDate(profile.birthDate) : '',
-    gender: profile.gender,
-    occupationGroup: profile.occupationGroup,
-    activityLevel: profile.activityLevel,
-    override: String(profile.kcalTargetOverride ?? ''),
+    birthDate: start.birthDate ? typedDate(start.birthDate) : '',
+    gender: start.gender,
+    occupationGroup: start.occupationGroup,
+    activityLevel: start.activityLevel,
+    override: String(start.kcalTargetOverride ?? ''),
   });
   const saveProfile = useProfileSave(today);
 

@@ -85,7 +85,7 @@ export function describeWrite(write: Write): WriteSummary {
 
 /** Where a refused write can be corrected, if anywhere. */
 export function fixRoute(write: Write): Href | null {
-  if (write.kind === 'profile') return '/my-profile';
+  if (write.kind === 'profile') return { pathname: '/my-profile', params: { from: 'not-saved' } };
   if (write.kind !== 'save') return null;
   const { collection, record } = write;
   const date = datesTouched(collection, record)?.from;
