@@ -29,6 +29,14 @@ test('a second device gets the diary, and a deletion there reaches the first', a
   await expect(figure(page, 'Intake: 0 kcal')).toBeVisible();
 });
 
+test('a start downloads no weights that the device already has', async ({ page, driver: _driver }) => {
+  await page.getByRole('button', { name: /^BMI/ }).waitFor();
+  const [answer] = await Promise.all([page.waitForResponse('/weights'), page.reload()]);
+  expect(answer.status()).toBe(304);
+  await expect(page.getByRole('button', { name: /^BMI.*80\.0 kg$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Sync/ })).toBeHidden();
+});
+
 test('a lost reply doubles no meal', async ({ page, driver }) => {
   await page.route('**/food-logs', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   const replay = page.waitForResponse((answer) => answer.request().method() === 'POST');

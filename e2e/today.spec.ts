@@ -135,3 +135,24 @@ test.describe('just before midnight', () => {
     await expect(figure(page, 'Intake: 0 kcal')).toBeVisible();
   });
 });
+
+test('the keyboard cannot reach a screen that another covers', async ({ page, driver: _driver }) => {
+  const reachable = async () => {
+    const labels = new Set();
+    for (let presses = 0; presses < 40; presses++) {
+      await page.keyboard.press('Tab');
+      labels.add(await page.evaluate(() => document.activeElement.ariaLabel));
+    }
+    return [...labels];
+  };
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('heading', { name: 'Settings' }).waitFor();
+  expect(await reachable()).not.toContain('Add food');
+  await page.getByRole('tab', { name: 'Today' }).click();
+  expect(await reachable()).toContain('Add food');
+  await page.getByRole('button', { name: 'Add weight', exact: true }).click();
+  await page.getByRole('heading', { name: 'Add weight' }).waitFor();
+  const onSheet = await reachable();
+  expect(onSheet).toContain('Save');
+  expect(onSheet.filter((label) => ['Add food', 'Settings'].includes(label))).toEqual([]);
+});
