@@ -4,7 +4,8 @@ import { join, relative } from 'node:path';
 import { filesUnder, routeNames } from '../lib/paths';
 
 const CHUNKS = '/_expo/static/js/web';
-const FIRST_SCREEN = ['_layout', 'index'];
+/** Today, and Add food, which is often tapped within a second of it. */
+const FIRST_SCREEN = ['_layout', 'index', 'add-food'];
 
 /** A route above this carries a library of its own, and loads when it is opened. */
 const SMALL_CHUNK_BYTES = 100_000;
