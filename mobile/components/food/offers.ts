@@ -30,9 +30,9 @@ export function usualOffer(food: Food): Offer {
 /** An amount named in the search ("2 slices") comes first, then the amount last logged, then the usual one. */
 export function foundOffer(food: Food, query: string, recents: readonly Offer[], finders: Finders): Offer {
   const { grams } = finders.suggestedAmount(query, food);
-  const namesAmount = grams !== finders.suggestedAmount('', food).grams;
   const recent = recents.find(({ helping }) => helping.foodId === food.id);
-  return recent && !namesAmount ? recent : { food, helping: helpingOf(food, grams) };
+  const namesAmount = (): boolean => grams !== finders.suggestedAmount('', food).grams;
+  return recent && !namesAmount() ? recent : { food, helping: helpingOf(food, grams) };
 }
 
 export function findOnDevice(
@@ -42,4 +42,12 @@ export function findOnDevice(
   finders: Finders,
 ): Food[] {
   return finders.findFoods(query, { own, recent: recents.flatMap(({ food }) => food ?? []) });
+}
+
+const WARM_UP_QUERY = 'egg';
+
+/** A search that nobody sees builds the indexes, and compiles the patterns, for the first real one. */
+export function warmUpSearch(own: readonly OwnFood[], recents: readonly Offer[], finders: Finders): void {
+  for (const food of findOnDevice(WARM_UP_QUERY, own, recents, finders))
+    foundOffer(food, WARM_UP_QUERY, recents, finders);
 }

@@ -67,6 +67,7 @@ export class NameIndex<T> {
   /** Items that hold every essential word of the phrase. */
   findFull(phrase: readonly PhraseWord[], isKnown: IsKnownWord): Match<T>[] {
     const query = resolveQuery(phrase, this.vocabulary, isKnown);
+    if (query.some(({ isEssential, meanings }) => isEssential && meanings.size === 0)) return [];
     const [rarest, ...others] = this.entriesPerWord(query).sort((a, b) => a.length - b.length);
     const shared = others.reduce((kept, list) => new Set(list.filter((e) => kept.has(e))), new Set(rarest));
     return this.ranked(query, [...shared].slice(0, MAX_FULL_MATCHES));

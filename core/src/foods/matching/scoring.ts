@@ -82,10 +82,14 @@ export function createScorer(query: readonly QueryWord[]): (labels: readonly Lab
       anywhere = hits.length === 0 ? hit.qualities : higherOf(hit.qualities, anywhere);
       hits.push(hit);
     }
-    const scores = hits.map((hit) => scoreOf(hit, anywhere) * (hit.label === labels[0] ? 1 : SYNONYM_FACTOR));
-    const isClose = hits.some(({ closeness }) => closeness >= INCIDENTAL_CLOSENESS);
+    let score = 0;
+    let isClose = false;
+    for (const hit of hits) {
+      score = Math.max(score, scoreOf(hit, anywhere) * (hit.label === labels[0] ? 1 : SYNONYM_FACTOR));
+      isClose ||= hit.closeness >= INCIDENTAL_CLOSENESS;
+    }
     return {
-      score: Math.max(0, ...scores),
+      score,
       missing: query.filter((word, i) => word.isEssential && !anywhere[i]),
       foundBy: hits[0]?.label === labels[0] ? 'name' : isClose ? 'synonym' : 'incidental',
     };
