@@ -39,6 +39,8 @@ const CASES = {
   'an unfinished word': {
     app: 'Apple, raw',
     banan: 'Banana',
+    cor: 'Cornbread',
+    lag: 'Beer',
     mi: 'Milk, semi-skimmed',
     chikc: 'Chicken breast, cooked',
     'chicken cur': 'Chicken curry',

@@ -15,6 +15,8 @@ export interface Fit {
 const CLOSENESS_SHARE = 0.4;
 const OTHER_LABEL_FACTOR = 0.7;
 const SYNONYM_FACTOR = 0.94;
+/** Synonyms are not shown, so "cor" should offer corn before the beer that "corona" finds. */
+const UNSURE_SYNONYM_FACTOR = 0.75;
 const SAME_HEAD_BONUS = 0.04;
 const INCIDENTAL_CLOSENESS = 0.5;
 
@@ -82,16 +84,18 @@ export function createScorer(query: readonly QueryWord[]): (labels: readonly Lab
       anywhere = hits.length === 0 ? hit.qualities : higherOf(hit.qualities, anywhere);
       hits.push(hit);
     }
+    const isNamed = hits[0]?.label === labels[0];
+    const synonymFactor = isNamed || anywhere.includes(1) ? SYNONYM_FACTOR : UNSURE_SYNONYM_FACTOR;
     let score = 0;
     let isClose = false;
     for (const hit of hits) {
-      score = Math.max(score, scoreOf(hit, anywhere) * (hit.label === labels[0] ? 1 : SYNONYM_FACTOR));
+      score = Math.max(score, scoreOf(hit, anywhere) * (hit.label === labels[0] ? 1 : synonymFactor));
       isClose ||= hit.closeness >= INCIDENTAL_CLOSENESS;
     }
     return {
       score,
       missing: query.filter((word, i) => word.isEssential && !anywhere[i]),
-      foundBy: hits[0]?.label === labels[0] ? 'name' : isClose ? 'synonym' : 'incidental',
+      foundBy: isNamed ? 'name' : isClose ? 'synonym' : 'incidental',
     };
   };
 }
