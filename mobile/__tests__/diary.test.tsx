@@ -86,6 +86,7 @@ test('a save that the phone cannot store is shown as a failure, and keeps the fo
   await press('Save');
   await letTimePass();
   expect(driver.records('food-logs')).toMatchObject([{ grams: 150 }]);
+  expect(screen.getByLabelText('Intake: 78 kcal')).toBeOnTheScreen();
 });
 
 test('going back from the amount leads to the list, and asks first about typed text', async () => {

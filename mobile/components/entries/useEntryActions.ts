@@ -32,6 +32,11 @@ export function useEntryActions(): EntryActions {
   const { show, showFailure } = useToaster();
   const { finish, isFinished } = useSheetExit();
 
+  function undoInOnePass(undo: () => Promise<void>): Promise<void> {
+    const release = holdUpdates();
+    return undo().finally(release).catch(showFailure);
+  }
+
   async function perform(
     write: () => Promise<void>,
     undo: () => Promise<void>,
@@ -45,7 +50,7 @@ export function useEntryActions(): EntryActions {
       () => {
         release();
         confirmByTouch();
-        show({ text: outcome.text, action: { label: 'Undo', onPress: () => undo().catch(showFailure) } });
+        show({ text: outcome.text, action: { label: 'Undo', onPress: () => undoInOnePass(undo) } });
         if (!outcome.stay) finish();
         return true;
       },
