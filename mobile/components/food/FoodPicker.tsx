@@ -16,10 +16,11 @@ import { FoodResults } from './FoodResults';
 import { FoodShelf, type MealOffer } from './FoodShelf';
 import type { Sitting } from './HelpingForm';
 import type { OfferHandlers } from './OfferRow';
-import { warmUpSearch, type Offer } from './offers';
+import { findOnDevice, type Offer } from './offers';
 import { SLOT_NAMES, SLOT_OPTIONS } from './words';
 
-/** The sheet is drawn first. */
+/** Once the sheet is drawn, a search that nobody sees builds the indexes for the first real one. */
+const WARM_UP_QUERY = 'egg';
 const WARM_UP_DELAY_MS = 150;
 
 interface FoodPickerProps extends OfferHandlers {
@@ -45,7 +46,10 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   const searching = query.length >= LIMITS.foodQuery.min;
 
   useEffect(() => {
-    const idle = setTimeout(() => finders && warmUpSearch(ownFoods, recents, finders), WARM_UP_DELAY_MS);
+    const idle = setTimeout(
+      () => finders && findOnDevice(WARM_UP_QUERY, ownFoods, recents, finders),
+      WARM_UP_DELAY_MS,
+    );
     return () => clearTimeout(idle);
   }, [finders, ownFoods, recents]);
 

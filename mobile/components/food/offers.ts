@@ -43,11 +43,3 @@ export function findOnDevice(
 ): Food[] {
   return finders.findFoods(query, { own, recent: recents.flatMap(({ food }) => food ?? []) });
 }
-
-const WARM_UP_QUERY = 'egg';
-
-/** A search that nobody sees builds the indexes, and compiles the patterns, for the first real one. */
-export function warmUpSearch(own: readonly OwnFood[], recents: readonly Offer[], finders: Finders): void {
-  for (const food of findOnDevice(WARM_UP_QUERY, own, recents, finders))
-    foundOffer(food, WARM_UP_QUERY, recents, finders);
-}
