@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { dayForTimes } from '../src/rules/blockDay';
-import { entriesOfKind, recentPatterns, usualDuty } from '../src/rules/blockPatterns';
-import { napEnding, usualSleep } from '../src/rules/sleepHabit';
+import { dayForTimes } from '../src/shifts/blockDay';
+import { entriesOfKind, recentPatterns, usualDuty } from '../src/shifts/blockPatterns';
+import { napEnding, usualSleep } from '../src/shifts/sleepHabit';
 import { at, sleep, times, work } from './blockSamples';
 
 const occasion = (now, blocks = [], day = null) => ({ now: at(now), blocks: blocks.flat(), day });

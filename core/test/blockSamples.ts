@@ -1,4 +1,4 @@
-import { spansOn } from '../src/rules/blockTimes';
+import { spansOn } from '../src/shifts/blockTimes';
 import { instantAt } from '../src/time/instants';
 
 // Times are given in the zone that the tests run in. February 2027 has no clock change in any of them.

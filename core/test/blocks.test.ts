@@ -1,14 +1,14 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { copyOn, inSafeOrder } from '../src/rules/blockCopies';
-import { blockConflict, spanMinutes, spanProblem } from '../src/rules/blocks';
+import { copyOn, inSafeOrder } from '../src/shifts/blockCopies';
+import { blockConflict, spanMinutes, spanProblem } from '../src/shifts/blocks';
 import {
   clockChangeMinutes,
   crossesMidnight,
   partsProblem,
   spansOn,
   steppedClock,
-} from '../src/rules/blockTimes';
-import { minutesStartingIn, segmentOn } from '../src/rules/blockWeek';
+} from '../src/shifts/blockTimes';
+import { minutesStartingIn, segmentOn } from '../src/shifts/blockWeek';
 import { weekOf } from '../src/time/dates';
 import { at, sleep, times, work } from './blockSamples';
 

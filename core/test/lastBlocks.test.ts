@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lastShift, lastSleep } from '../src/rules/lastBlocks';
+import { lastShift, lastSleep } from '../src/shifts/lastBlocks';
 import { at, sleep, work } from './blockSamples';
 
 test('the last shift is the latest duty that has begun, with all its parts', () => {

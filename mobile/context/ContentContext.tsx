@@ -2,8 +2,8 @@ import type { ContentType } from '@driver-health/core/choices';
 import type { ContentMark } from '@driver-health/core/records';
 import type { ContentWrite, MarkChange } from '@driver-health/core/schemas/content';
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
-import { contentList, contentMarks, type ContentList } from '@/sync/contentViews';
-import type { NewsletterNotice } from '@/sync/surroundings';
+import { contentList, contentMarks, type ContentList } from '@/sync/views/contentViews';
+import type { NewsletterNotice } from '@/sync/platform';
 import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
 
 export interface ContentActions {

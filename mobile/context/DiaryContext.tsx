@@ -12,11 +12,11 @@ import {
   syncSummary,
   type OutboxView,
   type SyncSummary,
-} from '@/sync/outboxViews';
-import { profileOf } from '@/sync/profileViews';
-import { allRecords, diaryRange, recordsIn, type DiaryRange } from '@/sync/recordViews';
+} from '@/sync/views/outboxViews';
+import { profileOf } from '@/sync/views/profileViews';
+import { allRecords, diaryRange, recordsIn, type DiaryRange } from '@/sync/views/recordViews';
 import type { DiaryState } from '@/sync/state';
-import { todayIn } from '@/sync/surroundings';
+import { todayIn } from '@/sync/platform';
 import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
 
 // Every hook here gives the server's records with the waiting writes laid over them.

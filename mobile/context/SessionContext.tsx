@@ -12,7 +12,7 @@ import {
 import { claimStorage } from '@/storage/claimStorage';
 import { device, onChanceToSync } from '@/sync/device';
 import { Session, type AccountActions, type SessionState } from '@/sync/session';
-import { standingOf } from '@/sync/profileViews';
+import { standingOf } from '@/sync/views/profileViews';
 import { useDialog } from './DialogContext';
 import { OpenDiaryContext, useDiaryView } from './openDiary';
 import { useToaster } from './ToasterContext';

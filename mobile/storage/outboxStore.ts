@@ -1,11 +1,11 @@
 import { COLLECTIONS } from '@driver-health/core/collections';
 import { outboxPrefix } from './keys';
 import { parseLoosely, type KeyValueStore } from './keyValueStore';
-import type { OutboxEntry, Write } from './writes';
+import type { OutboxItem, Write } from './writes';
 
 const POSITION_DIGITS = 10;
 
-const DAMAGED: Omit<OutboxEntry, 'key'> = {
+const DAMAGED: Omit<OutboxItem, 'key'> = {
   write: { kind: 'damaged' },
   refusal: { code: 'damaged', message: 'It was damaged in this device’s storage and cannot be read.' },
 };
@@ -29,22 +29,22 @@ export async function readOutbox(
   store: KeyValueStore,
   uid: string,
   allKeys: readonly string[],
-): Promise<OutboxEntry[]> {
+): Promise<OutboxItem[]> {
   const keys = allKeys.filter((key) => key.startsWith(outboxPrefix(uid))).sort();
   const texts = new Map(keys.length > 0 ? await store.multiGet(keys) : []);
   return keys.map((key) => {
-    const { write, refusal } = parseLoosely<OutboxEntry>(texts.get(key) ?? null) ?? {};
+    const { write, refusal } = parseLoosely<OutboxItem>(texts.get(key) ?? null) ?? {};
     return isWhole(write) ? { key, write, refusal } : { key, ...DAMAGED };
   });
 }
 
 /** Keys sort in the order of writing. The unique ending keeps two browser tabs off each other's keys. */
-export function nextOutboxKey(uid: string, last: OutboxEntry | undefined, unique: string): string {
+export function nextOutboxKey(uid: string, last: OutboxItem | undefined, unique: string): string {
   const prefix = outboxPrefix(uid);
   const position = (Number.parseInt(last?.key.slice(prefix.length) ?? '', 10) || 0) + 1;
   return `${prefix}${String(position).padStart(POSITION_DIGITS, '0')}:${unique}`;
 }
 
-export function encodeEntry({ write, refusal }: OutboxEntry): string {
+export function encodeItem({ write, refusal }: OutboxItem): string {
   return JSON.stringify({ write, refusal });
 }

@@ -54,7 +54,7 @@ export class PageStore {
     }
     // An old profile is better than none: the app can start on it.
     const isLoss = page.rows.length > 0 || this.names.has(pageName(address));
-    if (isLoss && address.shelf !== 'profile') await this.giveUp(address);
+    if (isLoss && address.pageSet !== 'profile') await this.giveUp(address);
   }
 
   /** Stores a value, evicting pages worth less until it fits. False if it never does. */
@@ -86,7 +86,7 @@ export class PageStore {
 
   private async giveUp(address: PageAddress): Promise<void> {
     // From here on, a month without a page may be a lost one.
-    if (isMonthly(address.shelf) && this.names.has(pageName(BEGAN_HERE))) await this.giveUp(BEGAN_HERE);
+    if (isMonthly(address.pageSet) && this.names.has(pageName(BEGAN_HERE))) await this.giveUp(BEGAN_HERE);
     await this.store.removeItem(this.keyOf(address));
     this.names.delete(pageName(address));
   }

@@ -1,7 +1,7 @@
 import type { RecordOf } from '@driver-health/core/collections';
 import type { Content, ContentMark, Profile } from '@driver-health/core/records';
 
-/** The cache of what the server holds: a shelf per kind of row, and pages on each shelf. */
+/** The cache of what the server holds: a page set per kind of row, and pages on each page set. */
 export interface RowOf extends RecordOf {
   profile: Profile;
   marks: ContentMark;
@@ -10,7 +10,7 @@ export interface RowOf extends RecordOf {
   'began-here': never;
 }
 
-export type ShelfName = keyof RowOf;
+export type PageSetName = keyof RowOf;
 
 export interface Page<Row = object> {
   /** False where it only holds this device's own writes to a month that was never fetched. */
@@ -18,12 +18,12 @@ export interface Page<Row = object> {
   rows: readonly Row[];
 }
 
-/** Pages by month, year or content type. A shelf with a single page calls it `WHOLE`. */
-export type Shelf<Row = object> = Readonly<Record<string, Page<Row>>>;
-export type Shelves = { readonly [S in ShelfName]?: Shelf<RowOf[S]> };
+/** Pages by month, year or content type. A page set with a single page calls it `WHOLE`. */
+export type PageSet<Row = object> = Readonly<Record<string, Page<Row>>>;
+export type PageSets = { readonly [S in PageSetName]?: PageSet<RowOf[S]> };
 
 export interface PageAddress {
-  shelf: ShelfName;
+  pageSet: PageSetName;
   part: string;
 }
 
@@ -32,20 +32,20 @@ export interface PageChange extends PageAddress {
 }
 
 export const WHOLE = 'all';
-export const BEGAN_HERE: PageAddress = { shelf: 'began-here', part: WHOLE };
+export const BEGAN_HERE: PageAddress = { pageSet: 'began-here', part: WHOLE };
 
 export const MONTHLY = ['food-logs', 'activities', 'time-blocks'] as const;
 export type MonthlyCollection = (typeof MONTHLY)[number];
 
-export function isMonthly(shelf: ShelfName): shelf is MonthlyCollection {
-  return (MONTHLY as readonly string[]).includes(shelf);
+export function isMonthly(pageSet: PageSetName): pageSet is MonthlyCollection {
+  return (MONTHLY as readonly string[]).includes(pageSet);
 }
 
-export function pageName({ shelf, part }: PageAddress): string {
-  return `${shelf}/${part}`;
+export function pageName({ pageSet, part }: PageAddress): string {
+  return `${pageSet}/${part}`;
 }
 
 export function pageAddress(name: string): PageAddress {
-  const [shelf, part] = name.split('/') as [ShelfName, string];
-  return { shelf, part };
+  const [pageSet, part] = name.split('/') as [PageSetName, string];
+  return { pageSet, part };
 }

@@ -1,5 +1,5 @@
 import { daysFromTo, plusMonths, type Month } from '@driver-health/core/time/dates';
-import { isMonthly, type Page, type PageAddress, type ShelfName } from './pages';
+import { isMonthly, type Page, type PageAddress, type PageSetName } from './pages';
 
 const MONTHS_KEPT = 13;
 const CONTENT_CHARS_KEPT = 250_000;
@@ -9,13 +9,13 @@ export function keptMonths(thisMonth: Month): Month[] {
   return Array.from({ length: MONTHS_KEPT }, (_, back) => plusMonths(thisMonth, -back));
 }
 
-export function isKept({ shelf, part }: PageAddress, thisMonth: Month): boolean {
-  return !isMonthly(shelf) || part > plusMonths(thisMonth, -MONTHS_KEPT);
+export function isKept({ pageSet, part }: PageAddress, thisMonth: Month): boolean {
+  return !isMonthly(pageSet) || part > plusMonths(thisMonth, -MONTHS_KEPT);
 }
 
 /** What a page is worth in a full store, where the lowest goes first. A month is worth minus its age in days. */
-export function worthOf({ shelf, part }: PageAddress, thisMonth: Month): number {
-  const fixed: Partial<Record<ShelfName, number>> = {
+export function worthOf({ pageSet, part }: PageAddress, thisMonth: Month): number {
+  const fixed: Partial<Record<PageSetName, number>> = {
     content: -70,
     marks: -65,
     weights: Number(part),
@@ -23,12 +23,12 @@ export function worthOf({ shelf, part }: PageAddress, thisMonth: Month): number 
     profile: Infinity,
     'began-here': Infinity,
   };
-  return fixed[shelf] ?? -Math.abs(daysFromTo(`${part}-01`, `${thisMonth}-01`));
+  return fixed[pageSet] ?? -Math.abs(daysFromTo(`${part}-01`, `${thisMonth}-01`));
 }
 
 /** Content has no upper bound, so only the first items of a long list are kept for reading offline. */
-export function keptPart({ shelf }: PageAddress, page: Page): Page {
-  if (shelf !== 'content') return page;
+export function keptPart({ pageSet }: PageAddress, page: Page): Page {
+  if (pageSet !== 'content') return page;
   let chars = 0;
   return {
     ...page,

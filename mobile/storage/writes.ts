@@ -35,7 +35,7 @@ export type Write =
   | { kind: 'damaged' };
 
 /** A write in the outbox. With a refusal it is no longer sent, and is listed under "Not saved". */
-export interface OutboxEntry {
+export interface OutboxItem {
   key: string;
   write: Write;
   refusal?: ApiErrorDetail;

@@ -1,5 +1,5 @@
-import { ApiFailure } from './failure';
-import type { Cancel, Surroundings } from './surroundings';
+import { ApiFailure } from './api/failure';
+import type { Cancel, Platform } from './platform';
 
 /** Tries again after ever longer waits, jittered so that a depot's phones do not return all at once. */
 export class Backoff {
@@ -8,7 +8,7 @@ export class Backoff {
   private held = false;
 
   constructor(
-    private readonly timing: Pick<Surroundings, 'after' | 'random'>,
+    private readonly timing: Pick<Platform, 'after' | 'random'>,
     private readonly waits: { firstMs: number; longestMs: number },
     private readonly retry: () => void,
   ) {}

@@ -2,16 +2,16 @@ import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { DiaryRecord } from '@driver-health/core/records';
 import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
 import { epochOf } from '@driver-health/core/time/instants';
-import { WHOLE, type PageChange, type Shelves } from '../storage/pages';
+import { WHOLE, type PageChange, type PageSets } from '../storage/pages';
 import type { RecordWrite, Write } from '../storage/writes';
-import type { Api } from './api';
-import { isRefusal } from './failure';
-import { afterAnswer, afterReplacing } from './revisions';
-import { withMark } from './contentViews';
+import type { Api } from './api/api';
+import { isRefusal } from './api/failure';
+import { afterAnswer, afterReplacing } from './pageUpdates';
+import { withMark } from './views/contentViews';
 
 /** The server's last word on a write: what it means for the pages, and its reason if it refused. */
 export interface Outcome {
-  revise(shelves: Shelves): PageChange[];
+  revise(pageSets: PageSets): PageChange[];
   refusal?: ApiErrorDetail;
 }
 
@@ -66,18 +66,18 @@ async function deliverRecord(api: Api, write: RecordWrite): Promise<Outcome> {
   const { collection, record, replaces, isEdit } = write;
   try {
     const stored = await storeWithConsent(api, write);
-    return { revise: (shelves) => afterAnswer(shelves, collection, { stored, goneId: replaces?.id }) };
+    return { revise: (pageSets) => afterAnswer(pageSets, collection, { stored, goneId: replaces?.id }) };
   } catch (error) {
     if (!isRefusal(error)) throw error;
     if (error.status === 410 || error.status === 404) {
       return {
-        revise: (shelves) => afterAnswer(shelves, collection, { goneId: record.id }),
+        revise: (pageSets) => afterAnswer(pageSets, collection, { goneId: record.id }),
         refusal: isEdit || error.status === 404 ? DELETED_ELSEWHERE : undefined,
       };
     }
     // The record in the way is news to this device, and the form that fixes the write has to know it.
     const stored = error.detail.conflict as RecordOf[Collection] | undefined;
-    return { revise: (shelves) => afterAnswer(shelves, collection, { stored }), refusal: error.detail };
+    return { revise: (pageSets) => afterAnswer(pageSets, collection, { stored }), refusal: error.detail };
   }
 }
 
@@ -87,16 +87,16 @@ async function deliverKind(api: Api, write: Write): Promise<Outcome> {
       return deliverRecord(api, write);
     case 'remove':
       await api.remove(write.collection, write.id);
-      return { revise: (shelves) => afterAnswer(shelves, write.collection, { goneId: write.id }) };
+      return { revise: (pageSets) => afterAnswer(pageSets, write.collection, { goneId: write.id }) };
     case 'profile': {
       const profile = await api.changeProfile(write.change);
-      return { revise: (shelves) => afterReplacing(shelves, 'profile', [profile]) };
+      return { revise: (pageSets) => afterReplacing(pageSets, 'profile', [profile]) };
     }
     case 'mark': {
       const mark = await api.mark(write.change);
       return {
-        revise: (shelves) =>
-          afterReplacing(shelves, 'marks', withMark(shelves.marks?.[WHOLE]?.rows ?? [], mark)),
+        revise: (pageSets) =>
+          afterReplacing(pageSets, 'marks', withMark(pageSets.marks?.[WHOLE]?.rows ?? [], mark)),
       };
     }
     case 'damaged':

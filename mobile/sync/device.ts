@@ -3,14 +3,14 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { newId } from '../storage/newId';
 import { tokenStore } from '../storage/tokenStore';
-import { serverAddress } from './serverAddress';
-import type { Cancel, Surroundings } from './surroundings';
+import { serverAddress } from './api/serverAddress';
+import type { Cancel, Platform } from './platform';
 
 /** The real phone or browser. */
-export const device: Surroundings = {
+export const device: Platform = {
   store: AsyncStorage,
   tokens: tokenStore,
-  loadNetwork: async () => (await import('./network')).network,
+  loadNetwork: async () => (await import('./api/network')).network,
   now: () => Date.now(),
   after(ms, run) {
     const timer = setTimeout(run, ms);

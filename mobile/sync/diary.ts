@@ -3,17 +3,17 @@ import type { WholeDiary } from '@driver-health/core/export/diaryRows';
 import type { Food } from '@driver-health/core/records';
 import type { MarkChange } from '@driver-health/core/schemas/content';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
-import type { OutboxEntry, Write } from '../storage/writes';
-import { ContentFeed } from './contentFeed';
+import type { OutboxItem, Write } from '../storage/writes';
+import { ContentFeed } from './content/contentFeed';
 import { Fetcher } from './fetcher';
-import { Link, reachNetwork } from './link';
+import { Connection, reachNetwork } from './connection';
 import type { LocalCopy } from './localCopy';
-import { NewsletterStream } from './newsletterStream';
+import { NewsletterStream } from './content/newsletterStream';
 import { definedFields, recordWrite, type RecordInput } from './newWrites';
 import { Sender } from './sender';
 import type { DiaryState } from './state';
-import { todayIn, type Cancel, type Surroundings } from './surroundings';
-import { findRecord } from './recordViews';
+import { todayIn, type Cancel, type Platform } from './platform';
+import { findRecord } from './views/recordViews';
 import { wholeDiary } from './wholeDiary';
 
 /** What screens can do. A write resolves once it is on the device, and rejects if it could not be put there. */
@@ -31,64 +31,66 @@ export interface DiaryActions {
   /** Searches the server's larger food table. It rejects without a connection. */
   searchFoods(query: string): Promise<Food[]>;
   /** Drops a write from "Not saved". */
-  discard(entry: OutboxEntry): Promise<void>;
+  discard(item: OutboxItem): Promise<void>;
   /** Queues a write from "Not saved" again as it is. */
-  sendAgain(entry: OutboxEntry): Promise<void>;
+  sendAgain(item: OutboxItem): Promise<void>;
   setStuckAside(): Promise<void>;
 }
 
 /** One signed-in user's diary: the local copy, and the parts that keep it in step with the server. */
 export class Diary {
-  readonly link: Link;
+  readonly connection: Connection;
   readonly sender: Sender;
   readonly fetcher: Fetcher;
   readonly content: ContentFeed;
   readonly stream: NewsletterStream;
 
   constructor(
-    private readonly around: Surroundings,
+    private readonly platform: Platform,
     readonly copy: LocalCopy,
     token: string,
     onUnauthorized: () => void,
   ) {
-    this.link = new Link(around, copy, token, onUnauthorized);
-    this.sender = new Sender(copy, this.link);
-    this.fetcher = new Fetcher(around, copy, this.link);
-    this.content = new ContentFeed(copy, this.link);
-    this.stream = new NewsletterStream(around, this.link, this.content);
+    this.connection = new Connection(platform, copy, token, onUnauthorized);
+    this.sender = new Sender(copy, this.connection);
+    this.fetcher = new Fetcher(platform, copy, this.connection);
+    this.content = new ContentFeed(copy, this.connection);
+    this.stream = new NewsletterStream(platform, this.connection, this.content);
   }
 
   readonly actions: DiaryActions = {
-    save: (collection, record) => this.queue((state) => recordWrite(state, this.around, collection, record)),
+    save: (collection, record) =>
+      this.queue((state) => recordWrite(state, this.platform, collection, record)),
     remove: (collection, id) =>
       this.queue((state) => ({ kind: 'remove', collection, id, record: findRecord(state, collection, id) })),
     changeProfile: (change) =>
       this.queue(() => ({
         kind: 'profile',
-        change: { changedOn: todayIn(this.around), ...definedFields(change) },
+        change: { changedOn: todayIn(this.platform), ...definedFields(change) },
       })),
     mark: (change) => this.queue(() => ({ kind: 'mark', change: definedFields(change) })),
     holdUpdates: () => this.copy.state.hold(),
     refresh: async () => {
       await Promise.all([this.sender.send(), this.fetcher.refresh(), this.content.refresh()]);
     },
-    wholeDiary: () => wholeDiary(this.copy, this.link, todayIn(this.around)),
-    searchFoods: async (query) => (await reachNetwork(this.around)).api(this.link.token).searchFoods(query),
-    discard: (entry) => this.copy.finish(entry),
+    wholeDiary: () => wholeDiary(this.copy, this.connection, todayIn(this.platform)),
+    searchFoods: async (query) =>
+      (await reachNetwork(this.platform)).api(this.connection.token).searchFoods(query),
+    discard: (item) => this.copy.finish(item),
     sendAgain: ({ write }) => this.queue(() => write),
     setStuckAside: () => this.sender.setStuckAside(),
   };
 
   /** After the first screen, on return to the foreground, and when the connection is back. */
   wake(): void {
-    if (this.link.isClosed) return;
+    if (this.connection.isClosed) return;
     void this.copy.readRest().catch(() => undefined);
     void this.actions.refresh();
     void this.stream.open();
   }
 
   close(): Promise<void> {
-    this.link.close();
+    this.connection.close();
     this.stream.close();
     return this.copy.close();
   }

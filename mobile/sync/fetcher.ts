@@ -7,21 +7,21 @@ import {
   type DateRange,
   type Month,
 } from '@driver-health/core/time/dates';
-import { MONTHLY, type PageChange, type Shelves } from '../storage/pages';
+import { MONTHLY, type PageChange, type PageSets } from '../storage/pages';
 import { keptMonths } from '../storage/retention';
-import type { Api } from './api';
+import type { Api } from './api/api';
 import { Backoff } from './backoff';
-import { sortedMarks } from './contentViews';
-import type { Link } from './link';
+import { sortedMarks } from './views/contentViews';
+import type { Connection } from './connection';
 import type { LocalCopy } from './localCopy';
-import { standingOf } from './profileViews';
-import { monthStatus, storedRecords } from './recordViews';
-import { afterList, afterReplacing } from './revisions';
-import { todayIn, type Cancel, type Surroundings } from './surroundings';
+import { standingOf } from './views/profileViews';
+import { monthStatus, storedRecords } from './views/recordViews';
+import { afterList, afterReplacing } from './pageUpdates';
+import { todayIn, type Cancel, type Platform } from './platform';
 
 const WAITS = { firstMs: 5000, longestMs: 300_000 };
 
-type Revise = (shelves: Shelves) => PageChange[];
+type Revise = (pageSets: PageSets) => PageChange[];
 
 /** Keeps the pages up to date with the server. */
 export class Fetcher {
@@ -33,11 +33,11 @@ export class Fetcher {
   private queued: Promise<void> | null = null;
 
   constructor(
-    private readonly around: Surroundings,
+    private readonly platform: Platform,
     private readonly copy: LocalCopy,
-    private readonly link: Link,
+    private readonly connection: Connection,
   ) {
-    this.backoff = new Backoff(link, WAITS, () => void this.refresh());
+    this.backoff = new Backoff(connection, WAITS, () => void this.refresh());
   }
 
   /** Fetches the profile, weights, custom foods, marks, and the months around now and on view. Never rejects. */
@@ -45,7 +45,7 @@ export class Fetcher {
     this.started = true;
     if (this.backoff.isHeld) return this.queued ?? Promise.resolve();
     // A refresh that is under way may already have missed a change, so only one yet to begin is shared.
-    this.queued ??= this.link.lane
+    this.queued ??= this.connection.queue
       .run(async () => {
         this.queued = null;
         await this.fetchAll();
@@ -78,13 +78,15 @@ export class Fetcher {
   private async fetchAll(): Promise<void> {
     this.fresh.clear();
     // The profile goes first: its role says whether there is a diary.
-    const profile = await this.link.call((api) => api.profile());
-    await this.copy.revisePages((shelves) => afterReplacing(shelves, 'profile', [profile]));
+    const profile = await this.connection.call((api) => api.profile());
+    await this.copy.revisePages((pageSets) => afterReplacing(pageSets, 'profile', [profile]));
     await this.fetchAndStore((api) => [
-      api.marks().then((marks) => (shelves: Shelves) => afterReplacing(shelves, 'marks', sortedMarks(marks))),
+      api
+        .marks()
+        .then((marks) => (pageSets: PageSets) => afterReplacing(pageSets, 'marks', sortedMarks(marks))),
       ...(this.hasDiary ? [this.listed(api, 'weights'), this.listed(api, 'foods')] : []),
     ]);
-    const thisMonth = monthOf(todayIn(this.around));
+    const thisMonth = monthOf(todayIn(this.platform));
     await this.fetchMonths([
       plusMonths(thisMonth, -1),
       thisMonth,
@@ -112,17 +114,17 @@ export class Fetcher {
       range,
       storedRecords(this.copy.state.get(), collection, range),
     );
-    return (shelves) => afterList(shelves, collection, records, range);
+    return (pageSets) => afterList(pageSets, collection, records, range);
   }
 
   private async fetchAndStore(requests: (api: Api) => Promise<Revise>[]): Promise<void> {
-    const revisions = await this.link.call((api) => Promise.all(requests(api)));
-    await this.copy.revisePages((shelves) => revisions.flatMap((revise) => revise(shelves)));
+    const revisions = await this.connection.call((api) => Promise.all(requests(api)));
+    await this.copy.revisePages((pageSets) => revisions.flatMap((revise) => revise(pageSets)));
   }
 
   private async fetchInTurn(months: readonly Month[]): Promise<boolean> {
     try {
-      await this.link.lane.run(() => this.fetchMonths(months));
+      await this.connection.queue.run(() => this.fetchMonths(months));
       return true;
     } catch (error) {
       this.noteFailure(error);
@@ -132,7 +134,7 @@ export class Fetcher {
 
   /** Brings a new phone the history, a month at a time so that writes can pass in between. */
   private async fillKeptMonths(): Promise<void> {
-    for (const month of keptMonths(monthOf(todayIn(this.around)))) {
+    for (const month of keptMonths(monthOf(todayIn(this.platform)))) {
       if (monthStatus(this.copy.state.get(), month) !== 'ready' && !(await this.fetchInTurn([month]))) return;
     }
   }

@@ -2,18 +2,18 @@ import type { Collection, Consents, RecordOf } from '@driver-health/core/collect
 import { epochOf } from '@driver-health/core/time/instants';
 import { isAbout, type RecordWrite } from '../storage/writes';
 import { DELETED_ELSEWHERE } from './deliver';
-import { refusedEntryFor } from './outboxViews';
-import { displaces } from './revisions';
+import { refusedItemFor } from './views/outboxViews';
+import { displaces } from './pageUpdates';
 import type { DiaryState } from './state';
-import type { Surroundings } from './surroundings';
-import { allRecords, findRecord } from './recordViews';
+import type { Platform } from './platform';
+import { allRecords, findRecord } from './views/recordViews';
 
 export type RecordInput<C extends Collection> = Omit<RecordOf[C], 'editedAt'> & Consents;
 
 /** Turns what a form saved into a write. */
 export function recordWrite<C extends Collection>(
   state: DiaryState,
-  around: Pick<Surroundings, 'now' | 'newId'>,
+  platform: Pick<Platform, 'now' | 'newId'>,
   collection: C,
   { replace, confirmOverlap, ...fields }: RecordInput<C>,
 ): RecordWrite<C> {
@@ -24,12 +24,12 @@ export function recordWrite<C extends Collection>(
   ].filter((version) => version !== undefined);
 
   // Later than every version it follows, even if this device's clock is behind.
-  const editedMs = Math.max(around.now(), ...versions.map(({ editedAt }) => epochOf(editedAt) + 1));
+  const editedMs = Math.max(platform.now(), ...versions.map(({ editedAt }) => epochOf(editedAt) + 1));
   // A deleted id stays deleted, so an entry that the driver wants back is a new one.
-  const wasDeleted = refusedEntryFor(state, collection, id)?.refusal.code === DELETED_ELSEWHERE.code;
+  const wasDeleted = refusedItemFor(state, collection, id)?.refusal.code === DELETED_ELSEWHERE.code;
   const record = {
     ...fields,
-    id: wasDeleted ? around.newId() : id,
+    id: wasDeleted ? platform.newId() : id,
     editedAt: new Date(editedMs).toISOString(),
   } as unknown as RecordOf[C];
 

@@ -1,4 +1,4 @@
-import type { Cancel } from './surroundings';
+import type { Cancel } from './platform';
 
 export class Signal<T = void> {
   private readonly listeners = new Set<(value: T) => void>();

@@ -1,11 +1,11 @@
-import type { OutboxEntry } from '../storage/writes';
+import type { OutboxItem } from '../storage/writes';
 import { Backoff } from './backoff';
 import { deliver } from './deliver';
-import { ApiFailure } from './failure';
-import type { Link } from './link';
+import { ApiFailure } from './api/failure';
+import type { Connection } from './connection';
 import type { LocalCopy } from './localCopy';
 import { Signal } from './observable';
-import { nextToSend, refusedEntries, stuckEntry } from './outboxViews';
+import { nextToSend, refusedItems, stuckItem } from './views/outboxViews';
 
 const WAITS = { firstMs: 2000, longestMs: 60_000 };
 /** Lets the screen show the save before the network code runs. */
@@ -30,17 +30,17 @@ export class Sender {
 
   constructor(
     private readonly copy: LocalCopy,
-    private readonly link: Link,
+    private readonly connection: Connection,
   ) {
-    this.backoff = new Backoff(link, WAITS, () => void this.send());
+    this.backoff = new Backoff(connection, WAITS, () => void this.send());
   }
 
-  noteQueued({ key, write }: OutboxEntry): void {
+  noteQueued({ key, write }: OutboxItem): void {
     if (write.kind !== 'mark') {
       this.untold.add(key);
-      this.link.after(SLOW_AFTER_MS, () => this.untold.has(key) && this.tellDelay());
+      this.connection.after(SLOW_AFTER_MS, () => this.untold.has(key) && this.tellDelay());
     }
-    this.link.after(SEND_AFTER_MS, () => void this.send());
+    this.connection.after(SEND_AFTER_MS, () => void this.send());
   }
 
   /** Resolves when the outbox is empty or has to wait. It never rejects. */
@@ -52,10 +52,10 @@ export class Sender {
 
   /** Moves the write that the server keeps failing on to "Not saved", so that later ones go on. */
   async setStuckAside(): Promise<void> {
-    await this.link.lane.run(async () => {
-      const entry = stuckEntry(this.copy.state.get());
-      if (!entry) return;
-      await (entry.write.kind === 'mark' ? this.copy.finish(entry) : this.copy.refuse(entry, SET_ASIDE));
+    await this.connection.queue.run(async () => {
+      const item = stuckItem(this.copy.state.get());
+      if (!item) return;
+      await (item.write.kind === 'mark' ? this.copy.finish(item) : this.copy.refuse(item, SET_ASIDE));
       this.backoff.reset();
     });
     void this.send();
@@ -63,7 +63,7 @@ export class Sender {
 
   private async sendAll(): Promise<void> {
     try {
-      do await this.link.lane.run(() => this.sendNext());
+      do await this.connection.queue.run(() => this.sendNext());
       while (nextToSend(this.copy.state.get()));
       this.backoff.reset();
     } catch (error) {
@@ -75,20 +75,20 @@ export class Sender {
   }
 
   private async sendNext(): Promise<void> {
-    const entry = nextToSend(this.copy.state.get());
-    if (!entry) return;
-    const { revise, refusal } = await this.link
-      .call((api) => deliver(api, entry.write))
+    const item = nextToSend(this.copy.state.get());
+    if (!item) return;
+    const { revise, refusal } = await this.connection
+      .call((api) => deliver(api, item.write))
       .catch((error: unknown) => {
-        if (error instanceof ApiFailure && error.status >= 500) this.countServerError(entry.key);
+        if (error instanceof ApiFailure && error.status >= 500) this.countServerError(item.key);
         throw error;
       });
-    this.untold.delete(entry.key);
+    this.untold.delete(item.key);
     // Pages first: a kill in between then replays the write, which is harmless.
     await this.copy.revisePages(revise);
-    if (!refusal) return this.copy.finish(entry);
-    await this.copy.refuse(entry, refusal);
-    const isListed = refusedEntries(this.copy.state.get()).some(({ key }) => key === entry.key);
+    if (!refusal) return this.copy.finish(item);
+    await this.copy.refuse(item, refusal);
+    const isListed = refusedItems(this.copy.state.get()).some(({ key }) => key === item.key);
     if (isListed) this.refused.emit(refusal.message);
   }
 

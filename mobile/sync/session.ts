@@ -2,15 +2,15 @@ import { readAccount, readToken, writeAccount, writeToken, type Account } from '
 import { ACCOUNT_KEY, ALL_PAGES_PREFIX, outboxPrefix } from '../storage/keys';
 import { removeByPrefix } from '../storage/keyValueStore';
 import { BEGAN_HERE } from '../storage/pages';
-import type { Api, Credentials, Grant, ResetDelivery } from './api';
+import type { Api, Credentials, Grant, ResetDelivery } from './api/api';
 import { Diary } from './diary';
-import { deviceFull } from './failure';
-import { Lane } from './lane';
-import { reachNetwork } from './link';
+import { deviceFull } from './api/failure';
+import { SerialQueue } from './serialQueue';
+import { reachNetwork } from './connection';
 import { LocalCopy } from './localCopy';
 import { Observable } from './observable';
-import { afterReplacing } from './revisions';
-import type { Surroundings } from './surroundings';
+import { afterReplacing } from './pageUpdates';
+import type { Platform } from './platform';
 
 export type SessionState =
   | { status: 'starting' }
@@ -39,18 +39,18 @@ const FIRST_FETCH_MS = 5000;
 export class Session {
   readonly state = new Observable<SessionState>({ status: 'starting' });
   /** Starting, entering and leaving never overlap, so a late wipe cannot hit the next user. */
-  private readonly lane = new Lane();
+  private readonly queue = new SerialQueue();
   private diary: Diary | null = null;
 
-  constructor(private readonly around: Surroundings) {}
+  constructor(private readonly platform: Platform) {}
 
   /** Opens what is on the device, with no network call. */
   start(): Promise<void> {
-    return this.lane.run(async () => {
+    return this.queue.run(async () => {
       await this.closeDiary();
-      const account = await readAccount(this.around.store).catch(() => null);
+      const account = await readAccount(this.platform.store).catch(() => null);
       try {
-        const token = account && (await readToken(this.around.tokens, account.uid));
+        const token = account && (await readToken(this.platform.tokens, account.uid));
         if (account && token) return this.show(await this.openDiary(account, token));
         // The iOS keychain outlives an uninstall, and a kill can interrupt a wipe.
         await this.wipeSignIn();
@@ -63,7 +63,7 @@ export class Session {
 
   /** Stops all work and leaves the device as it is. `start` takes it up again. */
   stop(): Promise<void> {
-    return this.lane.run(() => this.closeDiary());
+    return this.queue.run(() => this.closeDiary());
   }
 
   wake(): void {
@@ -83,43 +83,43 @@ export class Session {
       if (!diary) return;
       await this.leave(diary);
       // Offline, the token cannot be revoked. Nobody holds it any more, and it runs out by itself.
-      void this.api(diary.link.token)
+      void this.api(diary.connection.token)
         .then((api) => api.signOut())
         .catch(() => undefined);
     },
     deleteAccount: async (password) => {
       const { diary } = this;
       if (!diary) return;
-      await diary.link.call((api) => api.deleteAccount(password));
+      await diary.connection.call((api) => api.deleteAccount(password));
       await this.leave(diary);
     },
   };
 
   private async api(token?: string): Promise<Api> {
-    return (await reachNetwork(this.around)).api(token);
+    return (await reachNetwork(this.platform)).api(token);
   }
 
   private enter({ token, profile }: Grant, isNewAccount: boolean): Promise<void> {
-    return this.lane.run(async () => {
+    return this.queue.run(async () => {
       const { uid, email, role } = profile;
       let diary: Diary;
       try {
         await this.closeDiary();
         await this.wipeSignIn();
-        await writeAccount(this.around.store, profile);
+        await writeAccount(this.platform.store, profile);
         diary = await this.openDiary({ uid, email, role }, token);
-        await diary.copy.revisePages((shelves) => [
-          ...afterReplacing(shelves, 'profile', [profile]),
-          ...(isNewAccount ? afterReplacing(shelves, BEGAN_HERE.shelf, []) : []),
+        await diary.copy.revisePages((pageSets) => [
+          ...afterReplacing(pageSets, 'profile', [profile]),
+          ...(isNewAccount ? afterReplacing(pageSets, BEGAN_HERE.pageSet, []) : []),
         ]);
-        await writeToken(this.around.tokens, uid, token);
+        await writeToken(this.platform.tokens, uid, token);
       } catch {
         await this.closeDiary();
         throw deviceFull();
       }
       if (!isNewAccount) {
         await new Promise<void>((resolve) => {
-          const cancel = this.around.after(FIRST_FETCH_MS, resolve);
+          const cancel = this.platform.after(FIRST_FETCH_MS, resolve);
           void diary.fetcher.refresh().then(cancel).then(resolve);
         });
       }
@@ -128,20 +128,20 @@ export class Session {
   }
 
   private async openDiary(account: Account, token: string): Promise<Diary> {
-    const copy = await LocalCopy.open(this.around, account);
-    const diary: Diary = new Diary(this.around, copy, token, () => void this.expire(diary));
+    const copy = await LocalCopy.open(this.platform, account);
+    const diary: Diary = new Diary(this.platform, copy, token, () => void this.expire(diary));
     this.diary = diary;
     return diary;
   }
 
   private show(diary: Diary): void {
     this.state.set({ status: 'signedIn', diary });
-    diary.link.after(WAKE_AFTER_MS, () => diary.wake());
+    diary.connection.after(WAKE_AFTER_MS, () => diary.wake());
   }
 
   /** A 401. The outbox stays under the user's id, and is sent when that user signs in again. */
   private expire(diary: Diary): Promise<void> {
-    return this.lane.run(async () => {
+    return this.queue.run(async () => {
       if (this.diary !== diary) return;
       await this.closeDiary();
       // What cannot be wiped now is wiped at the next start or sign-in.
@@ -151,11 +151,11 @@ export class Session {
   }
 
   private leave(diary: Diary): Promise<void> {
-    return this.lane.run(async () => {
+    return this.queue.run(async () => {
       await this.closeDiary();
       try {
-        await removeByPrefix(this.around.store, outboxPrefix(diary.copy.state.get().account.uid));
-        await this.around.store.removeItem(ACCOUNT_KEY);
+        await removeByPrefix(this.platform.store, outboxPrefix(diary.copy.state.get().account.uid));
+        await this.platform.store.removeItem(ACCOUNT_KEY);
         await this.wipeSignIn();
       } finally {
         this.state.set({ status: 'signedOut', endedFor: null });
@@ -164,8 +164,8 @@ export class Session {
   }
 
   private async wipeSignIn(): Promise<void> {
-    await this.around.tokens.clear();
-    await removeByPrefix(this.around.store, ALL_PAGES_PREFIX);
+    await this.platform.tokens.clear();
+    await removeByPrefix(this.platform.store, ALL_PAGES_PREFIX);
   }
 
   private async closeDiary(): Promise<void> {

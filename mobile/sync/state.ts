@@ -1,17 +1,17 @@
 import type { Account } from '../storage/account';
-import { BEGAN_HERE, pageName, type PageAddress, type PageChange, type Shelves } from '../storage/pages';
-import type { OutboxEntry } from '../storage/writes';
+import { BEGAN_HERE, pageName, type PageAddress, type PageChange, type PageSets } from '../storage/pages';
+import type { OutboxItem } from '../storage/writes';
 
 export interface DiaryState {
   account: Account;
   /** The server's records, as last seen. */
-  shelves: Shelves;
+  pageSets: PageSets;
   /** Names of pages that are on the device but not yet in memory. */
   unread: readonly string[];
   /** Months and content types whose fetch failed, so that screens stop waiting for them. */
   missed: readonly string[];
   /** Oldest first. */
-  outbox: readonly OutboxEntry[];
+  outbox: readonly OutboxItem[];
   /** Whether the last call got an answer from our server. */
   reachable: boolean;
   /** The key of a write that the server keeps failing on. */
@@ -22,20 +22,20 @@ export type DiaryEvent =
   | { type: 'pagesRead'; found: readonly PageChange[]; lost: readonly PageAddress[]; monthsLost: boolean }
   | { type: 'pagesChanged'; changes: readonly PageChange[] }
   | { type: 'fetchMissed'; parts: readonly string[] }
-  | { type: 'queued'; entry: OutboxEntry }
-  | { type: 'refused'; entry: OutboxEntry }
+  | { type: 'queued'; item: OutboxItem }
+  | { type: 'refused'; item: OutboxItem }
   | { type: 'finished'; keys: readonly string[] }
   | { type: 'stuck'; key: string }
   | { type: 'called'; reachable: boolean };
 
 export function emptyState(account: Account): DiaryState {
-  return { account, shelves: {}, unread: [], missed: [], outbox: [], reachable: true, stuckKey: null };
+  return { account, pageSets: {}, unread: [], missed: [], outbox: [], reachable: true, stuckKey: null };
 }
 
-function withPages(shelves: Shelves, changes: readonly PageChange[]): Shelves {
-  return changes.reduce<Shelves>(
-    (next, { shelf, part, page }) => ({ ...next, [shelf]: { ...next[shelf], [part]: page } }),
-    shelves,
+function withPages(pageSets: PageSets, changes: readonly PageChange[]): PageSets {
+  return changes.reduce<PageSets>(
+    (next, { pageSet, part, page }) => ({ ...next, [pageSet]: { ...next[pageSet], [part]: page } }),
+    pageSets,
   );
 }
 
@@ -44,27 +44,27 @@ export function nextState(state: DiaryState, event: DiaryEvent): DiaryState {
   switch (event.type) {
     case 'pagesRead': {
       const names = [...event.found, ...event.lost].map(pageName);
-      const shelves = withPages(state.shelves, event.found);
+      const pageSets = withPages(state.pageSets, event.found);
       return {
         ...state,
-        shelves: event.monthsLost ? { ...shelves, [BEGAN_HERE.shelf]: undefined } : shelves,
+        pageSets: event.monthsLost ? { ...pageSets, [BEGAN_HERE.pageSet]: undefined } : pageSets,
         unread: state.unread.filter((name) => !names.includes(name)),
       };
     }
     case 'pagesChanged':
       return event.changes.length > 0
-        ? { ...state, shelves: withPages(state.shelves, event.changes) }
+        ? { ...state, pageSets: withPages(state.pageSets, event.changes) }
         : state;
     case 'fetchMissed': {
       const added = event.parts.filter((part) => !state.missed.includes(part));
       return added.length > 0 ? { ...state, missed: [...state.missed, ...added] } : state;
     }
     case 'queued':
-      return { ...state, outbox: [...state.outbox, event.entry] };
+      return { ...state, outbox: [...state.outbox, event.item] };
     case 'refused':
       return {
         ...state,
-        outbox: state.outbox.map((entry) => (entry.key === event.entry.key ? event.entry : entry)),
+        outbox: state.outbox.map((item) => (item.key === event.item.key ? event.item : item)),
       };
     case 'finished':
       return { ...state, outbox: state.outbox.filter(({ key }) => !event.keys.includes(key)) };

@@ -1,15 +1,15 @@
 import { COLLECTIONS, type Collection, type RecordOf } from '@driver-health/core/collections';
 import type { WholeDiary } from '@driver-health/core/export/diaryRows';
 import type { PlainDate } from '@driver-health/core/time/dates';
-import type { Link } from './link';
+import type { Connection } from './connection';
 import type { LocalCopy } from './localCopy';
-import { profileOf } from './profileViews';
-import { allRecords, withOutbox } from './recordViews';
+import { profileOf } from './views/profileViews';
+import { allRecords, withOutbox } from './views/recordViews';
 
 /** Every record of every year, with the waiting writes laid over them. Nothing of it is cached. */
-export function wholeDiary(copy: LocalCopy, link: Link, today: PlainDate): Promise<WholeDiary> {
-  return link.lane.run(async () => {
-    const lists = await link
+export function wholeDiary(copy: LocalCopy, connection: Connection, today: PlainDate): Promise<WholeDiary> {
+  return connection.queue.run(async () => {
+    const lists = await connection
       .call((api) => Promise.all(COLLECTIONS.map((name) => api.list(name))))
       .catch(() => null);
     await copy.readRest();

@@ -1,5 +1,5 @@
 import { roundHalfUp } from '@driver-health/core/numbers';
-import type { Span } from '@driver-health/core/rules/blocks';
+import type { Span } from '@driver-health/core/shifts/blocks';
 import { daysFromTo, type PlainDate } from '@driver-health/core/time/dates';
 import { clockOf, localMoment } from '@driver-health/core/time/instants';
 import { format } from 'date-fns/format';

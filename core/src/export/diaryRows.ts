@@ -1,6 +1,6 @@
 import { roundHalfUp } from '../numbers';
 import type { Activity, FoodLog, OwnFood, Profile, TimeBlock, Weighing } from '../records';
-import { BLOCK_NOUNS, spanMinutes } from '../rules/blocks';
+import { BLOCK_NOUNS, spanMinutes } from '../shifts/blocks';
 import { diaryDayOf } from '../rules/diaryDay';
 import type { PlainDate } from '../time/dates';
 import { dateOf, epochOf, type Instant } from '../time/instants';

@@ -2,11 +2,11 @@ import { meanOf, roundHalfUp, sumOf } from '../numbers';
 import type { Activity, FoodLog, TimeBlock } from '../records';
 import { isInRange, periodEnding, type DateRange, type PlainDate } from '../time/dates';
 import { clockOf, dateOf, epochOf, minutesFromTo, type Instant } from '../time/instants';
-import { spanMinutes, type Span } from './blocks';
-import { totalMinutes } from './blockWeek';
+import { spanMinutes, type Span } from '../shifts/blocks';
+import { totalMinutes } from '../shifts/blockWeek';
 import { totalKcal, type DayEntries } from './dayTotals';
 import { diaryDayOf, type DayRules } from './diaryDay';
-import { blocksOfKind, dayOfSpan, dutiesOf, gapBetween, isBreakInDuty, shiftsOf } from './duties';
+import { blocksOfKind, dayOfSpan, dutiesOf, gapBetween, isBreakInDuty, shiftsOf } from '../shifts/duties';
 
 export const RHYTHM = {
   days: 14,

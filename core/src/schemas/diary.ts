@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BLOCK_KINDS, MEAL_SLOTS } from '../choices';
 import type { Collection, Consents, RecordOf } from '../collections';
 import { isWithin, LIMITS, limitMessage, MAX_PORTIONS } from '../limits';
-import { spanProblem } from '../rules/blocks';
+import { spanProblem } from '../shifts/blocks';
 import { foodKcal } from '../rules/kcal';
 import type { Instant } from '../time/instants';
 import { instant, numberWithin, oneOf, orNull, plainDate, recordId, textWithin, wholeWithin } from './fields';

@@ -12,7 +12,7 @@ export const TODAY = '2025-03-12';
 export let api: FakeApi;
 const mockApi = () => api;
 
-jest.mock('@/sync/transport', () => ({
+jest.mock('@/sync/api/transport', () => ({
   transport: (request) => mockApi().transport(request),
   openStream: (token, listener) => mockApi().openStream(token, listener),
 }));

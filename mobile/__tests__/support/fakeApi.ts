@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { ApiReply, ApiRequest, Transport } from '@/sync/exchange';
-import type { Network } from '@/sync/surroundings';
+import type { ApiReply, ApiRequest, Transport } from '@/sync/api/exchange';
+import type { Network } from '@/sync/platform';
 import { today } from './fake/FakeAccount';
 import { FakeServer } from './fake/FakeServer';
 import { refusal } from './fake/replies';

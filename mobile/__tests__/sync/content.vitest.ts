@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { contentList, contentMarks } from '@/sync/contentViews';
+import { contentList, contentMarks } from '@/sync/views/contentViews';
 import { FakeApi } from '../support/fakeApi';
 import { driverWithPhone, heard, signedInPhone } from './support/onFake';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createApi } from '@/sync/api';
+import { createApi } from '@/sync/api/api';
 import { resetCodeFor } from '../../../server/src/accounts/administration';
 import { newEmail, PASSWORD } from '../../../server/test/support/client';
 import { FakeApi } from '../support/fakeApi';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { diaryRange } from '@/sync/recordViews';
+import { diaryRange } from '@/sync/views/recordViews';
 import { stableView } from '@/sync/sameValue';
 import { FakeApi, PASSWORD } from '../support/fakeApi';
 import { block, meal, ownFood, weighing } from './support/entries';

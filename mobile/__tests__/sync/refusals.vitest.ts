@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { refusedRecord } from '@/sync/outboxViews';
+import { refusedRecord } from '@/sync/views/outboxViews';
 import { block, meal, weighing } from './support/entries';
 import { driverWithPhone, heard, mealsOn, names } from './support/onFake';
 

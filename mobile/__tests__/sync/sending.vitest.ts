@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { profileOf } from '@/sync/profileViews';
+import { profileOf } from '@/sync/views/profileViews';
 import { refusal } from '../support/fake/replies';
 import { meal, ownFood } from './support/entries';
 import { calls, driverWithPhone, heard, mealsOn, names } from './support/onFake';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { standingOf } from '@/sync/profileViews';
+import { standingOf } from '@/sync/views/profileViews';
 import { FakeApi } from '../support/fakeApi';
 import { meal } from './support/entries';
 import { driverWithPhone, mealsOn, names, signedInPhone } from './support/onFake';

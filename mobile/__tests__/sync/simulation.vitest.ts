@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import type { Transport } from '@/sync/exchange';
+import type { Transport } from '@/sync/api/exchange';
 import { runSchedule } from './simulation/runSchedule';
 import { FAULTS, schedules } from './simulation/schedules';
 import { startTestServer, transportTo, UNLIMITED } from './support/realServer';

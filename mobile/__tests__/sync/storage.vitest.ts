@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { standingOf } from '@/sync/profileViews';
+import { standingOf } from '@/sync/views/profileViews';
 import { sampleDiary } from '../../../server/src/demo/sampleDiary';
 import { FakeApi, PASSWORD } from '../support/fakeApi';
 import { meal, weighing } from './support/entries';

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Page } from '@/components/navigation/Page';
-import { clearReminders } from '@/components/settings/reminders';
+import { clearAccountTraces } from '@/services/accountTraces';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Banner } from '@/components/ui/Notice';
@@ -25,7 +25,7 @@ export function SignInScreen(): ReactNode {
   const call = useServerCall(['email', 'password']);
   const { showFailure } = useToaster();
   // Sign-out, deletion and a 401 all end here.
-  useEffect(() => void clearReminders().catch(showFailure), [showFailure]);
+  useEffect(() => void clearAccountTraces().catch(showFailure), [showFailure]);
 
   const submit = (): Promise<void> => call.run(() => (isNew ? register : signIn)({ email, password }));
   const switchForm = (): void => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ApiFailure } from '@/sync/failure';
+import { ApiFailure } from '@/sync/api/failure';
 
 export interface ServerCall<Field extends string> {
   busy: boolean;

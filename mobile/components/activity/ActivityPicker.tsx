@@ -3,7 +3,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { AddNowButton, ListHeading, SearchBox } from '@/components/entries/PickList';
 import type { EntryTime } from '@/components/entries/useEntryTime';
-import { useFinders } from '@/components/entries/useFinders';
+import { useSearchTables } from '@/components/entries/useSearchTables';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyNote, Spinner } from '@/components/ui/Notice';
@@ -26,12 +26,12 @@ interface ActivityPickerProps {
 }
 
 export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: ActivityPickerProps): ReactNode {
-  const finders = useFinders();
+  const searchTables = useSearchTables();
   const [text, setText] = useState('');
   const query = text.trim();
   const settled = useDeferredValue(query, null) === query;
 
-  const kinds = finders?.findActivityKinds(query) ?? [];
+  const kinds = searchTables?.findActivityKinds(query) ?? [];
   const familiar = recents
     .filter(
       ({ type }) =>
@@ -70,10 +70,10 @@ export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: Activit
       {query === '' && <EntryTimeLine time={time} />}
       {familiar.length > 0 && <ListHeading>Recent</ListHeading>}
       {rows(familiar)}
-      {!finders && <Spinner />}
+      {!searchTables && <Spinner />}
       {others.length > 0 && <ListHeading>All activities</ListHeading>}
       {rows(settled ? others : others.slice(0, FIRST_ROWS - familiar.length))}
-      {finders && familiar.length + others.length === 0 && (
+      {searchTables && familiar.length + others.length === 0 && (
         <EmptyNote
           icon="search"
           title="No activity found"

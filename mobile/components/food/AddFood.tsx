@@ -9,7 +9,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useDateParam } from '@/components/entries/useDateParam';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useEntryTime } from '@/components/entries/useEntryTime';
-import { useFinders } from '@/components/entries/useFinders';
+import { useSearchTables } from '@/components/entries/useSearchTables';
 import { useDiaryActions, useDiaryRange } from '@/context/DiaryContext';
 import { useToaster } from '@/context/ToasterContext';
 import { newId } from '@/storage/newId';
@@ -19,11 +19,14 @@ import { AmountForm } from './AmountForm';
 import { FoodPicker } from './FoodPicker';
 import type { HelpingHost } from './HelpingForm';
 import { KcalOnlyForm } from './KcalOnlyForm';
-import { usualOffer, type Offer } from './offers';
+import { usualSuggestion, type FoodSuggestion } from './suggestions';
 import { OwnFoodForm } from './OwnFoodForm';
 import { useFoodHabits } from './useFoodHabits';
 
-type Step = { show: 'list' } | { show: 'offer'; offer: Offer } | { show: 'create' | 'kcal'; name: string };
+type Step =
+  | { show: 'list' }
+  | { show: 'suggestion'; suggestion: FoodSuggestion }
+  | { show: 'create' | 'kcal'; name: string };
 
 /** The list, and the steps that replace it in place. The meal and time carry through them all. */
 export function AddFood(): ReactNode {
@@ -32,7 +35,7 @@ export function AddFood(): ReactNode {
   const now = useNow();
   const today = dateOf(now);
   const { foodLogs: logs } = useDiaryRange(periodEnding(today, HABIT_DAYS));
-  const finders = useFinders();
+  const searchTables = useSearchTables();
   const { save } = useDiaryActions();
   const { commitDrafts } = useEntryActions();
   const { showFailure } = useToaster();
@@ -46,7 +49,7 @@ export function AddFood(): ReactNode {
   const lastSearch = useRef('');
   const [justLogged, setJustLogged] = useState<readonly string[]>([]);
   const [staying, setStaying] = useState(false);
-  const habits = useFoodHabits({ logs, justLogged, meal, date: time.date, today, finders });
+  const habits = useFoodHabits({ logs, justLogged, meal, date: time.date, today, searchTables });
 
   function log(helpings: Helping[], eatenAt: Instant, stay: boolean): Promise<boolean> {
     const drafts = helpings.map((helping) => ({ ...helping, id: newId(), meal, eatenAt }));
@@ -74,8 +77,8 @@ export function AddFood(): ReactNode {
   };
 
   switch (step.show) {
-    case 'offer': {
-      const { food, helping } = step.offer;
+    case 'suggestion': {
+      const { food, helping } = step.suggestion;
       if (food && helping.grams !== null) return <AmountForm food={food} grams={helping.grams} host={host} />;
       return <KcalOnlyForm name={helping.foodName} kcal={helping.kcal} host={host} />;
     }
@@ -87,7 +90,10 @@ export function AddFood(): ReactNode {
           subject={step.name}
           onBack={toList}
           onSave={(food) =>
-            save('foods', food).then(() => setStep({ show: 'offer', offer: usualOffer(food) }), showFailure)
+            save('foods', food).then(
+              () => setStep({ show: 'suggestion', suggestion: usualSuggestion(food) }),
+              showFailure,
+            )
           }
         />
       );
@@ -96,17 +102,17 @@ export function AddFood(): ReactNode {
         <FoodPicker
           {...habits}
           sitting={sitting}
-          finders={finders}
+          searchTables={searchTables}
           staying={staying}
           lastSearch={() => lastSearch.current}
           onSearch={(text) => (lastSearch.current = text)}
-          onOpen={(offer) => setStep({ show: 'offer', offer })}
+          onOpen={(suggestion) => setStep({ show: 'suggestion', suggestion })}
           onCreate={(name) => setStep({ show: 'create', name })}
           onKcalOnly={(name) => setStep({ show: 'kcal', name })}
-          onAdd={async (offers) => {
+          onAdd={async (suggestions) => {
             if (time.instant.error !== undefined) return showFailure(time.instant.error);
             return log(
-              offers.map(({ helping }) => helping),
+              suggestions.map(({ helping }) => helping),
               time.instant.value,
               staying,
             );

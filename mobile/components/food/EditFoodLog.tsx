@@ -6,12 +6,12 @@ import { useDateParam } from '@/components/entries/useDateParam';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useEntryInEdit } from '@/components/entries/useEntryInEdit';
 import { useEntryTime } from '@/components/entries/useEntryTime';
-import { useFinders } from '@/components/entries/useFinders';
+import { useSearchTables } from '@/components/entries/useSearchTables';
 import { useOwnFoods } from '@/context/DiaryContext';
 import { AmountForm } from './AmountForm';
 import type { HelpingHost } from './HelpingForm';
 import { KcalOnlyForm } from './KcalOnlyForm';
-import { knownFood } from './offers';
+import { knownFood } from './suggestions';
 
 const TITLE = 'Edit food';
 
@@ -25,7 +25,7 @@ function LogForm({ log }: { log: FoodLog }): ReactNode {
   const [meal, setMeal] = useState(log.meal);
   const time = useEntryTime({ day: useDateParam(), original: log.eatenAt });
   // The figures are the log's own; only the portion chips come from the food as it is today.
-  const food = foodInHelping(log, knownFood(log.foodId, useOwnFoods(), useFinders())?.portions);
+  const food = foodInHelping(log, knownFood(log.foodId, useOwnFoods(), useSearchTables())?.portions);
 
   const host: HelpingHost = {
     title: TITLE,

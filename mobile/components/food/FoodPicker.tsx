@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { SearchBox } from '@/components/entries/PickList';
-import type { Finders } from '@/components/entries/useFinders';
+import type { SearchTables } from '@/components/entries/useSearchTables';
 import { Sheet } from '@/components/navigation/Sheet';
 import { useSheetExit } from '@/components/navigation/useSheetExit';
 import { Button } from '@/components/ui/Button';
@@ -13,21 +13,21 @@ import { Segmented } from '@/components/ui/Segmented';
 import { SPACE } from '@/constants/metrics';
 import { useOwnFoods } from '@/context/DiaryContext';
 import { FoodResults } from './FoodResults';
-import { FoodShelf, type MealOffer } from './FoodShelf';
+import { FoodSections, type MealSuggestion } from './FoodSections';
 import type { Sitting } from './HelpingForm';
-import type { OfferHandlers } from './OfferRow';
-import { findOnDevice, type Offer } from './offers';
+import type { SuggestionHandlers } from './SuggestionRow';
+import { findOnDevice, type FoodSuggestion } from './suggestions';
 import { SLOT_NAMES, SLOT_OPTIONS } from './words';
 
 /** Once the sheet is drawn, a search that nobody sees builds the indexes for the first real one. */
 const WARM_UP_QUERY = 'egg';
 const WARM_UP_DELAY_MS = 150;
 
-interface FoodPickerProps extends OfferHandlers {
+interface FoodPickerProps extends SuggestionHandlers {
   sitting: Sitting;
-  finders: Finders | null;
-  recents: readonly Offer[];
-  meals: readonly MealOffer[];
+  searchTables: SearchTables | null;
+  recents: readonly FoodSuggestion[];
+  meals: readonly MealSuggestion[];
   /** Whether "Add another" has been used, after which adding keeps the screen open. */
   staying: boolean;
   /** The search to come back to, as `onSearch` last heard it. */
@@ -38,7 +38,7 @@ interface FoodPickerProps extends OfferHandlers {
 }
 
 export function FoodPicker(props: FoodPickerProps): ReactNode {
-  const { sitting, finders, recents, meals, staying, onSearch, onOpen, onAdd: addOffers } = props;
+  const { sitting, searchTables, recents, meals, staying, onSearch, onOpen, onAdd: addSuggestions } = props;
   const ownFoods = useOwnFoods();
   const { finish } = useSheetExit();
   const [text, setText] = useState(props.lastSearch);
@@ -47,18 +47,18 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
 
   useEffect(() => {
     const idle = setTimeout(
-      () => finders && findOnDevice(WARM_UP_QUERY, ownFoods, recents, finders),
+      () => searchTables && findOnDevice(WARM_UP_QUERY, ownFoods, recents, searchTables),
       WARM_UP_DELAY_MS,
     );
     return () => clearTimeout(idle);
-  }, [finders, ownFoods, recents]);
+  }, [searchTables, ownFoods, recents]);
 
   const search = (typed: string): void => {
     setText(typed);
     onSearch(typed);
   };
-  const onAdd = async (offers: readonly Offer[]): Promise<unknown> => {
-    const added = await addOffers(offers);
+  const onAdd = async (suggestions: readonly FoodSuggestion[]): Promise<unknown> => {
+    const added = await addSuggestions(suggestions);
     if (added && staying) search('');
     return added;
   };
@@ -87,13 +87,13 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
           <Segmented label="Meal" options={SLOT_OPTIONS} value={sitting.meal} onChange={sitting.setMeal} />
           <EntryTimeLine time={sitting.time} />
         </Column>
-        <FoodShelf recents={recents} meals={meals} ownFoods={ownFoods} onOpen={onOpen} onAdd={onAdd} />
+        <FoodSections recents={recents} meals={meals} ownFoods={ownFoods} onOpen={onOpen} onAdd={onAdd} />
       </View>
-      {searching && !finders && <Spinner />}
-      {searching && finders && (
+      {searching && !searchTables && <Spinner />}
+      {searching && searchTables && (
         <FoodResults
           query={query}
-          finders={finders}
+          searchTables={searchTables}
           ownFoods={ownFoods}
           recents={recents}
           onOpen={onOpen}

@@ -2,36 +2,42 @@ import { LIMITS, limitMessage } from '@driver-health/core/limits';
 import type { Food, OwnFood } from '@driver-health/core/records';
 import { useDeferredValue, type ReactNode } from 'react';
 import { ListHeading } from '@/components/entries/PickList';
-import type { Finders } from '@/components/entries/useFinders';
+import type { SearchTables } from '@/components/entries/useSearchTables';
 import { EmptyNote } from '@/components/ui/Notice';
-import { OfferRow, type OfferHandlers } from './OfferRow';
-import { foundOffer, findOnDevice, type Offer } from './offers';
+import { SuggestionRow, type SuggestionHandlers } from './SuggestionRow';
+import { foundSuggestion, findOnDevice, type FoodSuggestion } from './suggestions';
 import { useServerFoods } from './useServerFoods';
 
 /** As many rows as fit above a keyboard are drawn with the keystroke; the rest follow without holding up the next. */
 const FIRST_ROWS = 6;
 
-interface FoodResultsProps extends OfferHandlers {
+interface FoodResultsProps extends SuggestionHandlers {
   query: string;
-  finders: Finders;
+  searchTables: SearchTables;
   ownFoods: readonly OwnFood[];
-  recents: readonly Offer[];
+  recents: readonly FoodSuggestion[];
 }
 
 export function FoodResults(props: FoodResultsProps): ReactNode {
-  const { query, finders, ownFoods, recents, onOpen, onAdd } = props;
+  const { query, searchTables, ownFoods, recents, onOpen, onAdd } = props;
   const settled = useDeferredValue(query, '') === query;
   if (query.length > LIMITS.foodQuery.max)
     return <EmptyNote icon="search" title={limitMessage(LIMITS.foodQuery)} />;
 
-  const foods = findOnDevice(query, ownFoods, recents, finders);
+  const foods = findOnDevice(query, ownFoods, recents, searchTables);
   const kcalOnly = recents.filter(
     ({ food, helping }) => !food && helping.foodName.toLowerCase().includes(query.toLowerCase()),
   );
   return (
     <>
-      {kcalOnly.map((offer, index) => (
-        <OfferRow key={index} offer={offer} divided={index > 0} onOpen={onOpen} onAdd={onAdd} />
+      {kcalOnly.map((suggestion, index) => (
+        <SuggestionRow
+          key={index}
+          suggestion={suggestion}
+          divided={index > 0}
+          onOpen={onOpen}
+          onAdd={onAdd}
+        />
       ))}
       {foods.slice(0, settled ? undefined : FIRST_ROWS).map((food, index) => (
         <FoundRow key={index} {...props} food={food} divided={kcalOnly.length + index > 0} />
@@ -63,10 +69,10 @@ function FurtherResults({
 }
 
 function FoundRow(props: FoodResultsProps & { food: Food; divided: boolean }): ReactNode {
-  const { food, query, recents, finders, divided, onOpen, onAdd } = props;
+  const { food, query, recents, searchTables, divided, onOpen, onAdd } = props;
   return (
-    <OfferRow
-      offer={foundOffer(food, query, recents, finders)}
+    <SuggestionRow
+      suggestion={foundSuggestion(food, query, recents, searchTables)}
       divided={divided}
       onOpen={onOpen}
       onAdd={onAdd}

@@ -2,11 +2,11 @@ import type { MealSlot } from '@driver-health/core/choices';
 import type { FoodLog } from '@driver-health/core/records';
 import { earlierMeals, foodKey, latestOfEachFood } from '@driver-health/core/rules/mealHabits';
 import type { PlainDate } from '@driver-health/core/time/dates';
-import type { Finders } from '@/components/entries/useFinders';
+import type { SearchTables } from '@/components/entries/useSearchTables';
 import { useOwnFoods } from '@/context/DiaryContext';
 import { dayText } from '@/utils/format';
-import type { MealOffer } from './FoodShelf';
-import { offerAgain, type Offer } from './offers';
+import type { MealSuggestion } from './FoodSections';
+import { suggestionAgain, type FoodSuggestion } from './suggestions';
 import { SLOT_NAMES } from './words';
 
 interface HabitSources {
@@ -17,12 +17,12 @@ interface HabitSources {
   /** The date being logged to, whose own meal is not offered again. */
   date: PlainDate;
   today: PlainDate;
-  finders: Finders | null;
+  searchTables: SearchTables | null;
 }
 
-export function useFoodHabits({ logs, justLogged, meal, date, today, finders }: HabitSources): {
-  recents: Offer[];
-  meals: MealOffer[];
+export function useFoodHabits({ logs, justLogged, meal, date, today, searchTables }: HabitSources): {
+  recents: FoodSuggestion[];
+  meals: MealSuggestion[];
 } {
   const ownFoods = useOwnFoods();
   const before = logs.filter(({ id }) => !justLogged.includes(id));
@@ -35,14 +35,14 @@ export function useFoodHabits({ logs, justLogged, meal, date, today, finders }: 
     meal,
     today,
   );
-  const offer = (log: FoodLog): Offer => offerAgain(log, ownFoods, finders);
+  const suggestion = (log: FoodLog): FoodSuggestion => suggestionAgain(log, ownFoods, searchTables);
   return {
-    recents: [...known, ...added].map(offer),
+    recents: [...known, ...added].map(suggestion),
     meals: earlierMeals(before, meal, today)
       .filter((earlier) => earlier.meal !== meal || earlier.date !== date)
       .map((earlier) => ({
         title: `${SLOT_NAMES[earlier.meal]}, ${dayText(earlier.date, today)}`,
-        offers: earlier.logs.map(offer),
+        suggestions: earlier.logs.map(suggestion),
       })),
   };
 }

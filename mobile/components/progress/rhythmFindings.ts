@@ -1,4 +1,4 @@
-import { spanMinutes } from '@driver-health/core/rules/blocks';
+import { spanMinutes } from '@driver-health/core/shifts/blocks';
 import { RHYTHM, type ActiveDays, type Rhythm } from '@driver-health/core/rules/rhythm';
 import { datedSpanText } from '@/components/shifts/blockLooks';
 import { countText, durationText, kcalText, oneDecimal } from '@/utils/format';

@@ -6,7 +6,7 @@ import { useDiaryActions } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';
 import { useToaster } from '@/context/ToasterContext';
 import { thisMinute } from '@/utils/useNow';
-import { handOverCsv } from './csvFile';
+import { handOverCsv } from '../../services/csvFile';
 
 export function ExportRow(): ReactNode {
   const { wholeDiary } = useDiaryActions();

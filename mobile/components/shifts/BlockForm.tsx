@@ -1,11 +1,11 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
-import { copyOn } from '@driver-health/core/rules/blockCopies';
-import type { Occasion } from '@driver-health/core/rules/blockDay';
-import { entriesOfKind, MAX_DUTY_PARTS } from '@driver-health/core/rules/blockPatterns';
-import { BLOCK_NOUNS, blockConflict, type Span } from '@driver-health/core/rules/blocks';
-import { totalMinutes } from '@driver-health/core/rules/blockWeek';
-import { dayOfSpan, extentOf } from '@driver-health/core/rules/duties';
+import { copyOn } from '@driver-health/core/shifts/blockCopies';
+import type { Occasion } from '@driver-health/core/shifts/blockDay';
+import { entriesOfKind, MAX_DUTY_PARTS } from '@driver-health/core/shifts/blockPatterns';
+import { BLOCK_NOUNS, blockConflict, type Span } from '@driver-health/core/shifts/blocks';
+import { totalMinutes } from '@driver-health/core/shifts/blockWeek';
+import { dayOfSpan, extentOf } from '@driver-health/core/shifts/duties';
 import { isInRange, plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
 import { useRouter } from 'expo-router';

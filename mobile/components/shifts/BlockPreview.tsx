@@ -1,9 +1,9 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
-import type { Span } from '@driver-health/core/rules/blocks';
-import { clockChangeMinutes } from '@driver-health/core/rules/blockTimes';
-import { totalMinutes } from '@driver-health/core/rules/blockWeek';
-import { extentOf } from '@driver-health/core/rules/duties';
+import type { Span } from '@driver-health/core/shifts/blocks';
+import { clockChangeMinutes } from '@driver-health/core/shifts/blockTimes';
+import { totalMinutes } from '@driver-health/core/shifts/blockWeek';
+import { extentOf } from '@driver-health/core/shifts/duties';
 import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import type { Instant } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';

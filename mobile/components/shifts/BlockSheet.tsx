@@ -1,5 +1,5 @@
 import type { BlockKind } from '@driver-health/core/choices';
-import { entriesOfKind, PATTERN_LOOKBACK_DAYS } from '@driver-health/core/rules/blockPatterns';
+import { entriesOfKind, PATTERN_LOOKBACK_DAYS } from '@driver-health/core/shifts/blockPatterns';
 import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import { useState, type ReactNode } from 'react';
 import { MissingEntry } from '@/components/entries/MissingEntry';

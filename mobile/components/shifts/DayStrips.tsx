@@ -1,6 +1,6 @@
 import type { BlockKind } from '@driver-health/core/choices';
-import type { Span } from '@driver-health/core/rules/blocks';
-import { segmentOn, shareOfDay } from '@driver-health/core/rules/blockWeek';
+import type { Span } from '@driver-health/core/shifts/blocks';
+import { segmentOn, shareOfDay } from '@driver-health/core/shifts/blockWeek';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf, type Instant } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';

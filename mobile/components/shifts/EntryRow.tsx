@@ -1,7 +1,7 @@
 import type { TimeBlock } from '@driver-health/core/records';
-import { crossesMidnight } from '@driver-health/core/rules/blockTimes';
-import { totalMinutes } from '@driver-health/core/rules/blockWeek';
-import { extentOf } from '@driver-health/core/rules/duties';
+import { crossesMidnight } from '@driver-health/core/shifts/blockTimes';
+import { totalMinutes } from '@driver-health/core/shifts/blockWeek';
+import { extentOf } from '@driver-health/core/shifts/duties';
 import { dateOf } from '@driver-health/core/time/instants';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,7 +1,7 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import { readClock } from '@driver-health/core/input/clock';
-import { MAX_DUTY_PARTS } from '@driver-health/core/rules/blockPatterns';
-import { steppedClock, type PartProblem } from '@driver-health/core/rules/blockTimes';
+import { MAX_DUTY_PARTS } from '@driver-health/core/shifts/blockPatterns';
+import { steppedClock, type PartProblem } from '@driver-health/core/shifts/blockTimes';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';

@@ -1,7 +1,7 @@
 import type { BlockKind } from '@driver-health/core/choices';
-import { patternKey } from '@driver-health/core/rules/blockPatterns';
-import type { ClockSpan } from '@driver-health/core/rules/blockTimes';
-import { napEnding } from '@driver-health/core/rules/sleepHabit';
+import { patternKey } from '@driver-health/core/shifts/blockPatterns';
+import type { ClockSpan } from '@driver-health/core/shifts/blockTimes';
+import { napEnding } from '@driver-health/core/shifts/sleepHabit';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';

@@ -1,9 +1,9 @@
 import { BLOCK_KINDS } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
-import { entriesOfKind } from '@driver-health/core/rules/blockPatterns';
-import type { Span } from '@driver-health/core/rules/blocks';
-import { segmentOn } from '@driver-health/core/rules/blockWeek';
-import { extentOf, inTimeOrder } from '@driver-health/core/rules/duties';
+import { entriesOfKind } from '@driver-health/core/shifts/blockPatterns';
+import type { Span } from '@driver-health/core/shifts/blocks';
+import { segmentOn } from '@driver-health/core/shifts/blockWeek';
+import { extentOf, inTimeOrder } from '@driver-health/core/shifts/duties';
 import { datesIn, type DateRange, type PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
 import { useRouter } from 'expo-router';

@@ -1,5 +1,5 @@
 import type { FoodLog, TimeBlock } from '@driver-health/core/records';
-import { minutesStartingIn } from '@driver-health/core/rules/blockWeek';
+import { minutesStartingIn } from '@driver-health/core/shifts/blockWeek';
 import { datesIn, isInRange, type DateRange } from '@driver-health/core/time/dates';
 import { dateOf, type Instant } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { BLOCK_KINDS, type BlockKind } from '@driver-health/core/choices';
-import { BLOCK_NOUNS } from '@driver-health/core/rules/blocks';
+import { BLOCK_NOUNS } from '@driver-health/core/shifts/blocks';
 import { isInRange, plusDays, weekOf, type PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
 import { useRouter } from 'expo-router';

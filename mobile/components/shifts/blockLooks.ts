@@ -1,6 +1,6 @@
 import type { BlockKind } from '@driver-health/core/choices';
-import type { Span } from '@driver-health/core/rules/blocks';
-import { isNap } from '@driver-health/core/rules/duties';
+import type { Span } from '@driver-health/core/shifts/blocks';
+import { isNap } from '@driver-health/core/shifts/duties';
 import { clockOf, dateOf } from '@driver-health/core/time/instants';
 import type { IconName } from '@/components/ui/Icon';
 import { dateText, spanText } from '@/utils/format';

@@ -1,7 +1,7 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
-import { inSafeOrder } from '@driver-health/core/rules/blockCopies';
-import { blockConflict, type Span } from '@driver-health/core/rules/blocks';
+import { inSafeOrder } from '@driver-health/core/shifts/blockCopies';
+import { blockConflict, type Span } from '@driver-health/core/shifts/blocks';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useDiaryActions } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';

@@ -1,18 +1,18 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import { readClock } from '@driver-health/core/input/clock';
 import type { TimeBlock } from '@driver-health/core/records';
-import { dayForTimes, type Occasion } from '@driver-health/core/rules/blockDay';
-import { recentPatterns, usualDuty } from '@driver-health/core/rules/blockPatterns';
-import type { Span } from '@driver-health/core/rules/blocks';
+import { dayForTimes, type Occasion } from '@driver-health/core/shifts/blockDay';
+import { recentPatterns, usualDuty } from '@driver-health/core/shifts/blockPatterns';
+import type { Span } from '@driver-health/core/shifts/blocks';
 import {
   clocksOf,
   partsProblem,
   spansOn,
   type ClockSpan,
   type PartProblem,
-} from '@driver-health/core/rules/blockTimes';
-import { dayOfSpan, extentOf } from '@driver-health/core/rules/duties';
-import { usualSleep } from '@driver-health/core/rules/sleepHabit';
+} from '@driver-health/core/shifts/blockTimes';
+import { dayOfSpan, extentOf } from '@driver-health/core/shifts/duties';
+import { usualSleep } from '@driver-health/core/shifts/sleepHabit';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
 import { useState } from 'react';

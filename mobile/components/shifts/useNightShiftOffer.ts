@@ -1,7 +1,7 @@
 import type { TimeBlock } from '@driver-health/core/records';
-import type { Span } from '@driver-health/core/rules/blocks';
-import { crossesMidnight } from '@driver-health/core/rules/blockTimes';
-import { blocksOfKind } from '@driver-health/core/rules/duties';
+import type { Span } from '@driver-health/core/shifts/blocks';
+import { crossesMidnight } from '@driver-health/core/shifts/blockTimes';
+import { blocksOfKind } from '@driver-health/core/shifts/duties';
 import { useDiaryActions, useProfile } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';
 import { readSetting, writeSetting } from '@/storage/settings';

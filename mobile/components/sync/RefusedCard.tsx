@@ -7,7 +7,7 @@ import { useDialog } from '@/context/DialogContext';
 import { useDiaryActions, useWeighings } from '@/context/DiaryContext';
 import { useSession } from '@/context/SessionContext';
 import { useToaster } from '@/context/ToasterContext';
-import type { RefusedEntry } from '@/sync/outboxViews';
+import type { RefusedItem } from '@/sync/views/outboxViews';
 import { SET_ASIDE } from '@/sync/sender';
 import { kgText } from '@/utils/format';
 import { describeWrite, fixRoute } from './describeWrite';
@@ -18,7 +18,7 @@ function WhichWeight({
   mine,
   other,
 }: {
-  entry: RefusedEntry;
+  entry: RefusedItem;
   mine: Weighing;
   other: Weighing;
 }): ReactNode {
@@ -47,7 +47,7 @@ function WhichWeight({
 }
 
 /** A write that the server refused, with its reason and the ways on. */
-export function RefusedCard({ entry }: { entry: RefusedEntry }): ReactNode {
+export function RefusedCard({ entry }: { entry: RefusedItem }): ReactNode {
   const router = useRouter();
   const { role } = useSession();
   const { discard, sendAgain } = useDiaryActions();

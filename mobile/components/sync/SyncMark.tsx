@@ -7,7 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
 import { useSyncSummary } from '@/context/DiaryContext';
-import type { SyncSummary } from '@/sync/outboxViews';
+import type { SyncSummary } from '@/sync/views/outboxViews';
 
 /** With a signal a write is gone in less, so the mark does not flicker at every save. */
 const QUIET_MS = 1500;

@@ -1,8 +1,8 @@
 import { sumOf } from '@driver-health/core/numbers';
 import type { TimeBlock } from '@driver-health/core/records';
-import { spanMinutes } from '@driver-health/core/rules/blocks';
+import { spanMinutes } from '@driver-health/core/shifts/blocks';
 import { bmiCategory, bodyMassIndex, weighingOn } from '@driver-health/core/rules/body';
-import { lastShift, lastSleep } from '@driver-health/core/rules/lastBlocks';
+import { lastShift, lastSleep } from '@driver-health/core/shifts/lastBlocks';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf, instantAt, type Instant } from '@driver-health/core/time/instants';
 import { useRouter } from 'expo-router';

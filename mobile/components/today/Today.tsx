@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { DailyTipCard } from '@/components/coach/DailyTipCard';
 import { RangeGap } from '@/components/entries/RangeGap';
 import { useDiaryToday } from '@/components/entries/useDiaryToday';
-import { useFindersAhead } from '@/components/entries/useFinders';
+import { useSearchTablesAhead } from '@/components/entries/useSearchTables';
 import { TabPage } from '@/components/navigation/TabPage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -24,7 +24,7 @@ const LOOK_BACK_DAYS = 28;
 
 export function Today(): ReactNode {
   const { now, today } = useDiaryToday();
-  useFindersAhead();
+  useSearchTablesAhead();
   // A day picked yesterday is forgotten, so that a new day's entries never land on it.
   const [picked, setPicked] = useState<{ day: PlainDate; on: PlainDate } | null>(null);
   const day = picked?.on === today ? picked.day : today;

@@ -2,10 +2,10 @@ import { datesTouched, type Collection } from '@driver-health/core/collections';
 import type { Weighing } from '@driver-health/core/records';
 import { plusDays, type DateRange, type PlainDate } from '@driver-health/core/time/dates';
 import type { Db, DiaryRow } from '../db/tables';
-import { DIFFERENCES, MAX_SPAN_DAYS, type Stored } from './differences';
+import { COLLECTION_RULES, MAX_SPAN_DAYS, type Stored } from './collectionRules';
 
 /** One collection of one driver. Every query takes it, so none can reach another driver's records. */
-export interface Shelf<C extends Collection = Collection> {
+export interface Scope<C extends Collection = Collection> {
   uid: string;
   collection: C;
 }
@@ -21,7 +21,7 @@ export function rowOf<C extends Collection>(collection: C, record: Stored<C>): D
     id: record.id,
     first_date: dates?.from ?? null,
     last_date: dates?.to ?? null,
-    sort_at: DIFFERENCES[collection].sortAt(record),
+    sort_at: COLLECTION_RULES[collection].sortAt(record),
     record: JSON.stringify(record),
   };
 }
@@ -29,14 +29,14 @@ export function rowOf<C extends Collection>(collection: C, record: Stored<C>): D
 /** The records that touch a range, oldest first, each as JSON text. */
 export async function listRecords(
   db: Db,
-  shelf: Shelf,
+  scope: Scope,
   { from, to }: Partial<DateRange> = {},
 ): Promise<string[]> {
   let query = db
     .selectFrom('diary')
     .select('record')
-    .where('uid', '=', shelf.uid)
-    .where('collection', '=', shelf.collection)
+    .where('uid', '=', scope.uid)
+    .where('collection', '=', scope.collection)
     .where('record', 'is not', null);
   // The bound on `first_date` adds nothing to the meaning, but lets the index skip the years before.
   if (from)
@@ -48,16 +48,16 @@ export async function listRecords(
 
 export async function readRecords<C extends Collection>(
   db: Db,
-  shelf: Shelf<C>,
+  scope: Scope<C>,
   range?: DateRange,
 ): Promise<Stored<C>[]> {
-  return (await listRecords(db, shelf, range)).map((json) => JSON.parse(json));
+  return (await listRecords(db, scope, range)).map((json) => JSON.parse(json));
 }
 
 /** The record as JSON text; null if it was deleted, and undefined if the id is unknown. */
 export async function findRecord(
   db: Db,
-  { uid, collection }: Shelf,
+  { uid, collection }: Scope,
   id: string,
 ): Promise<string | null | undefined> {
   const row = await db
@@ -90,7 +90,7 @@ export async function updateRow(db: Db, { id, uid, collection, ...fields }: Diar
 }
 
 /** The id counts as deleted from now on, even if it was unknown. */
-export async function deleteRecord(db: Db, { uid, collection }: Shelf, id: string): Promise<void> {
+export async function deleteRecord(db: Db, { uid, collection }: Scope, id: string): Promise<void> {
   await db
     .insertInto('diary')
     .values({ id, uid, collection, ...DELETED })

@@ -7,7 +7,7 @@ import { idParams, noContent } from '../http/api';
 import { invalid } from '../http/apiError';
 import { sendJson } from '../http/json';
 import { sendList, unchanged } from './lists';
-import { deleteRecord, listRecords, type Shelf } from './queries';
+import { deleteRecord, listRecords, type Scope } from './queries';
 import { rangeQuery, recordSchema } from './schemas';
 import { createRecord, editRecord } from './writes';
 
@@ -20,7 +20,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
   const config = { access: 'driver' } as const;
   const body = WRITE_SCHEMAS[collection];
   const record = recordSchema(collection);
-  const shelfOf = ({ session }: FastifyRequest): Shelf<C> => ({ uid: session.uid, collection });
+  const scopeOf = ({ session }: FastifyRequest): Scope<C> => ({ uid: session.uid, collection });
 
   // `GET /foods` is also the search, so it has a route of its own.
   if (collection !== 'foods') {
@@ -34,7 +34,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
           response: { 200: z.array(record), 304: unchanged },
         },
       },
-      async (request, reply) => sendList(reply, await listRecords(db, shelfOf(request), request.query)),
+      async (request, reply) => sendList(reply, await listRecords(db, scopeOf(request), request.query)),
     );
   }
 
@@ -51,7 +51,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
     async (request, reply) => {
       const write = request.body as WriteOf<C>;
       if (!write.id) throw invalid('A new entry needs an id, which is a UUID.', 'id');
-      const { created, json } = await createRecord(db, shelfOf(request), { ...write, id: write.id });
+      const { created, json } = await createRecord(db, scopeOf(request), { ...write, id: write.id });
       return sendJson(reply.code(created ? 201 : 200), json);
     },
   );
@@ -69,7 +69,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
     },
     async (request, reply) => {
       const write = { ...(request.body as WriteOf<C>), id: request.params.id };
-      return sendJson(reply, await editRecord(db, shelfOf(request), write));
+      return sendJson(reply, await editRecord(db, scopeOf(request), write));
     },
   );
 
@@ -77,7 +77,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
     `/${collection}/:id`,
     { config, schema: { summary: 'Delete for good', params: idParams, response: { 204: noContent } } },
     async (request, reply) => {
-      await deleteRecord(db, shelfOf(request), request.params.id);
+      await deleteRecord(db, scopeOf(request), request.params.id);
       return reply.code(204).send();
     },
   );

@@ -47,9 +47,9 @@ export function addFoodRoutes(app: Api): void {
       },
     },
     async ({ session, query: { q } }, reply) => {
-      const shelf = { uid: session.uid, collection: 'foods' } as const;
-      if (q === undefined) return sendList(reply, await listRecords(app.database.db, shelf));
-      const own = await readRecords(app.database.db, shelf);
+      const scope = { uid: session.uid, collection: 'foods' } as const;
+      if (q === undefined) return sendList(reply, await listRecords(app.database.db, scope));
+      const own = await readRecords(app.database.db, scope);
       const found = searchFoods(q, own.length > 0 ? { own, recent: [] } : undefined);
       return sendJson(reply, jsonArray(found.map(jsonOf)));
     },

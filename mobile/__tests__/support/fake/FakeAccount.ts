@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Role } from '@driver-health/core/choices';
 import { touchesRange, type Collection } from '@driver-health/core/collections';
 import type { ContentMark } from '@driver-health/core/records';
-import { blockConflict } from '@driver-health/core/rules/blocks';
+import { blockConflict } from '@driver-health/core/shifts/blocks';
 import { BLANK_PROFILE, withProfileChange } from '@driver-health/core/rules/profile';
 import { targetOn } from '@driver-health/core/rules/target';
 import { WRITE_SCHEMAS } from '@driver-health/core/schemas/diary';

@@ -5,8 +5,8 @@ import { listTag } from '@driver-health/core/listTag';
 import type { Content, Food } from '@driver-health/core/records';
 import * as accountSchemas from '@driver-health/core/schemas/accounts';
 import { contentWriteSchema, markChangeSchema } from '@driver-health/core/schemas/content';
-import type { ApiReply, ApiRequest } from '@/sync/exchange';
-import type { StreamListener } from '@/sync/surroundings';
+import type { ApiReply, ApiRequest } from '@/sync/api/exchange';
+import type { StreamListener } from '@/sync/platform';
 import { FakeAccount } from './FakeAccount';
 import { Refused, refusal, reply, valid } from './replies';
 

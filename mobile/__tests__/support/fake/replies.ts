@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { ApiReply } from '@/sync/exchange';
+import type { ApiReply } from '@/sync/api/exchange';
 
 export const reply = (status: number, body: unknown = ''): ApiReply => ({ status, body });
 

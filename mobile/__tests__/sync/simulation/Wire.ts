@@ -1,4 +1,4 @@
-import type { ApiReply, ApiRequest, Transport } from '@/sync/exchange';
+import type { ApiReply, ApiRequest, Transport } from '@/sync/api/exchange';
 import { drain } from '../support/Phone';
 import type { Fault } from './schedules';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { COLLECTIONS } from '@driver-health/core/collections';
 import { expect } from 'vitest';
-import { createApi } from '@/sync/api';
-import type { Transport } from '@/sync/exchange';
-import { profileOf } from '@/sync/profileViews';
+import { createApi } from '@/sync/api/api';
+import type { Transport } from '@/sync/api/exchange';
+import { profileOf } from '@/sync/views/profileViews';
 import { startSession } from '../../../../server/src/accounts/sessions';
 import { createUser } from '../../../../server/src/accounts/users';
 import { Phone, TODAY } from '../support/Phone';

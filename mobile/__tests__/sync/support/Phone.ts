@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { createApi } from '@/sync/api';
-import type { Transport } from '@/sync/exchange';
-import { outboxView } from '@/sync/outboxViews';
-import { allRecords, diaryRange } from '@/sync/recordViews';
+import { createApi } from '@/sync/api/api';
+import type { Transport } from '@/sync/api/exchange';
+import { outboxView } from '@/sync/views/outboxViews';
+import { allRecords, diaryRange } from '@/sync/views/recordViews';
 import { Session } from '@/sync/session';
-import type { Network, Surroundings } from '@/sync/surroundings';
+import type { Network, Platform } from '@/sync/platform';
 import { MemoryStore } from './MemoryStore';
 
 export const TODAY = '2025-03-12';
@@ -86,7 +86,7 @@ export class Phone {
   }
 
   /** One run of the app. After its kill, whatever it still asks for never happens. */
-  private surroundings(timers: Phone['timers']): Surroundings {
+  private surroundings(timers: Phone['timers']): Platform {
     const whileAlive =
       (act) =>
       (...args) =>

@@ -1,4 +1,4 @@
-import type { Transport } from '@/sync/exchange';
+import type { Transport } from '@/sync/api/exchange';
 import { answerOf } from '../../../../server/test/support/client';
 import type { TestServer } from '../../../../server/test/support/testServer';
 

@@ -7,14 +7,14 @@ import {
   WHOLE,
   type PageChange,
   type RowOf,
-  type Shelf,
-  type ShelfName,
-  type Shelves,
+  type PageSet,
+  type PageSetName,
+  type PageSets,
 } from '../storage/pages';
 import { sameValue } from './sameValue';
 
-export function shelfOf<S extends ShelfName>(shelves: Shelves, name: S): Shelf<RowOf[S]> | undefined {
-  return shelves[name] as Shelf<RowOf[S]> | undefined;
+export function pageSetOf<S extends PageSetName>(pageSets: PageSets, name: S): PageSet<RowOf[S]> | undefined {
+  return pageSets[name] as PageSet<RowOf[S]> | undefined;
 }
 
 /** Weights have a page a year. A block that crosses a month's edge is in both months. */
@@ -44,11 +44,11 @@ interface Revision<C extends Collection> {
 
 /** The pages that change when stale rows leave every page and fresh ones enter theirs. */
 function revise<C extends Collection>(
-  shelves: Shelves,
+  pageSets: PageSets,
   collection: C,
   { fresh, isStale, listed = [] }: Revision<C>,
 ): PageChange[] {
-  const shelf = (shelfOf(shelves, collection) ?? {}) as Shelf<RecordOf[C]>;
+  const pageSet = (pageSetOf(pageSets, collection) ?? {}) as PageSet<RecordOf[C]>;
   const arriving = new Map<string, RecordOf[C][]>(listed.map((part) => [part, []]));
   for (const record of fresh) {
     for (const part of partsOf(collection, record)) {
@@ -57,25 +57,25 @@ function revise<C extends Collection>(
     }
   }
 
-  const startsComplete = !isMonthly(collection) || shelves[BEGAN_HERE.shelf] !== undefined;
+  const startsComplete = !isMonthly(collection) || pageSets[BEGAN_HERE.pageSet] !== undefined;
   // Arrivals come first: a kill part-way then leaves a moved record in two pages rather than in none.
-  return [...new Set([...arriving.keys(), ...Object.keys(shelf)])].flatMap((part) => {
-    const before = shelf[part];
+  return [...new Set([...arriving.keys(), ...Object.keys(pageSet)])].flatMap((part) => {
+    const before = pageSet[part];
     const staying = before?.rows.filter((row) => !isStale(row)) ?? [];
     if (!arriving.has(part) && staying.length === before?.rows.length) return [];
     const rows = [...staying, ...(arriving.get(part) ?? [])].sort((a, b) => (a.id < b.id ? -1 : 1));
     const page = { complete: listed.includes(part) || (before?.complete ?? startsComplete), rows };
-    return sameValue(page, before) ? [] : [{ shelf: collection, part, page }];
+    return sameValue(page, before) ? [] : [{ pageSet: collection, part, page }];
   });
 }
 
 /** After the server named its version of a record, or said that some are gone. */
 export function afterAnswer<C extends Collection>(
-  shelves: Shelves,
+  pageSets: PageSets,
   collection: C,
   { stored, goneId }: { stored?: RecordOf[C]; goneId?: string },
 ): PageChange[] {
-  return revise(shelves, collection, {
+  return revise(pageSets, collection, {
     fresh: stored ? [stored] : [],
     isStale: (row) => row.id === goneId || (stored !== undefined && displaces(collection, stored, row)),
   });
@@ -83,27 +83,27 @@ export function afterAnswer<C extends Collection>(
 
 /** After a list of whole months, or without a range, of the whole collection. */
 export function afterList<C extends Collection>(
-  shelves: Shelves,
+  pageSets: PageSets,
   collection: C,
   fresh: readonly RecordOf[C][],
   range?: DateRange,
 ): PageChange[] {
-  if (!range) return revise(shelves, collection, { fresh, isStale: () => true });
+  if (!range) return revise(pageSets, collection, { fresh, isStale: () => true });
   const ids = new Set(fresh.map(({ id }) => id));
-  return revise(shelves, collection, {
+  return revise(pageSets, collection, {
     fresh,
     isStale: (row) => ids.has(row.id) || touchesRange(collection, row, range),
     listed: monthsIn(range),
   });
 }
 
-/** For shelves whose pages are simply replaced. */
-export function afterReplacing<S extends ShelfName>(
-  shelves: Shelves,
-  shelf: S,
+/** For page sets whose pages are simply replaced. */
+export function afterReplacing<S extends PageSetName>(
+  pageSets: PageSets,
+  pageSet: S,
   rows: readonly RowOf[S][],
   part: string = WHOLE,
 ): PageChange[] {
   const page = { complete: true, rows };
-  return sameValue(page, shelves[shelf]?.[part]) ? [] : [{ shelf, part, page }];
+  return sameValue(page, pageSets[pageSet]?.[part]) ? [] : [{ pageSet, part, page }];
 }

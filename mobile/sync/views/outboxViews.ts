@@ -1,9 +1,9 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
-import { isAbout, supersedes, type OutboxEntry } from '../storage/writes';
-import type { DiaryState } from './state';
+import { isAbout, supersedes, type OutboxItem } from '../../storage/writes';
+import type { DiaryState } from '../state';
 
-export type RefusedEntry = Required<OutboxEntry>;
+export type RefusedItem = Required<OutboxItem>;
 
 export interface SyncSummary {
   /** Diary and profile writes that wait to be sent. Read marks are not worth a driver's attention. */
@@ -14,40 +14,40 @@ export interface SyncSummary {
 }
 
 export interface OutboxView {
-  waiting: readonly OutboxEntry[];
-  refused: readonly RefusedEntry[];
+  waiting: readonly OutboxItem[];
+  refused: readonly RefusedItem[];
   /** The write at the head of the queue, if the server keeps failing on it. */
-  stuck: OutboxEntry | undefined;
+  stuck: OutboxItem | undefined;
 }
 
-export function nextToSend({ outbox }: DiaryState): OutboxEntry | undefined {
+export function nextToSend({ outbox }: DiaryState): OutboxItem | undefined {
   return outbox.find(({ refusal }) => !refusal);
 }
 
-export function waitingEntries({ outbox }: DiaryState): OutboxEntry[] {
+export function waitingEntries({ outbox }: DiaryState): OutboxItem[] {
   return outbox.filter(({ write, refusal }) => !refusal && write.kind !== 'mark');
 }
 
 /** The "Not saved" list. A refused write leaves it once a later one takes its place. */
-export function refusedEntries({ outbox }: DiaryState): RefusedEntry[] {
+export function refusedItems({ outbox }: DiaryState): RefusedItem[] {
   return outbox.filter(
-    (entry, index): entry is RefusedEntry =>
-      entry.refusal !== undefined &&
-      !outbox.slice(index + 1).some(({ write }) => supersedes(write, entry.write)),
+    (item, index): item is RefusedItem =>
+      item.refusal !== undefined &&
+      !outbox.slice(index + 1).some(({ write }) => supersedes(write, item.write)),
   );
 }
 
-export function stuckEntry(state: DiaryState): OutboxEntry | undefined {
+export function stuckItem(state: DiaryState): OutboxItem | undefined {
   const next = nextToSend(state);
   return next?.key === state.stuckKey ? next : undefined;
 }
 
-export function refusedEntryFor(
+export function refusedItemFor(
   state: DiaryState,
   collection: Collection,
   id: string,
-): RefusedEntry | undefined {
-  return refusedEntries(state).find(({ write }) => isAbout(write, collection, id));
+): RefusedItem | undefined {
+  return refusedItems(state).find(({ write }) => isAbout(write, collection, id));
 }
 
 export function refusedRecord<C extends Collection>(
@@ -55,26 +55,26 @@ export function refusedRecord<C extends Collection>(
   collection: C,
   id: string,
 ): RecordOf[C] | undefined {
-  const write = refusedEntryFor(state, collection, id)?.write;
+  const write = refusedItemFor(state, collection, id)?.write;
   return write?.kind === 'save' ? (write.record as RecordOf[C]) : undefined;
 }
 
 export function refusedProfileChange(state: DiaryState): ProfileChange {
-  return refusedEntries(state).reduce<ProfileChange>(
+  return refusedItems(state).reduce<ProfileChange>(
     (earlier, { write }) => (write.kind === 'profile' ? { ...earlier, ...write.change } : earlier),
     {},
   );
 }
 
 export function outboxView(state: DiaryState): OutboxView {
-  return { waiting: waitingEntries(state), refused: refusedEntries(state), stuck: stuckEntry(state) };
+  return { waiting: waitingEntries(state), refused: refusedItems(state), stuck: stuckItem(state) };
 }
 
 export function syncSummary(state: DiaryState): SyncSummary {
   return {
     waiting: waitingEntries(state).length,
-    notSaved: refusedEntries(state).length,
+    notSaved: refusedItems(state).length,
     reachable: state.reachable,
-    isStuck: stuckEntry(state) !== undefined,
+    isStuck: stuckItem(state) !== undefined,
   };
 }

@@ -1,9 +1,9 @@
 import axios from 'axios';
 import EventSource from 'react-native-sse';
 import type { Transport } from './exchange';
-import { parseLoosely } from '../storage/keyValueStore';
+import { parseLoosely } from '../../storage/keyValueStore';
 import { serverAddress } from './serverAddress';
-import type { Network, NewsletterNotice } from './surroundings';
+import type { Network, NewsletterNotice } from '../platform';
 
 const TIMEOUT_MS = 15_000;
 

@@ -8,11 +8,11 @@ import {
   pageName,
   type MonthlyCollection,
   type Page,
-  type Shelf,
-} from '../storage/pages';
-import type { OutboxEntry, RecordWrite } from '../storage/writes';
-import { displaces, shelfOf } from './revisions';
-import type { DiaryState } from './state';
+  type PageSet,
+} from '../../storage/pages';
+import type { OutboxItem, RecordWrite } from '../../storage/writes';
+import { displaces, pageSetOf } from '../pageUpdates';
+import type { DiaryState } from '../state';
 
 /** `absent`: not on this device, and it could not be fetched. */
 export type LoadStatus = 'ready' | 'loading' | 'absent';
@@ -60,7 +60,7 @@ function distinct<Row extends RecordOf[Collection]>(rows: readonly Row[]): Row[]
 function overlaid<C extends Collection>(
   collection: C,
   records: readonly RecordOf[C][],
-  outbox: readonly OutboxEntry[],
+  outbox: readonly OutboxItem[],
 ): readonly RecordOf[C][] {
   let result = records;
   for (const { write, refusal } of outbox) {
@@ -84,23 +84,23 @@ export function withOutbox<C extends Collection>(
   return sorted(collection, overlaid(collection, records, outbox));
 }
 
-const NO_PAGES: Shelf<never> = {};
-const sortedShelves = new WeakMap<Shelf, readonly object[]>();
+const NO_PAGES: PageSet<never> = {};
+const sortedPageSets = new WeakMap<PageSet, readonly object[]>();
 const viewsByState = new WeakMap<DiaryState, { [C in Collection]?: readonly RecordOf[C][] }>();
 
 /** Everything of a collection that is in memory. It is worked out once, however many screens ask. */
 export function allRecords<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
   if (!viewsByState.has(state)) viewsByState.set(state, {});
   const views: { [K in C]?: readonly RecordOf[K][] } = viewsByState.get(state)!;
-  return (views[collection] ??= wholeShelf(state, collection));
+  return (views[collection] ??= wholePageSet(state, collection));
 }
 
-function wholeShelf<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
-  const shelf = (shelfOf(state.shelves, collection) ?? NO_PAGES) as Shelf<RecordOf[C]>;
-  if (!sortedShelves.has(shelf)) {
-    sortedShelves.set(shelf, sorted(collection, storedRecords(state, collection)));
+function wholePageSet<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
+  const pageSet = (pageSetOf(state.pageSets, collection) ?? NO_PAGES) as PageSet<RecordOf[C]>;
+  if (!sortedPageSets.has(pageSet)) {
+    sortedPageSets.set(pageSet, sorted(collection, storedRecords(state, collection)));
   }
-  const stored = sortedShelves.get(shelf) as readonly RecordOf[C][];
+  const stored = sortedPageSets.get(pageSet) as readonly RecordOf[C][];
   const records = overlaid(collection, stored, state.outbox);
   return records === stored ? stored : sorted(collection, records);
 }
@@ -111,7 +111,7 @@ export function findRecord<C extends Collection>(
   collection: C,
   id: string,
 ): RecordOf[C] | undefined {
-  const pages = Object.values(shelfOf(state.shelves, collection) ?? NO_PAGES) as Page<RecordOf[C]>[];
+  const pages = Object.values(pageSetOf(state.pageSets, collection) ?? NO_PAGES) as Page<RecordOf[C]>[];
   const stored = distinct(pages.flatMap(({ rows }) => rows.filter((row) => row.id === id)));
   return overlaid(collection, stored, state.outbox).find((record) => record.id === id);
 }
@@ -122,9 +122,9 @@ export function storedRecords<C extends Collection>(
   collection: C,
   range?: DateRange,
 ): RecordOf[C][] {
-  const shelf = (shelfOf(state.shelves, collection) ?? NO_PAGES) as Shelf<RecordOf[C]>;
-  if (!range) return distinct(Object.values(shelf).flatMap(({ rows }) => rows));
-  const rows = monthsIn(range).flatMap((month) => shelf[month]?.rows ?? []);
+  const pageSet = (pageSetOf(state.pageSets, collection) ?? NO_PAGES) as PageSet<RecordOf[C]>;
+  if (!range) return distinct(Object.values(pageSet).flatMap(({ rows }) => rows));
+  const rows = monthsIn(range).flatMap((month) => pageSet[month]?.rows ?? []);
   return distinct(rows.filter((record) => touchesRange(collection, record, range)));
 }
 
@@ -140,11 +140,11 @@ export function recordsIn<C extends MonthlyCollection>(
   );
 }
 
-export function monthStatus({ shelves, unread, missed, account }: DiaryState, month: Month): LoadStatus {
+export function monthStatus({ pageSets, unread, missed, account }: DiaryState, month: Month): LoadStatus {
   if (account.role === 'editor') return 'ready';
-  if (MONTHLY.some((shelf) => unread.includes(pageName({ shelf, part: month })))) return 'loading';
-  const beganHere = shelves[BEGAN_HERE.shelf] !== undefined;
-  if (MONTHLY.every((shelf) => shelves[shelf]?.[month]?.complete ?? beganHere)) return 'ready';
+  if (MONTHLY.some((pageSet) => unread.includes(pageName({ pageSet, part: month })))) return 'loading';
+  const beganHere = pageSets[BEGAN_HERE.pageSet] !== undefined;
+  if (MONTHLY.every((pageSet) => pageSets[pageSet]?.[month]?.complete ?? beganHere)) return 'ready';
   return missed.includes(month) ? 'absent' : 'loading';
 }
 

@@ -1,8 +1,8 @@
-import { Backoff } from './backoff';
+import { Backoff } from '../backoff';
 import type { ContentFeed } from './contentFeed';
-import { reachNetwork, type Link } from './link';
-import { Signal } from './observable';
-import type { Cancel, NewsletterNotice, Surroundings } from './surroundings';
+import { reachNetwork, type Connection } from '../connection';
+import { Signal } from '../observable';
+import type { Cancel, NewsletterNotice, Platform } from '../platform';
 
 const WAITS = { firstMs: 2000, longestMs: 120_000 };
 
@@ -15,19 +15,19 @@ export class NewsletterStream {
   private closeStream: Cancel | null = null;
 
   constructor(
-    private readonly around: Surroundings,
-    private readonly link: Link,
+    private readonly platform: Platform,
+    private readonly connection: Connection,
     private readonly content: ContentFeed,
   ) {
-    this.backoff = new Backoff(link, WAITS, () => void this.open());
+    this.backoff = new Backoff(connection, WAITS, () => void this.open());
   }
 
   /** Also replaces an open stream, since one that lived through a tunnel or a sleep may be silently dead. */
   async open(): Promise<void> {
-    const network = await reachNetwork(this.around).catch(() => this.backoff.failed());
-    if (!network || this.link.isClosed) return;
+    const network = await reachNetwork(this.platform).catch(() => this.backoff.failed());
+    if (!network || this.connection.isClosed) return;
     this.close();
-    this.closeStream = network.openStream(this.link.token, {
+    this.closeStream = network.openStream(this.connection.token, {
       onOpen: () => {
         this.backoff.reset();
         void this.content.refresh(['newsletter']);

@@ -3,12 +3,12 @@ import type { Profile } from '@driver-health/core/records';
 import { BLANK_PROFILE, isProfileComplete, withProfileChange } from '@driver-health/core/rules/profile';
 import { targetOn } from '@driver-health/core/rules/target';
 import type { PlainDate } from '@driver-health/core/time/dates';
-import { WHOLE } from '../storage/pages';
+import { WHOLE } from '../../storage/pages';
 import { allRecords } from './recordViews';
-import type { DiaryState } from './state';
+import type { DiaryState } from '../state';
 
-function storedProfile({ shelves }: DiaryState): Profile | undefined {
-  return shelves.profile?.[WHOLE]?.rows[0];
+function storedProfile({ pageSets }: DiaryState): Profile | undefined {
+  return pageSets.profile?.[WHOLE]?.rows[0];
 }
 
 function withWaitingChanges({ outbox }: DiaryState, profile: Profile): Profile {

@@ -7,22 +7,22 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyNote } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { kcalText } from '@/utils/format';
-import { OfferRow, type OfferHandlers } from './OfferRow';
-import { usualOffer, type Offer } from './offers';
+import { SuggestionRow, type SuggestionHandlers } from './SuggestionRow';
+import { usualSuggestion, type FoodSuggestion } from './suggestions';
 
-export interface MealOffer {
+export interface MealSuggestion {
   title: string;
-  offers: Offer[];
+  suggestions: FoodSuggestion[];
 }
 
-interface FoodShelfProps extends OfferHandlers {
-  recents: readonly Offer[];
-  meals: readonly MealOffer[];
+interface FoodSectionsProps extends SuggestionHandlers {
+  recents: readonly FoodSuggestion[];
+  meals: readonly MealSuggestion[];
   ownFoods: readonly OwnFood[];
 }
 
 /** What Add Food shows before a search: recents, earlier meals and the driver's own foods. */
-export function FoodShelf({ recents, meals, ownFoods, onOpen, onAdd }: FoodShelfProps): ReactNode {
+export function FoodSections({ recents, meals, ownFoods, onOpen, onAdd }: FoodSectionsProps): ReactNode {
   const router = useRouter();
   if (recents.length + ownFoods.length === 0) {
     return (
@@ -36,25 +36,37 @@ export function FoodShelf({ recents, meals, ownFoods, onOpen, onAdd }: FoodShelf
   const byName = [...ownFoods].sort((a, b) => a.name.localeCompare(b.name));
   return (
     <>
-      <Shelf title="Recent" items={recents} shown={6}>
-        {(offer, index) => (
-          <OfferRow key={index} offer={offer} divided={index > 0} onOpen={onOpen} onAdd={onAdd} />
+      <Section title="Recent" items={recents} shown={6}>
+        {(suggestion, index) => (
+          <SuggestionRow
+            key={index}
+            suggestion={suggestion}
+            divided={index > 0}
+            onOpen={onOpen}
+            onAdd={onAdd}
+          />
         )}
-      </Shelf>
-      <Shelf title="Earlier meals" items={meals} shown={2}>
-        {({ title, offers }, index) => (
+      </Section>
+      <Section title="Earlier meals" items={meals} shown={2}>
+        {({ title, suggestions }, index) => (
           <Row
             key={index}
             divided={index > 0}
-            title={`${title} · ${kcalText(totalKcal(offers.map(({ helping }) => helping)))}`}
-            detail={offers.map(({ helping }) => helping.foodName).join(' + ')}
-            trailing={<AddNowButton label={`Repeat ${title}`} onPress={() => onAdd(offers)} />}
+            title={`${title} · ${kcalText(totalKcal(suggestions.map(({ helping }) => helping)))}`}
+            detail={suggestions.map(({ helping }) => helping.foodName).join(' + ')}
+            trailing={<AddNowButton label={`Repeat ${title}`} onPress={() => onAdd(suggestions)} />}
           />
         )}
-      </Shelf>
-      <Shelf title="Custom foods" items={byName} shown={4}>
+      </Section>
+      <Section title="Custom foods" items={byName} shown={4}>
         {(food, index) => (
-          <OfferRow key={food.id} offer={usualOffer(food)} divided={index > 0} onOpen={onOpen} onAdd={onAdd}>
+          <SuggestionRow
+            key={food.id}
+            suggestion={usualSuggestion(food)}
+            divided={index > 0}
+            onOpen={onOpen}
+            onAdd={onAdd}
+          >
             <IconButton
               icon="pencil"
               tone="quiet"
@@ -62,23 +74,23 @@ export function FoodShelf({ recents, meals, ownFoods, onOpen, onAdd }: FoodShelf
               label={`Edit ${food.name}`}
               onPress={() => router.navigate({ pathname: '/own-food', params: { id: food.id } })}
             />
-          </OfferRow>
+          </SuggestionRow>
         )}
-      </Shelf>
+      </Section>
     </>
   );
 }
 
 const MORE_ROWS = 20;
 
-interface ShelfProps<T> {
+interface SectionProps<T> {
   title: string;
   items: readonly T[];
   shown: number;
   children(item: T, index: number): ReactNode;
 }
 
-function Shelf<T>({ title, items, shown, children }: ShelfProps<T>): ReactNode {
+function Section<T>({ title, items, shown, children }: SectionProps<T>): ReactNode {
   const [limit, setLimit] = useState(shown);
   if (items.length === 0) return null;
   return (

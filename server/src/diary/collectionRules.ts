@@ -1,5 +1,5 @@
 import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
-import { blockConflict } from '@driver-health/core/rules/blocks';
+import { blockConflict } from '@driver-health/core/shifts/blocks';
 import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
 import { epochOf, type Instant } from '@driver-health/core/time/instants';
 
@@ -13,7 +13,7 @@ export type Stored<C extends Collection> = RecordOf[C] & {
 /** What a write does about its neighbours: it is refused, or one of them gives way. */
 export type Clash = { refusal: ApiErrorDetail } | { replaces: string };
 
-interface Differences<C extends Collection> {
+interface CollectionRules<C extends Collection> {
   /** Lists are in this order. */
   sortAt(record: RecordOf[C]): number;
   /** Set when the record is created, and kept through edits. */
@@ -29,7 +29,7 @@ interface Differences<C extends Collection> {
 export const MAX_SPAN_DAYS = 3;
 
 /** All that the server does differently for each collection. */
-export const DIFFERENCES: { [C in Collection]: Differences<C> } = {
+export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
   weights: {
     sortAt: ({ date }) => Date.parse(date),
     stamps: () => ({ createdAt: new Date().toISOString() }),

@@ -1,18 +1,18 @@
 import type { ContentType } from '@driver-health/core/choices';
 import type { Content, ContentMark } from '@driver-health/core/records';
-import { pageName, WHOLE } from '../storage/pages';
+import { pageName, WHOLE } from '../../storage/pages';
 import type { LoadStatus } from './recordViews';
-import type { DiaryState } from './state';
+import type { DiaryState } from '../state';
 
 export interface ContentList {
   status: LoadStatus;
   items: readonly Content[];
 }
 
-export function contentList({ shelves, missed, unread }: DiaryState, type: ContentType): ContentList {
-  const page = shelves.content?.[type];
+export function contentList({ pageSets, missed, unread }: DiaryState, type: ContentType): ContentList {
+  const page = pageSets.content?.[type];
   if (page) return { status: 'ready', items: page.rows };
-  const isComing = !missed.includes(type) || unread.includes(pageName({ shelf: 'content', part: type }));
+  const isComing = !missed.includes(type) || unread.includes(pageName({ pageSet: 'content', part: type }));
   return { status: isComing ? 'loading' : 'absent', items: [] };
 }
 
@@ -24,10 +24,10 @@ export function sortedMarks(marks: readonly ContentMark[]): ContentMark[] {
   return [...marks].sort((a, b) => (a.contentId < b.contentId ? -1 : 1));
 }
 
-export function contentMarks({ shelves, outbox }: DiaryState): readonly ContentMark[] {
+export function contentMarks({ pageSets, outbox }: DiaryState): readonly ContentMark[] {
   return outbox.reduce<readonly ContentMark[]>((marks, { write }) => {
     if (write.kind !== 'mark') return marks;
     const before = marks.find(({ contentId }) => contentId === write.change.contentId);
     return withMark(marks, { readAt: null, completedAt: null, ...before, ...write.change });
-  }, shelves.marks?.[WHOLE]?.rows ?? []);
+  }, pageSets.marks?.[WHOLE]?.rows ?? []);
 }

@@ -1,9 +1,9 @@
 import type { Food, FoodLog, OwnFood } from '@driver-health/core/records';
 import { foodInHelping, helpingAgain, helpingOf, type Helping } from '@driver-health/core/rules/foodLogs';
-import type { Finders } from '@/components/entries/useFinders';
+import type { SearchTables } from '@/components/entries/useSearchTables';
 
 /** A row of Add Food: a food with the amount that one tap would log. A kcal-only entry has no food. */
-export interface Offer {
+export interface FoodSuggestion {
   food: Food | null;
   helping: Helping;
 }
@@ -12,34 +12,45 @@ export interface Offer {
 export function knownFood(
   id: string | null,
   ownFoods: readonly OwnFood[],
-  finders: Finders | null,
+  searchTables: SearchTables | null,
 ): Food | undefined {
-  return id === null ? undefined : (ownFoods.find((food) => food.id === id) ?? finders?.everydayFood(id));
+  return id === null
+    ? undefined
+    : (ownFoods.find((food) => food.id === id) ?? searchTables?.everydayFood(id));
 }
 
-export function offerAgain(log: FoodLog, ownFoods: readonly OwnFood[], finders: Finders | null): Offer {
-  const known = knownFood(log.foodId, ownFoods, finders);
+export function suggestionAgain(
+  log: FoodLog,
+  ownFoods: readonly OwnFood[],
+  searchTables: SearchTables | null,
+): FoodSuggestion {
+  const known = knownFood(log.foodId, ownFoods, searchTables);
   if (known && log.grams !== null) return { food: known, helping: helpingOf(known, log.grams) };
   return { food: foodInHelping(log), helping: helpingAgain(log, ownFoods) };
 }
 
-export function usualOffer(food: Food): Offer {
+export function usualSuggestion(food: Food): FoodSuggestion {
   return { food, helping: helpingOf(food, Math.round(food.portions[0]?.grams ?? 100)) };
 }
 
 /** An amount named in the search ("2 slices") comes first, then the amount last logged, then the usual one. */
-export function foundOffer(food: Food, query: string, recents: readonly Offer[], finders: Finders): Offer {
-  const { grams } = finders.suggestedAmount(query, food);
+export function foundSuggestion(
+  food: Food,
+  query: string,
+  recents: readonly FoodSuggestion[],
+  searchTables: SearchTables,
+): FoodSuggestion {
+  const { grams } = searchTables.suggestedAmount(query, food);
   const recent = recents.find(({ helping }) => helping.foodId === food.id);
-  const namesAmount = (): boolean => grams !== finders.suggestedAmount('', food).grams;
+  const namesAmount = (): boolean => grams !== searchTables.suggestedAmount('', food).grams;
   return recent && !namesAmount() ? recent : { food, helping: helpingOf(food, grams) };
 }
 
 export function findOnDevice(
   query: string,
   own: readonly OwnFood[],
-  recents: readonly Offer[],
-  finders: Finders,
+  recents: readonly FoodSuggestion[],
+  searchTables: SearchTables,
 ): Food[] {
-  return finders.findFoods(query, { own, recent: recents.flatMap(({ food }) => food ?? []) });
+  return searchTables.findFoods(query, { own, recent: recents.flatMap(({ food }) => food ?? []) });
 }

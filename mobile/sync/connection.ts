@@ -1,24 +1,24 @@
-import type { Api } from './api';
-import { ApiFailure, unreachable } from './failure';
-import { Lane } from './lane';
+import type { Api } from './api/api';
+import { ApiFailure, unreachable } from './api/failure';
+import { SerialQueue } from './serialQueue';
 import type { LocalCopy } from './localCopy';
-import type { Cancel, Network, Surroundings } from './surroundings';
+import type { Cancel, Network, Platform } from './platform';
 
-export function reachNetwork(around: Surroundings): Promise<Network> {
-  return around.loadNetwork().catch(() => {
+export function reachNetwork(platform: Platform): Promise<Network> {
+  return platform.loadNetwork().catch(() => {
     throw unreachable();
   });
 }
 
 /** One sign-in's line to the server. Once it is closed, it makes no call and fires no timer. */
-export class Link {
+export class Connection {
   /** Writes and fetches take turns here, so an older list never overwrites a newer write. */
-  readonly lane = new Lane();
+  readonly queue = new SerialQueue();
   private readonly timers = new Set<Cancel>();
   private closed = false;
 
   constructor(
-    private readonly around: Surroundings,
+    private readonly platform: Platform,
     private readonly copy: LocalCopy,
     readonly token: string,
     private readonly onUnauthorized: () => void,
@@ -30,7 +30,7 @@ export class Link {
 
   async call<T>(request: (api: Api) => Promise<T>): Promise<T> {
     try {
-      const network = await reachNetwork(this.around);
+      const network = await reachNetwork(this.platform);
       if (this.closed) throw unreachable();
       const answer = await request(network.api(this.token));
       this.copy.dispatch({ type: 'called', reachable: true });
@@ -44,7 +44,7 @@ export class Link {
     }
   }
 
-  readonly random = (): number => this.around.random();
+  readonly random = (): number => this.platform.random();
 
   readonly after = (ms: number, run: () => void): Cancel => {
     if (this.closed) return () => undefined;
@@ -52,7 +52,7 @@ export class Link {
       this.timers.delete(cancel);
       stop();
     };
-    const stop = this.around.after(ms, () => {
+    const stop = this.platform.after(ms, () => {
       this.timers.delete(cancel);
       run();
     });

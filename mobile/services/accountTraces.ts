@@ -2,7 +2,7 @@ import { removeExportedCsv } from './csvFile';
 import { removeNotifications } from './notifications';
 
 /** Removes what an account leaves outside the app's storage: its notifications, and its last exported file. */
-export async function clearReminders(): Promise<void> {
+export async function clearAccountTraces(): Promise<void> {
   removeExportedCsv();
   await removeNotifications();
 }

@@ -2,7 +2,7 @@ import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf, localInstant } from '@driver-health/core/time/instants';
 import type { TokenStore } from '../storage/account';
 import type { KeyValueStore } from '../storage/keyValueStore';
-import type { Api } from './api';
+import type { Api } from './api/api';
 
 export interface NewsletterNotice {
   id: string;
@@ -25,7 +25,7 @@ export interface Network {
 export type Cancel = () => void;
 
 /** Everything outside the diary's own logic, so that tests can supply and disturb it. */
-export interface Surroundings {
+export interface Platform {
   store: KeyValueStore;
   tokens: TokenStore;
   /** The network code loads after the first screen. In a browser that is a download, which can fail. */
@@ -36,6 +36,6 @@ export interface Surroundings {
   newId(): string;
 }
 
-export function todayIn({ now }: Pick<Surroundings, 'now'>): PlainDate {
+export function todayIn({ now }: Pick<Platform, 'now'>): PlainDate {
   return dateOf(localInstant(now()));
 }

@@ -1,20 +1,20 @@
 import { useEffect } from 'react';
 import { lazyModule, useLazyModule } from '@/utils/lazyModule';
 
-export type Finders = typeof import('./finders');
+export type SearchTables = typeof import('./searchTables');
 
-const FINDERS = lazyModule(() => import('./finders'));
+const SEARCH_TABLES = lazyModule(() => import('./searchTables'));
 const AHEAD_AFTER_MS = 2000;
 
 /** Loads the tables once the first screen is up, so that Add food opens whole. */
-export function useFindersAhead(): void {
+export function useSearchTablesAhead(): void {
   useEffect(() => {
-    const timer = setTimeout(() => FINDERS.load().catch(() => undefined), AHEAD_AFTER_MS);
+    const timer = setTimeout(() => SEARCH_TABLES.load().catch(() => undefined), AHEAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 }
 
 /** The food and activity tables, or null until they have loaded. Recents work without them. */
-export function useFinders(): Finders | null {
-  return useLazyModule(FINDERS);
+export function useSearchTables(): SearchTables | null {
+  return useLazyModule(SEARCH_TABLES);
 }

@@ -1,5 +1,5 @@
 /** Runs tasks one at a time, in the order given. A task's failure reaches only its own caller. */
-export class Lane {
+export class SerialQueue {
   private tail: Promise<unknown> = Promise.resolve();
 
   run<T>(task: () => Promise<T>): Promise<T> {
