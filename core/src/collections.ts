@@ -1,19 +1,24 @@
-import type { Activity, FoodLog, OwnFood, TimeBlock, Weighing } from './records';
+import type { FoodWord, NamedMeal, Pin } from './meals/records';
+import type { Activity, DayMark, FoodLog, OwnFood, TimeBlock, Weighing } from './records';
+import type { Rota } from './roster/records';
 import type { DateRange, PlainDate } from './time/dates';
-import { dateOf } from './time/instants';
+import { dateOf, epochOf } from './time/instants';
 
-/** The five diary collections, by their path in the API. */
+/** The diary's collections, by their path in the API. */
 export interface RecordOf {
   weights: Weighing;
   'food-logs': FoodLog;
   activities: Activity;
   'time-blocks': TimeBlock;
   foods: OwnFood;
+  meals: NamedMeal;
+  pins: Pin;
+  'food-words': FoodWord;
+  rotas: Rota;
+  'day-marks': DayMark;
 }
 
 export type Collection = keyof RecordOf;
-
-export const COLLECTIONS = ['weights', 'food-logs', 'activities', 'time-blocks', 'foods'] as const;
 
 /** What the driver agreed to when asked. It travels with a write and is not stored. */
 export interface Consents {
@@ -23,24 +28,45 @@ export interface Consents {
 
 const oneDay = (date: PlainDate): DateRange => ({ from: date, to: date });
 
-const DATES_TOUCHED: { [C in Collection]: (record: Omit<RecordOf[C], 'editedAt'>) => DateRange | null } = {
-  weights: (weighing) => oneDay(weighing.date),
-  'food-logs': (log) => oneDay(dateOf(log.eatenAt)),
-  activities: (activity) => oneDay(dateOf(activity.doneAt)),
-  'time-blocks': ({ start, end }) => {
-    // Across zones, the end's local date can lie before the start's.
-    const [first, last] = [dateOf(start), dateOf(end)];
-    return first <= last ? { from: first, to: last } : { from: last, to: first };
+interface Traits<R> {
+  /** The local dates under which a record is listed. Without any, it is in every list. */
+  dates: ((record: Omit<R, 'editedAt'>) => DateRange) | null;
+  /** Lists are in this order. The server, which sorts by number, takes the time of editing for a text. */
+  order(record: R): number | string;
+}
+
+/** What a collection is. The compiler asks for a new one here, and in every other table by `Collection`. */
+const TRAITS: { [C in Collection]: Traits<RecordOf[C]> } = {
+  weights: { dates: ({ date }) => oneDay(date), order: ({ date }) => Date.parse(date) },
+  'food-logs': { dates: ({ eatenAt }) => oneDay(dateOf(eatenAt)), order: ({ eatenAt }) => epochOf(eatenAt) },
+  activities: { dates: ({ doneAt }) => oneDay(dateOf(doneAt)), order: ({ doneAt }) => epochOf(doneAt) },
+  'time-blocks': {
+    dates: ({ start, end }) => {
+      // Across zones, the end's local date can lie before the start's.
+      const [first, last] = [dateOf(start), dateOf(end)];
+      return first <= last ? { from: first, to: last } : { from: last, to: first };
+    },
+    order: ({ start }) => epochOf(start),
   },
-  foods: () => null,
+  foods: { dates: null, order: ({ name }) => name.toLowerCase() },
+  meals: { dates: null, order: ({ name }) => name.toLowerCase() },
+  pins: { dates: null, order: ({ editedAt }) => epochOf(editedAt) },
+  'food-words': { dates: null, order: ({ editedAt }) => epochOf(editedAt) },
+  rotas: { dates: null, order: ({ from }) => Date.parse(from) },
+  'day-marks': { dates: ({ date }) => oneDay(date), order: ({ date }) => Date.parse(date) },
 };
 
-/** The local dates under which a record is listed. Custom foods have none, and are in every list. */
+export const COLLECTIONS = Object.keys(TRAITS) as readonly Collection[];
+
+export function orderOf<C extends Collection>(collection: C, record: RecordOf[C]): number | string {
+  return TRAITS[collection].order(record);
+}
+
 export function datesTouched<C extends Collection>(
   collection: C,
   record: Omit<RecordOf[C], 'editedAt'>,
 ): DateRange | null {
-  return DATES_TOUCHED[collection](record);
+  return TRAITS[collection].dates?.(record) ?? null;
 }
 
 export function touchesRange<C extends Collection>(

@@ -56,6 +56,8 @@ export interface FoodLog extends DiaryRecord, Nutrients {
   kcalPer100g: number | null;
   grams: number | null;
   kcal: number;
+  /** The food's portions, where the device could not look them up again. */
+  portions?: Portion[] | null;
   meal: MealSlot;
   eatenAt: Instant;
 }
@@ -73,6 +75,16 @@ export interface TimeBlock extends DiaryRecord {
   kind: BlockKind;
   start: Instant;
   end: Instant;
+  /** What the roster calls the duty, such as "PZ1/21". */
+  name?: string | null;
+  /** The rota that filled it in. */
+  rotaId?: string | null;
+}
+
+/** The driver's word on whether a day's meals are all there. Of two for one date, the later counts. */
+export interface DayMark extends DiaryRecord {
+  date: PlainDate;
+  counts: boolean;
 }
 
 /** The settings behind the target, from a date until the next row. */

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { COLLECTIONS } from '../src/collections';
 import { diaryCsv } from '../src/export/diaryCsv';
 import { BLANK_PROFILE } from '../src/rules/profile';
 
@@ -12,11 +13,7 @@ const profile = {
 const EMPTY = {
   complete: true,
   profile,
-  weighings: [],
-  ownFoods: [],
-  foodLogs: [],
-  activities: [],
-  timeBlocks: [],
+  ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, []])),
 };
 const nightShift = { kind: 'work', start: '2027-03-15T22:00:00+01:00', end: '2027-03-16T06:00:00+01:00' };
 const apple = {
@@ -49,11 +46,11 @@ test('starts with a byte order mark and holds the profile with its past targets'
 
 test('lists every kind of record by day and time, with the offset it was logged in', () => {
   const rows = rowsOf({
-    ownFoods: [{ name: 'Stew', kcalPer100g: 0, portions: [{ name: 'bowl', grams: 300 }] }],
-    weighings: [{ date: '2027-03-16', kg: 80.5 }],
-    foodLogs: [apple],
+    foods: [{ name: 'Stew', kcalPer100g: 0, portions: [{ name: 'bowl', grams: 300 }] }],
+    weights: [{ date: '2027-03-16', kg: 80.5 }],
+    'food-logs': [apple],
     activities: [{ type: 'Cycling', met: 6.8, minutes: 30, kcal: 272, doneAt: '2027-03-14T23:30:00-08:00' }],
-    timeBlocks: [
+    'time-blocks': [
       { kind: 'sleep', start: '2027-03-27T19:30:00+01:00', end: '2027-03-28T06:00:00+02:00' },
       nightShift,
     ],
@@ -102,14 +99,14 @@ test('lists every kind of record by day and time, with the offset it was logged 
 test('keeps a night shift on one day when the driver has chosen so, and the time as logged', () => {
   const diary = {
     profile: { ...profile, nightShiftAsOneDay: true },
-    foodLogs: [apple],
-    timeBlocks: [nightShift],
+    'food-logs': [apple],
+    'time-blocks': [nightShift],
   };
   expect(recordsOf(diary, 'food')).toMatchObject([{ diary_day: '2027-03-15', time: apple.eatenAt }]);
 });
 
 test.each(['Käse, "reif"; 30 %', 'two\nlines', '🍎 蘋果'])('gives back the name %j unchanged', (foodName) => {
-  expect(recordsOf({ foodLogs: [{ ...apple, foodName }] }, 'food')).toMatchObject([
+  expect(recordsOf({ 'food-logs': [{ ...apple, foodName }] }, 'food')).toMatchObject([
     { name: foodName, grams: '270' },
   ]);
 });
@@ -117,7 +114,7 @@ test.each(['Käse, "reif"; 30 %', 'two\nlines', '🍎 蘋果'])('gives back the 
 test.each(['=1+1', '+49', '-2+3', '@SUM(A1)', '\t=1', ' =1', '=1\n+1'])(
   'keeps %j from being a formula',
   (foodName) => {
-    expect(recordsOf({ foodLogs: [{ ...apple, foodName }] }, 'food')[0].name).toBe(`'${foodName}`);
+    expect(recordsOf({ 'food-logs': [{ ...apple, foodName }] }, 'food')[0].name).toBe(`'${foodName}`);
   },
 );
 

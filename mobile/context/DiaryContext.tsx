@@ -3,6 +3,7 @@ import type { OwnFood, Profile, TimeBlock, Weighing } from '@driver-health/core/
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import type { DateRange } from '@driver-health/core/time/dates';
 import { useCallback, useEffect } from 'react';
+import type { WholeCollection } from '@/storage/pages';
 import { device } from '@/sync/device';
 import type { DiaryActions } from '@/sync/diary';
 import {
@@ -22,8 +23,6 @@ import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
 // Every hook here gives the server's records with the waiting writes laid over them.
 
 const selectProfile = (state: DiaryState): Profile => profileOf(state, todayIn(device));
-const selectWeighings = (state: DiaryState): readonly Weighing[] => allRecords(state, 'weights');
-const selectOwnFoods = (state: DiaryState): readonly OwnFood[] => allRecords(state, 'foods');
 const selectTimeBlocks = (state: DiaryState, range: DateRange): TimeBlock[] =>
   recordsIn(state, 'time-blocks', range);
 
@@ -31,14 +30,18 @@ export function useProfile(): Profile {
   return useDiaryView(selectProfile);
 }
 
+export function useRecords<C extends WholeCollection>(collection: C): readonly RecordOf[C][] {
+  return useDiaryView(useCallback((state) => allRecords(state, collection), [collection]));
+}
+
 /** Oldest first. */
 export function useWeighings(): readonly Weighing[] {
-  return useDiaryView(selectWeighings);
+  return useRecords('weights');
 }
 
 /** By name. */
 export function useOwnFoods(): readonly OwnFood[] {
-  return useDiaryView(selectOwnFoods);
+  return useRecords('foods');
 }
 
 /** The range's months are loaded or fetched while it is in use. */
@@ -82,6 +85,7 @@ export function useOutbox(): OutboxView {
 }
 
 const SIGNED_OUT: DiaryActions = {
+  apply: signedOut,
   save: signedOut,
   remove: signedOut,
   changeProfile: signedOut,

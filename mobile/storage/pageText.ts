@@ -15,7 +15,7 @@ function checksum(text: string): string {
 
 /** A checksum, then a table that names its fields once, which halves the size. */
 export function encodePage({ complete, rows }: Page): string {
-  const table: Table = [complete, Object.keys(rows[0] ?? {}), []];
+  const table: Table = [complete, Object.keys(Object.assign({}, ...rows)), []];
   table[2] = rows.map((row) => table[1].map((field) => (row as Record<string, unknown>)[field]));
   const body = JSON.stringify(table);
   return checksum(body) + body;

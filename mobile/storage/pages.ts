@@ -1,4 +1,4 @@
-import type { RecordOf } from '@driver-health/core/collections';
+import { COLLECTIONS, type Collection, type RecordOf } from '@driver-health/core/collections';
 import type { Content, ContentMark, Profile } from '@driver-health/core/records';
 
 /** The cache of what the server holds: a page set per kind of row, and pages on each page set. */
@@ -34,12 +34,36 @@ export interface PageChange extends PageAddress {
 export const WHOLE = 'all';
 export const BEGAN_HERE: PageAddress = { pageSet: 'began-here', part: WHOLE };
 
-export const MONTHLY = ['food-logs', 'activities', 'time-blocks'] as const;
-export type MonthlyCollection = (typeof MONTHLY)[number];
+/** How each collection is cut into pages. Monthly ones are fetched and kept by month, the others whole. */
+export const PAGING = {
+  weights: 'year',
+  'food-logs': 'month',
+  activities: 'month',
+  'time-blocks': 'month',
+  foods: 'whole',
+  meals: 'whole',
+  pins: 'whole',
+  'food-words': 'whole',
+  rotas: 'whole',
+  'day-marks': 'year',
+} as const satisfies Record<Collection, 'month' | 'year' | 'whole'>;
+
+export type MonthlyCollection = {
+  [C in Collection]: (typeof PAGING)[C] extends 'month' ? C : never;
+}[Collection];
+/** The device holds all of such a collection. */
+export type WholeCollection = Exclude<Collection, MonthlyCollection>;
+
+export function isCollection(pageSet: PageSetName): pageSet is Collection {
+  return pageSet in PAGING;
+}
 
 export function isMonthly(pageSet: PageSetName): pageSet is MonthlyCollection {
-  return (MONTHLY as readonly string[]).includes(pageSet);
+  return isCollection(pageSet) && PAGING[pageSet] === 'month';
 }
+
+export const MONTHLY = COLLECTIONS.filter(isMonthly);
+export const HELD_WHOLE = COLLECTIONS.filter((collection) => !isMonthly(collection));
 
 export function pageName({ pageSet, part }: PageAddress): string {
   return `${pageSet}/${part}`;

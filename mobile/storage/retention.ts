@@ -1,5 +1,6 @@
+import type { Collection } from '@driver-health/core/collections';
 import { daysFromTo, plusMonths, type Month } from '@driver-health/core/time/dates';
-import { isMonthly, type Page, type PageAddress, type PageSetName } from './pages';
+import { isCollection, isMonthly, PAGING, type Page, type PageAddress, type PageSetName } from './pages';
 
 const MONTHS_KEPT = 13;
 const CONTENT_CHARS_KEPT = 250_000;
@@ -13,17 +14,24 @@ export function isKept({ pageSet, part }: PageAddress, thisMonth: Month): boolea
   return !isMonthly(pageSet) || part > plusMonths(thisMonth, -MONTHS_KEPT);
 }
 
+const WORTH_BESIDE_DIARY: Record<Exclude<PageSetName, Collection>, number> = {
+  content: -70,
+  marks: -65,
+  profile: Infinity,
+  'began-here': Infinity,
+};
+
 /** What a page is worth in a full store, where the lowest goes first. A month is worth minus its age in days. */
 export function worthOf({ pageSet, part }: PageAddress, thisMonth: Month): number {
-  const fixed: Partial<Record<PageSetName, number>> = {
-    content: -70,
-    marks: -65,
-    weights: Number(part),
-    foods: 10_000,
-    profile: Infinity,
-    'began-here': Infinity,
-  };
-  return fixed[pageSet] ?? -Math.abs(daysFromTo(`${part}-01`, `${thisMonth}-01`));
+  if (!isCollection(pageSet)) return WORTH_BESIDE_DIARY[pageSet];
+  switch (PAGING[pageSet]) {
+    case 'month':
+      return -Math.abs(daysFromTo(`${part}-01`, `${thisMonth}-01`));
+    case 'year':
+      return Number(part);
+    case 'whole':
+      return 10_000;
+  }
 }
 
 /** Content has no upper bound, so only the first items of a long list are kept for reading offline. */

@@ -11,13 +11,18 @@ import type { LocalCopy } from './localCopy';
 import { NewsletterStream } from './content/newsletterStream';
 import { definedFields, recordWrite, type RecordInput } from './newWrites';
 import { Sender } from './sender';
+import { undoOf, type Step } from './steps';
 import type { DiaryState } from './state';
 import { todayIn, type Cancel, type Platform } from './platform';
 import { findRecord } from './views/recordViews';
 import { wholeDiary } from './wholeDiary';
 
+export type Undo = () => Promise<void>;
+
 /** What screens can do. A write resolves once it is on the device, and rejects if it could not be put there. */
 export interface DiaryActions {
+  /** Makes one change of several records, and gives the way to undo it. */
+  apply(steps: readonly Step[]): Promise<Undo>;
   /** Creates or edits, by id. */
   save<C extends Collection>(collection: C, record: RecordInput<C>): Promise<void>;
   remove(collection: Collection, id: string): Promise<void>;
@@ -59,6 +64,16 @@ export class Diary {
   }
 
   readonly actions: DiaryActions = {
+    apply: async (steps) => {
+      const back: Step[] = [];
+      for (const step of steps) {
+        back.unshift(...undoOf(this.copy.state.get(), step, this.platform.newId));
+        await ('save' in step
+          ? this.actions.save(step.collection, step.save)
+          : this.actions.remove(step.collection, step.remove));
+      }
+      return async () => void (await this.actions.apply(back));
+    },
     save: (collection, record) =>
       this.queue((state) => recordWrite(state, this.platform, collection, record)),
     remove: (collection, id) =>

@@ -7,7 +7,7 @@ import {
   type DateRange,
   type Month,
 } from '@driver-health/core/time/dates';
-import { MONTHLY, type PageChange, type PageSets } from '../storage/pages';
+import { HELD_WHOLE, MONTHLY, type PageChange, type PageSets } from '../storage/pages';
 import { keptMonths } from '../storage/retention';
 import type { Api } from './api/api';
 import { Backoff } from './backoff';
@@ -84,7 +84,7 @@ export class Fetcher {
       api
         .marks()
         .then((marks) => (pageSets: PageSets) => afterReplacing(pageSets, 'marks', sortedMarks(marks))),
-      ...(this.hasDiary ? [this.listed(api, 'weights'), this.listed(api, 'foods')] : []),
+      ...(this.hasDiary ? HELD_WHOLE.map((collection) => this.listed(api, collection)) : []),
     ]);
     const thisMonth = monthOf(todayIn(this.platform));
     await this.fetchMonths([

@@ -4,6 +4,7 @@ import { monthsIn, type DateRange } from '@driver-health/core/time/dates';
 import {
   BEGAN_HERE,
   isMonthly,
+  PAGING,
   WHOLE,
   type PageChange,
   type RowOf,
@@ -17,11 +18,11 @@ export function pageSetOf<S extends PageSetName>(pageSets: PageSets, name: S): P
   return pageSets[name] as PageSet<RowOf[S]> | undefined;
 }
 
-/** Weights have a page a year. A block that crosses a month's edge is in both months. */
+/** A block that crosses a month's edge is in both months. */
 function partsOf<C extends Collection>(collection: C, record: RecordOf[C]): string[] {
   const dates = datesTouched(collection, record);
   if (!dates) return [WHOLE];
-  if (collection === 'weights') return [dates.from.slice(0, 4)];
+  if (PAGING[collection] === 'year') return [dates.from.slice(0, 4)];
   return dates.from === dates.to ? [dates.from.slice(0, 7)] : monthsIn(dates);
 }
 

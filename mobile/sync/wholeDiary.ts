@@ -1,5 +1,5 @@
 import { COLLECTIONS, type Collection, type RecordOf } from '@driver-health/core/collections';
-import type { WholeDiary } from '@driver-health/core/export/diaryRows';
+import type { AllRecords, WholeDiary } from '@driver-health/core/export/diaryRows';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import type { Connection } from './connection';
 import type { LocalCopy } from './localCopy';
@@ -21,11 +21,7 @@ export function wholeDiary(copy: LocalCopy, connection: Connection, today: Plain
     return {
       complete: lists !== null,
       profile: profileOf(state, today),
-      weighings: records('weights'),
-      ownFoods: records('foods'),
-      foodLogs: records('food-logs'),
-      activities: records('activities'),
-      timeBlocks: records('time-blocks'),
+      ...(Object.fromEntries(COLLECTIONS.map((name) => [name, records(name)])) as AllRecords),
     };
   });
 }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { PlainDate } from '../time/dates';
-import { COLUMNS, diaryRows, type WholeDiary } from './diaryRows';
+import { COLUMNS } from './columns';
+import { diaryRows, type WholeDiary } from './diaryRows';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';

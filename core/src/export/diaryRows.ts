@@ -1,44 +1,19 @@
-import { roundHalfUp } from '../numbers';
-import type { Activity, FoodLog, OwnFood, Profile, TimeBlock, Weighing } from '../records';
-import { BLOCK_NOUNS, spanMinutes } from '../shifts/blocks';
+import { COLLECTIONS, type Collection, type RecordOf } from '../collections';
+import type { Profile } from '../records';
 import { diaryDayOf } from '../rules/diaryDay';
-import type { PlainDate } from '../time/dates';
-import { dateOf, epochOf, type Instant } from '../time/instants';
+import { epochOf, type Instant } from '../time/instants';
+import type { Row } from './columns';
+import { foodWordRow, mealRows, ownFoodRow, per100g, pinRow } from './foodRows';
+import { profileRows } from './profileRows';
+import { blockRow, rotaRows } from './shiftRows';
 
-export interface WholeDiary {
+export type AllRecords = { [C in Collection]: readonly RecordOf[C][] };
+
+export interface WholeDiary extends AllRecords {
   /** False when older months could not be fetched. */
   complete: boolean;
   profile: Profile;
-  weighings: readonly Weighing[];
-  ownFoods: readonly OwnFood[];
-  foodLogs: readonly FoodLog[];
-  activities: readonly Activity[];
-  timeBlocks: readonly TimeBlock[];
 }
-
-/** One table for every kind of record, so that a spreadsheet can filter and sum it. */
-export const COLUMNS = [
-  'record',
-  'diary_day',
-  'time',
-  'end_time',
-  'name',
-  'value',
-  'meal',
-  'grams',
-  'kcal_eaten',
-  'kcal_burned',
-  'minutes',
-  'met',
-  'kg',
-  'kcal_per_100g',
-  'protein_per_100g',
-  'fat_per_100g',
-  'carbs_per_100g',
-] as const;
-
-type Row = Partial<Record<(typeof COLUMNS)[number], string | number | boolean | null>>;
-type DatedRow = Row & { diary_day: PlainDate; time?: Instant };
 
 const PARTIAL_NOTE: Row = {
   record: 'note',
@@ -46,89 +21,53 @@ const PARTIAL_NOTE: Row = {
   value: 'Made without a connection, so it holds only what was on the device.',
 };
 
-function namedValues(shared: Row, values: Record<string, Row['value']>): Row[] {
-  return Object.entries(values).map(([name, value]) => ({ ...shared, name, value }));
-}
-
-function profileRows(profile: Profile): Row[] {
-  return [
-    ...namedValues(
-      { record: 'profile' },
-      {
-        email: profile.email,
-        height_cm: profile.heightCm,
-        birth_date: profile.birthDate,
-        gender: profile.gender,
-        occupational_group: profile.occupationGroup,
-        activity_level: profile.activityLevel,
-        own_target_kcal: profile.kcalTargetOverride,
-        night_shift_on_one_day: profile.nightShiftAsOneDay,
-        tip_reminder: profile.tipReminder,
-        newsletter_notifications: profile.newsletterPush,
-      },
-    ),
-    ...profile.history.flatMap(({ from, activityLevel, kcalTargetOverride }) =>
-      namedValues(
-        { record: 'target setting', diary_day: from },
-        { activity_level: activityLevel, own_target_kcal: kcalTargetOverride },
-      ),
-    ),
-  ];
-}
-
-function per100g(food: FoodLog | OwnFood): Pick<Row, Extract<keyof Row, `${string}_per_100g`>> {
+function timed(time: Instant, { profile, 'time-blocks': timeBlocks }: WholeDiary): Row {
   return {
-    kcal_per_100g: food.kcalPer100g,
-    protein_per_100g: food.proteinG,
-    fat_per_100g: food.fatG,
-    carbs_per_100g: food.carbsG,
+    diary_day: diaryDayOf(time, { nightShiftAsOneDay: profile.nightShiftAsOneDay, timeBlocks }),
+    time,
   };
 }
 
-function ownFoodRow(food: OwnFood): Row {
-  const portions = food.portions.map(({ name, grams }) => `${name}: ${grams} g`).join(', ');
-  return { record: 'custom food', name: food.name, value: portions, ...per100g(food) };
+const ROWS: { [C in Collection]: (record: RecordOf[C], diary: WholeDiary) => Row | Row[] } = {
+  weights: ({ date, kg }) => ({ record: 'weight', diary_day: date, kg }),
+  'food-logs': (log, diary) => ({
+    record: 'food',
+    ...timed(log.eatenAt, diary),
+    name: log.foodName,
+    meal: log.meal,
+    grams: log.grams,
+    kcal_eaten: log.kcal,
+    ...per100g(log),
+  }),
+  activities: ({ doneAt, type, minutes, met, kcal }, diary) => ({
+    record: 'activity',
+    ...timed(doneAt, diary),
+    name: type,
+    kcal_burned: kcal,
+    minutes,
+    met,
+  }),
+  'time-blocks': blockRow,
+  foods: ownFoodRow,
+  meals: mealRows,
+  pins: (pin, { meals }) => pinRow(pin, meals),
+  'food-words': foodWordRow,
+  rotas: rotaRows,
+  'day-marks': ({ date, counts }) => ({
+    record: 'day mark',
+    diary_day: date,
+    value: counts ? 'complete' : 'left out',
+  }),
+};
+
+function rowsOf<C extends Collection>(collection: C, diary: WholeDiary): Row[] {
+  const records: AllRecords = diary;
+  return records[collection].flatMap((record) => ROWS[collection](record, diary));
 }
 
-function blockRow(block: TimeBlock): DatedRow {
-  return {
-    record: BLOCK_NOUNS[block.kind],
-    // As in Rhythm, work belongs to the date it starts and sleep to the date it ends.
-    diary_day: dateOf(block.kind === 'work' ? block.start : block.end),
-    time: block.start,
-    end_time: block.end,
-    minutes: roundHalfUp(spanMinutes(block)),
-  };
-}
-
-function datedRows({ profile, weighings, foodLogs, activities, timeBlocks }: WholeDiary): DatedRow[] {
-  const rules = { nightShiftAsOneDay: profile.nightShiftAsOneDay, timeBlocks };
-  const timed = (time: Instant): DatedRow => ({ diary_day: diaryDayOf(time, rules), time });
-  return [
-    ...weighings.map(({ date, kg }) => ({ record: 'weight', diary_day: date, kg })),
-    ...foodLogs.map((log) => ({
-      record: 'food',
-      ...timed(log.eatenAt),
-      name: log.foodName,
-      meal: log.meal,
-      grams: log.grams,
-      kcal_eaten: log.kcal,
-      ...per100g(log),
-    })),
-    ...activities.map(({ doneAt, type, minutes, met, kcal }) => ({
-      record: 'activity',
-      ...timed(doneAt),
-      name: type,
-      kcal_burned: kcal,
-      minutes,
-      met,
-    })),
-    ...timeBlocks.map(blockRow),
-  ];
-}
-
-function byDayAndTime(a: DatedRow, b: DatedRow): number {
-  if (a.diary_day !== b.diary_day) return a.diary_day < b.diary_day ? -1 : 1;
+/** Rows without a day come first. */
+function byDayAndTime(a: Row, b: Row): number {
+  if (a.diary_day !== b.diary_day) return (a.diary_day ?? '') < (b.diary_day ?? '') ? -1 : 1;
   return (a.time ? epochOf(a.time) : 0) - (b.time ? epochOf(b.time) : 0);
 }
 
@@ -136,7 +75,6 @@ export function diaryRows(diary: WholeDiary): Row[] {
   return [
     ...(diary.complete ? [] : [PARTIAL_NOTE]),
     ...profileRows(diary.profile),
-    ...diary.ownFoods.map(ownFoodRow),
-    ...datedRows(diary).sort(byDayAndTime),
+    ...COLLECTIONS.flatMap((collection) => rowsOf(collection, diary)).sort(byDayAndTime),
   ];
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { UNSTORABLE } from '../input/text';
-import { limitMessage, type Limit } from '../limits';
+import { LIMITS, limitMessage, type Limit } from '../limits';
 
 export function numberWithin(limit: Limit): z.ZodNumber {
   const message = limitMessage(limit);
@@ -54,3 +54,7 @@ export const instant = z
   })
   .regex(KNOWN_YEAR, YEAR_MESSAGE)
   .meta({ format: 'date-time' });
+
+export const name = textWithin(LIMITS.name);
+/** A PUT may leave the id to its path; a POST needs one, which the route checks. */
+export const identity = { id: recordId.optional(), editedAt: instant.optional() };

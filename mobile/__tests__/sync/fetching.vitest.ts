@@ -184,11 +184,11 @@ test('the whole diary holds every year and the waiting writes, and says when it 
   api.fail('POST');
   await phone.actions.save('food-logs', meal('Waiting'));
   const online = await phone.actions.wholeDiary();
-  expect([online.complete, names(online.foodLogs)]).toEqual([true, ['Years ago', 'Waiting']]);
+  expect([online.complete, names(online['food-logs'])]).toEqual([true, ['Years ago', 'Waiting']]);
 
   api.fail();
   const offline = await phone.actions.wholeDiary();
-  expect([offline.complete, names(offline.foodLogs), offline.weighings.length]).toEqual([
+  expect([offline.complete, names(offline['food-logs']), offline.weights.length]).toEqual([
     false,
     ['Waiting'],
     1,

@@ -12,6 +12,7 @@ import { useEntryInEdit } from '@/components/entries/useEntryInEdit';
 import { useEntryTime } from '@/components/entries/useEntryTime';
 import { useDiaryRange, useWeighings } from '@/context/DiaryContext';
 import { newId } from '@/storage/newId';
+import { removing, saving } from '@/sync/steps';
 import { kcalText } from '@/utils/format';
 import { ActivityForm, type Workout, type WorkoutStart } from './ActivityForm';
 import { ActivityPicker } from './ActivityPicker';
@@ -29,11 +30,11 @@ function NewActivity(): ReactNode {
   const time = useEntryTime({ day: useDateParam() });
   const { activities } = useDiaryRange(periodEnding(time.calendarToday, HABIT_DAYS));
   const kg = weighingOn(useWeighings(), time.date)?.kg;
-  const { commitDrafts } = useEntryActions();
+  const { commit } = useEntryActions();
   const [opened, setOpened] = useState<WorkoutStart | null>(null);
 
   const log = (workout: Workout): Promise<boolean> =>
-    commitDrafts('activities', [{ ...workout, id: newId() }], {
+    commit(saving('activities', [{ ...workout, id: newId() }]), {
       text: `Added ${workout.type}, ${kcalText(workout.kcal)}${time.elsewhere}`,
     });
   const kcalOf = ({ met, minutes, kcal }: WorkoutStart): number | undefined =>
@@ -73,19 +74,18 @@ function NewActivity(): ReactNode {
 
 function EditActivity({ activity }: { activity: Activity }): ReactNode {
   const time = useEntryTime({ day: useDateParam(), original: activity.doneAt });
-  const { commitDrafts, deleteEntry } = useEntryActions();
+  const { commit } = useEntryActions();
   return (
     <ActivityForm
       title={EDIT_TITLE}
       start={activity}
       time={time}
       onSave={(workout) =>
-        commitDrafts('activities', [{ ...workout, id: activity.id }], {
+        commit(saving('activities', [{ ...workout, id: activity.id }]), {
           text: `Saved ${workout.type}${time.elsewhere}`,
-          previous: [activity],
         })
       }
-      onDelete={() => deleteEntry('activities', activity, { text: `Deleted ${activity.type}` })}
+      onDelete={() => commit(removing('activities', [activity]), { text: `Deleted ${activity.type}` })}
     />
   );
 }

@@ -13,6 +13,7 @@ import { useSearchTables } from '@/components/entries/useSearchTables';
 import { useDiaryActions, useDiaryRange } from '@/context/DiaryContext';
 import { useToaster } from '@/context/ToasterContext';
 import { newId } from '@/storage/newId';
+import { saving } from '@/sync/steps';
 import { countText, kcalText } from '@/utils/format';
 import { useNow } from '@/utils/useNow';
 import { AmountForm } from './AmountForm';
@@ -37,7 +38,7 @@ export function AddFood(): ReactNode {
   const { foodLogs: logs } = useDiaryRange(periodEnding(today, HABIT_DAYS));
   const searchTables = useSearchTables();
   const { save } = useDiaryActions();
-  const { commitDrafts } = useEntryActions();
+  const { commit } = useEntryActions();
   const { showFailure } = useToaster();
 
   const [meal, setMeal] = useState<MealSlot>(
@@ -55,7 +56,7 @@ export function AddFood(): ReactNode {
     const drafts = helpings.map((helping) => ({ ...helping, id: newId(), meal, eatenAt }));
     const what = helpings.length === 1 ? helpings[0]!.foodName : countText(helpings.length, 'food');
     if (stay) setJustLogged([...justLogged, ...drafts.map(({ id }) => id)]);
-    return commitDrafts('food-logs', drafts, {
+    return commit(saving('food-logs', drafts), {
       text: `Added ${what}, ${kcalText(totalKcal(helpings))}${time.elsewhere}`,
       stay,
     });

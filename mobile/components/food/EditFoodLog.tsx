@@ -8,6 +8,7 @@ import { useEntryInEdit } from '@/components/entries/useEntryInEdit';
 import { useEntryTime } from '@/components/entries/useEntryTime';
 import { useSearchTables } from '@/components/entries/useSearchTables';
 import { useOwnFoods } from '@/context/DiaryContext';
+import { removing, saving } from '@/sync/steps';
 import { AmountForm } from './AmountForm';
 import type { HelpingHost } from './HelpingForm';
 import { KcalOnlyForm } from './KcalOnlyForm';
@@ -21,7 +22,7 @@ export function EditFoodLog(): ReactNode {
 }
 
 function LogForm({ log }: { log: FoodLog }): ReactNode {
-  const { commitDrafts, deleteEntry } = useEntryActions();
+  const { commit } = useEntryActions();
   const [meal, setMeal] = useState(log.meal);
   const time = useEntryTime({ day: useDateParam(), original: log.eatenAt });
   // The figures are the log's own; only the portion chips come from the food as it is today.
@@ -32,11 +33,10 @@ function LogForm({ log }: { log: FoodLog }): ReactNode {
     sitting: { meal, setMeal, time },
     unsaved: time.changed || meal !== log.meal,
     onSave: (helping, eatenAt) =>
-      commitDrafts('food-logs', [{ ...helping, id: log.id, foodId: log.foodId, meal, eatenAt }], {
+      commit(saving('food-logs', [{ ...helping, id: log.id, foodId: log.foodId, meal, eatenAt }]), {
         text: `Saved ${helping.foodName}${time.elsewhere}`,
-        previous: [log],
       }),
-    onDelete: () => deleteEntry('food-logs', log, { text: `Deleted ${log.foodName}` }),
+    onDelete: () => commit(removing('food-logs', [log]), { text: `Deleted ${log.foodName}` }),
   };
   if (food && log.grams !== null) return <AmountForm food={food} grams={log.grams} host={host} />;
   return <KcalOnlyForm name={log.foodName} kcal={log.kcal} host={host} />;

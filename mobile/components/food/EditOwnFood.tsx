@@ -4,19 +4,20 @@ import { MissingEntry } from '@/components/entries/MissingEntry';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useFirstSeen } from '@/components/entries/useFirstSeen';
 import { useOwnFoods, useRefusedRecord } from '@/context/DiaryContext';
+import { removing, saving } from '@/sync/steps';
 import { OwnFoodForm } from './OwnFoodForm';
 
 export function EditOwnFood(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { commitDrafts, deleteEntry } = useEntryActions();
+  const { commit } = useEntryActions();
   const stored = useOwnFoods().find((candidate) => candidate.id === id);
   const food = useFirstSeen(useRefusedRecord('foods', id) ?? stored);
   if (!food) return <MissingEntry title="Edit custom food" status="ready" />;
   return (
     <OwnFoodForm
       subject={food}
-      onSave={(draft) => commitDrafts('foods', [draft], { text: `Saved ${draft.name}`, previous: [food] })}
-      onDelete={() => deleteEntry('foods', food, { text: `Deleted ${food.name}` })}
+      onSave={(draft) => commit(saving('foods', [draft]), { text: `Saved ${draft.name}` })}
+      onDelete={() => commit(removing('foods', [food]), { text: `Deleted ${food.name}` })}
     />
   );
 }

@@ -3,11 +3,11 @@ import type { TimeBlock } from '@driver-health/core/records';
 import { inSafeOrder } from '@driver-health/core/shifts/blockCopies';
 import { blockConflict, type Span } from '@driver-health/core/shifts/blocks';
 import { useEntryActions } from '@/components/entries/useEntryActions';
-import { useDiaryActions } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';
 import { useToaster } from '@/context/ToasterContext';
 import { newId } from '@/storage/newId';
 import type { RecordInput } from '@/sync/newWrites';
+import { removing, saving } from '@/sync/steps';
 import { entryName } from './blockLooks';
 import { useNightShiftOffer } from './useNightShiftOffer';
 
@@ -23,19 +23,19 @@ export function useBlockActions(
   stored: readonly TimeBlock[],
   others: readonly TimeBlock[],
 ): BlockActions {
-  const { commitDrafts } = useEntryActions();
-  const { remove } = useDiaryActions();
+  const { commit } = useEntryActions();
   const { confirm } = useDialog();
   const { showFailure } = useToaster();
   const offerNightSetting = useNightShiftOffer();
 
   async function replaceStored(drafts: RecordInput<'time-blocks'>[], text: string): Promise<boolean> {
     const dropped = stored.filter(({ id }) => !drafts.some((draft) => draft.id === id));
-    for (const { id } of dropped) await remove('time-blocks', id);
-    return commitDrafts('time-blocks', inSafeOrder(drafts, stored), {
-      text,
-      previous: inSafeOrder(stored, drafts),
-    });
+    return commit(
+      [...removing('time-blocks', dropped), ...saving('time-blocks', inSafeOrder(drafts, stored))],
+      {
+        text,
+      },
+    );
   }
 
   async function save(

@@ -13,8 +13,8 @@ export interface WriteSummary {
 }
 
 interface Presentation<R> {
-  /** The form that edits it. */
-  route: string;
+  /** The form that edits it, if one does. */
+  route?: string;
   summary(record: R): WriteSummary;
 }
 
@@ -49,6 +49,29 @@ const PRESENTATIONS: { [C in Collection]: Presentation<RecordOf[C]> } = {
   foods: {
     route: '/own-food',
     summary: ({ name }) => ({ icon: 'nutrition-outline', title: name, detail: 'Custom food' }),
+  },
+  meals: { summary: ({ name }) => ({ icon: 'restaurant-outline', title: name, detail: 'Saved meal' }) },
+  pins: {
+    summary: ({ helping }) => ({ icon: 'pin-outline', title: helping?.foodName ?? 'A meal', detail: 'Pin' }),
+  },
+  'food-words': {
+    summary: ({ words, helping }) => ({
+      icon: 'search-outline',
+      title: `“${words}” means ${helping.foodName}`,
+    }),
+  },
+  rotas: {
+    summary: ({ days, from }) => ({
+      icon: 'repeat-outline',
+      title: `Rota of ${days.length} days`,
+      detail: `From ${dateText(from)}`,
+    }),
+  },
+  'day-marks': {
+    summary: ({ counts }) => ({
+      icon: 'calendar-outline',
+      title: counts ? 'Day is complete' : 'Day is left out',
+    }),
   },
 };
 
@@ -88,10 +111,12 @@ export function fixRoute(write: Write): Href | null {
   if (write.kind === 'profile') return { pathname: '/my-profile', params: { from: 'not-saved' } };
   if (write.kind !== 'save') return null;
   const { collection, record } = write;
+  const { route } = PRESENTATIONS[collection];
+  if (!route) return null;
   const date = datesTouched(collection, record)?.from;
   const kind = collection === 'time-blocks' ? (record as TimeBlock).kind : undefined;
   return {
-    pathname: PRESENTATIONS[collection].route,
+    pathname: route,
     params: { id: record.id, ...(date && { date }), ...(kind && { kind }) },
   };
 }

@@ -2,6 +2,7 @@ import type { Weighing } from '@driver-health/core/records';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useWeighings } from '@/context/DiaryContext';
 import type { RecordInput } from '@/sync/newWrites';
+import { removing, saving } from '@/sync/steps';
 import { kgText } from '@/utils/format';
 import { useWeightQuestion } from './useWeightQuestion';
 
@@ -13,21 +14,19 @@ interface WeightActions {
 
 export function useWeightActions(stored: Weighing | null): WeightActions {
   const weighings = useWeighings();
-  const { commitDrafts, deleteEntry } = useEntryActions();
+  const { commit } = useEntryActions();
   const agreeOn = useWeightQuestion();
 
   return {
     async save(weighing) {
       const agreed = await agreeOn(weighing);
       if (!agreed) return;
-      const previous = weighings.filter(({ id, date }) => id === weighing.id || date === weighing.date);
-      await commitDrafts('weights', [agreed], {
+      await commit(saving('weights', [agreed]), {
         text: `${kgText(weighing.kg)} saved`,
-        previous,
       });
     },
     async remove() {
-      if (stored) await deleteEntry('weights', stored, { text: 'Weight deleted' });
+      if (stored) await commit(removing('weights', [stored]), { text: 'Weight deleted' });
     },
   };
 }

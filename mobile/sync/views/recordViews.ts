@@ -1,4 +1,4 @@
-import { touchesRange, type Collection, type RecordOf } from '@driver-health/core/collections';
+import { orderOf, touchesRange, type Collection, type RecordOf } from '@driver-health/core/collections';
 import type { Activity, FoodLog, TimeBlock } from '@driver-health/core/records';
 import { monthsIn, type DateRange, type Month } from '@driver-health/core/time/dates';
 import { epochOf } from '@driver-health/core/time/instants';
@@ -24,19 +24,11 @@ export interface DiaryRange {
   timeBlocks: readonly TimeBlock[];
 }
 
-const SORT_KEYS: { [C in Collection]: (record: RecordOf[C]) => number | string } = {
-  weights: ({ date }) => date,
-  'food-logs': ({ eatenAt }) => epochOf(eatenAt),
-  activities: ({ doneAt }) => epochOf(doneAt),
-  'time-blocks': ({ start }) => epochOf(start),
-  foods: ({ name }) => name.toLowerCase(),
-};
-
 const compare = <T>(a: T, b: T): number => (a < b ? -1 : Number(a > b));
 
 function sorted<C extends Collection>(collection: C, records: readonly RecordOf[C][]): RecordOf[C][] {
   return records
-    .map((record) => ({ record, key: SORT_KEYS[collection](record) }))
+    .map((record) => ({ record, key: orderOf(collection, record) }))
     .sort(
       (a, b) =>
         compare(a.key, b.key) ||

@@ -1,7 +1,7 @@
 import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
 import { blockConflict } from '@driver-health/core/shifts/blocks';
 import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
-import { epochOf, type Instant } from '@driver-health/core/time/instants';
+import type { Instant } from '@driver-health/core/time/instants';
 
 /** A record with the fields that only the server sets. */
 export type Stored<C extends Collection> = RecordOf[C] & {
@@ -14,8 +14,6 @@ export type Stored<C extends Collection> = RecordOf[C] & {
 export type Clash = { refusal: ApiErrorDetail } | { replaces: string };
 
 interface CollectionRules<C extends Collection> {
-  /** Lists are in this order. */
-  sortAt(record: RecordOf[C]): number;
   /** Set when the record is created, and kept through edits. */
   stamps?(uid: string): Pick<Stored<C>, 'createdAt' | 'ownerUid'>;
   /** For collections whose records can stand in each other's way. */
@@ -31,7 +29,6 @@ export const MAX_SPAN_DAYS = 3;
 /** All that the server does differently for each collection. */
 export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
   weights: {
-    sortAt: ({ date }) => Date.parse(date),
     stamps: () => ({ createdAt: new Date().toISOString() }),
     neighbours: {
       withinDays: 0,
@@ -43,10 +40,9 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
       },
     },
   },
-  'food-logs': { sortAt: ({ eatenAt }) => epochOf(eatenAt) },
-  activities: { sortAt: ({ doneAt }) => epochOf(doneAt) },
+  'food-logs': {},
+  activities: {},
   'time-blocks': {
-    sortAt: ({ start }) => epochOf(start),
     neighbours: {
       // Blocks logged in different zones can overlap without sharing a local date.
       withinDays: MAX_SPAN_DAYS,
@@ -56,5 +52,10 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
       },
     },
   },
-  foods: { sortAt: ({ editedAt }) => epochOf(editedAt), stamps: (uid) => ({ ownerUid: uid }) },
+  foods: { stamps: (uid) => ({ ownerUid: uid }) },
+  meals: {},
+  pins: {},
+  'food-words': {},
+  rotas: {},
+  'day-marks': {},
 };

@@ -1,8 +1,9 @@
-import { datesTouched, type Collection } from '@driver-health/core/collections';
+import { datesTouched, orderOf, type Collection } from '@driver-health/core/collections';
 import type { Weighing } from '@driver-health/core/records';
 import { plusDays, type DateRange, type PlainDate } from '@driver-health/core/time/dates';
+import { epochOf } from '@driver-health/core/time/instants';
 import type { Db, DiaryRow } from '../db/tables';
-import { COLLECTION_RULES, MAX_SPAN_DAYS, type Stored } from './collectionRules';
+import { MAX_SPAN_DAYS, type Stored } from './collectionRules';
 
 /** One collection of one driver. Every query takes it, so none can reach another driver's records. */
 export interface Scope<C extends Collection = Collection> {
@@ -15,13 +16,14 @@ const DELETED = { first_date: null, last_date: null, sort_at: null, record: null
 
 export function rowOf<C extends Collection>(collection: C, record: Stored<C>): DiaryRow & { record: string } {
   const dates = datesTouched(collection, record);
+  const order = orderOf(collection, record);
   return {
     uid: record.uid,
     collection,
     id: record.id,
     first_date: dates?.from ?? null,
     last_date: dates?.to ?? null,
-    sort_at: COLLECTION_RULES[collection].sortAt(record),
+    sort_at: typeof order === 'number' ? order : epochOf(record.editedAt),
     record: JSON.stringify(record),
   };
 }
