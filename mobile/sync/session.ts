@@ -2,7 +2,8 @@ import { readAccount, readToken, writeAccount, writeToken, type Account } from '
 import { ACCOUNT_KEY, ALL_PAGES_PREFIX, outboxPrefix } from '../storage/keys';
 import { removeByPrefix } from '../storage/keyValueStore';
 import { BEGAN_HERE } from '../storage/pages';
-import type { Api, Credentials, Grant, ResetDelivery } from './api/api';
+import type { Credentials, Grant, ResetDelivery } from './api/accountCalls';
+import type { Api } from './api/api';
 import { Diary } from './diary';
 import { deviceFull } from './api/failure';
 import { SerialQueue } from './serialQueue';

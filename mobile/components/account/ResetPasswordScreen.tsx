@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { useSession } from '@/context/SessionContext';
 import { useToaster } from '@/context/ToasterContext';
-import type { ResetDelivery } from '@/sync/api/api';
+import type { ResetDelivery } from '@/sync/api/accountCalls';
 import { EmailField, PasswordField } from './AccountFields';
 import { typedEmail } from './typedEmail';
 import { useServerCall } from './useServerCall';

@@ -1,50 +1,19 @@
-import type { ContentType } from '@driver-health/core/choices';
 import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
 import { listTag } from '@driver-health/core/listTag';
-import type { Content, ContentMark, Food, Profile } from '@driver-health/core/records';
-import {
-  accountDeletionSchema,
-  registrationSchema,
-  resetConfirmationSchema,
-  resetDeliverySchema,
-  resetRequestSchema,
-  sessionSchema,
-  signInSchema,
-} from '@driver-health/core/schemas/accounts';
-import {
-  contentSchema,
-  contentWriteSchema,
-  markSchema,
-  type ContentWrite,
-  type MarkChange,
-} from '@driver-health/core/schemas/content';
+import type { ContentMark, Food, Profile } from '@driver-health/core/records';
+import { markSchema, type MarkChange } from '@driver-health/core/schemas/content';
 import { WRITE_SCHEMAS } from '@driver-health/core/schemas/diary';
 import { profileSchema, type ProfileChange } from '@driver-health/core/schemas/profile';
 import type { DateRange } from '@driver-health/core/time/dates';
 import { z } from 'zod';
-import { checked, exchange, type ApiRequest, type Transport } from './exchange';
+import { accountCalls, type AccountCalls } from './accountCalls';
+import { createCaller } from './caller';
+import { contentCalls, type ContentCalls } from './contentCalls';
+import type { Transport } from './exchange';
 import { isRefusal } from './failure';
 
-export interface Credentials {
-  email: string;
-  password: string;
-}
-
-export interface Grant {
-  token: string;
-  profile: Profile;
-}
-
-export type ResetDelivery = z.infer<typeof resetDeliverySchema>['delivery'];
-
 /** Each call resolves with a checked answer, or rejects with an `ApiFailure`. */
-export interface Api {
-  register(credentials: Credentials): Promise<Grant>;
-  signIn(credentials: Credentials): Promise<Grant>;
-  signOut(): Promise<void>;
-  requestReset(email: string): Promise<ResetDelivery>;
-  confirmReset(confirmation: Credentials & { code: string }): Promise<void>;
-  deleteAccount(password: string): Promise<void>;
+export interface Api extends AccountCalls, ContentCalls {
   profile(): Promise<Profile>;
   changeProfile(change: ProfileChange): Promise<Profile>;
   /** `held` is the list as this device has it, and is given back if the server's is the same. */
@@ -53,9 +22,6 @@ export interface Api {
   update<C extends Collection>(collection: C, record: RecordOf[C] & Consents): Promise<RecordOf[C]>;
   remove(collection: Collection, id: string): Promise<void>;
   searchFoods(query: string): Promise<Food[]>;
-  content(type: ContentType): Promise<Content[]>;
-  saveContent(write: ContentWrite & { id: string }, isNew: boolean): Promise<Content>;
-  deleteContent(id: string): Promise<void>;
   marks(): Promise<ContentMark[]>;
   mark(change: MarkChange): Promise<ContentMark>;
 }
@@ -94,24 +60,12 @@ function readingConflict(collection: Collection): (error: unknown) => never {
 }
 
 export function createApi(transport: Transport, token?: string): Api {
-  const call = <T = void>(request: ApiRequest, shape?: z.ZodType<T>): Promise<T> =>
-    exchange(transport, { ...request, token }, shape);
-  const post = <T = void>(path: string, body?: object, shape?: z.ZodType<T>): Promise<T> =>
-    call({ method: 'POST', path, body }, shape);
-  const put = <T>(path: string, body: object, shape: z.ZodType<T>): Promise<T> =>
-    call({ method: 'PUT', path, body }, shape);
-  const list = <T>(path: string, item: z.ZodType<T>, options?: Partial<ApiRequest>): Promise<T[]> =>
-    call({ method: 'GET', path, ...options }, z.array(item));
+  const caller = createCaller(transport, token);
+  const { call, post, put, list } = caller;
 
   return {
-    register: async (typed) => post('/auth/register', checked(registrationSchema, typed), sessionSchema),
-    signIn: async (typed) => post('/auth/login', checked(signInSchema, typed), sessionSchema),
-    signOut: () => post('/auth/logout'),
-    requestReset: async (email) =>
-      (await post('/auth/reset', checked(resetRequestSchema, { email }), resetDeliverySchema)).delivery,
-    confirmReset: async (typed) => post('/auth/reset/confirm', checked(resetConfirmationSchema, typed)),
-    deleteAccount: async (password) =>
-      call({ method: 'DELETE', path: '/account', body: checked(accountDeletionSchema, { password }) }),
+    ...accountCalls(caller),
+    ...contentCalls(caller),
 
     profile: () => call({ method: 'GET', path: '/profile' }, profileSchema),
     changeProfile: (change) => put('/profile', change, profileSchema),
@@ -128,18 +82,6 @@ export function createApi(transport: Transport, token?: string): Api {
     remove: (collection, id) => call({ method: 'DELETE', path: `/${collection}/${id}` }),
     searchFoods: (q) => list('/foods', foodSchema, { query: { q }, timeoutMs: SEARCH_TIMEOUT_MS }),
 
-    content: (type) => list('/content', contentSchema, { query: { type } }),
-    async saveContent(write, isNew) {
-      const body = checked(contentWriteSchema, write);
-      if (isNew) {
-        const item = await post('/content', body, contentSchema);
-        // After a lost reply the server already has the item, perhaps with an earlier text.
-        if (Object.entries(body).every(([field, value]) => item[field as keyof Content] === value))
-          return item;
-      }
-      return put(`/content/${write.id}`, body, contentSchema);
-    },
-    deleteContent: (id) => call({ method: 'DELETE', path: `/content/${id}` }),
     marks: () => list('/content-progress', markSchema),
     mark: (change) => put('/content-progress', change, markSchema),
   };

@@ -2,24 +2,20 @@ import { randomUUID } from 'node:crypto';
 import type { Role } from '@driver-health/core/choices';
 import { COLLECTIONS } from '@driver-health/core/collections';
 import { listTag } from '@driver-health/core/listTag';
-import type { Content, Food } from '@driver-health/core/records';
+import type { Food } from '@driver-health/core/records';
 import * as accountSchemas from '@driver-health/core/schemas/accounts';
-import { contentWriteSchema, markChangeSchema } from '@driver-health/core/schemas/content';
+import { markChangeSchema } from '@driver-health/core/schemas/content';
 import type { ApiReply, ApiRequest } from '@/sync/api/exchange';
-import type { StreamListener } from '@/sync/platform';
 import { FakeAccount } from './FakeAccount';
-import { Refused, refusal, reply, valid } from './replies';
-
-const NOT_FOUND = refusal(404, 'not_found', 'This item no longer exists.');
+import { FakeContent } from './FakeContent';
+import { NOT_FOUND, Refused, refusal, reply, valid } from './replies';
 
 /** The HTTP contract, in memory. The contract suite holds it to the real server's behaviour. */
-export class FakeServer {
+export class FakeServer extends FakeContent {
   readonly accounts = new Map<string, FakeAccount>();
-  readonly content = new Map<string, Content>();
   /** What a food search finds beyond the user's own foods. */
   foodTable: Food[] = [];
   resetDelivery: 'email' | 'administrator' = 'administrator';
-  protected readonly streams = new Set<StreamListener>();
   protected readonly tokens = new Map<string, FakeAccount>();
   private readonly resetCodes = new Map<string, string>();
 
@@ -38,20 +34,6 @@ export class FakeServer {
   /** The account's next call gets a 401. */
   endSignIns(account: FakeAccount) {
     for (const [token, holder] of this.tokens) if (holder === account) this.tokens.delete(token);
-  }
-
-  /** Creates or edits an item as an editor would. Publishing a newsletter sends its event, once. */
-  saveContent(body: object) {
-    const { id = randomUUID(), ...write } = valid(contentWriteSchema, body);
-    const updatedAt = new Date().toISOString();
-    const firstPublished = this.content.get(id)?.publishedAt ?? null;
-    const isFirst = firstPublished === null && write.status === 'published';
-    const item = { ...write, id, updatedAt, publishedAt: isFirst ? updatedAt : firstPublished };
-    this.content.set(id, item);
-    if (isFirst && item.type === 'newsletter') {
-      this.streams.forEach((stream) => stream.onNewsletter({ id, title: item.title }));
-    }
-    return item;
   }
 
   answer(request: ApiRequest): ApiReply {
@@ -134,26 +116,6 @@ export class FakeServer {
         return reply(200, mark);
       }
     }
-  }
-
-  private answerContent({ method, path, query, body }: ApiRequest, { role }: FakeAccount) {
-    const [, name, id] = path.split('/');
-    if (name !== 'content') return undefined;
-    if (method === 'GET') {
-      const items = [...this.content.values()].filter(
-        ({ type, status }) => type === query?.type && (role === 'editor' || status === 'published'),
-      );
-      return reply(200, query?.type === 'newsletter' ? items.reverse() : items);
-    }
-    if (role !== 'editor') return refusal(403, 'forbidden', 'Only editors can change content.');
-    if (method === 'POST') {
-      const known = this.content.get(body.id);
-      return known ? reply(200, known) : reply(201, this.saveContent(body));
-    }
-    if (method === 'PUT')
-      return this.content.has(id) ? reply(200, this.saveContent({ ...body, id })) : NOT_FOUND;
-    this.content.delete(id);
-    return reply(204);
   }
 
   private answerDiary({ method, path, query = {}, body, ifNoneMatch }: ApiRequest, account: FakeAccount) {

@@ -6,6 +6,8 @@ export const reply = (status: number, body: unknown = ''): ApiReply => ({ status
 export const refusal = (status: number, code: string, message: string, more = {}) =>
   reply(status, { error: { code, message, ...more } });
 
+export const NOT_FOUND = refusal(404, 'not_found', 'This item no longer exists.');
+
 /** Ends a request early with this reply. */
 export class Refused extends Error {
   readonly reply: ApiReply;
