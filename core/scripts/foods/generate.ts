@@ -9,8 +9,7 @@ export interface GeneratedModule {
   text: string;
 }
 
-function moduleOf(fileName: string, constant: string, foods: readonly SearchableFood[]): GeneratedModule {
-  const rows = foods.map(foodToRow).join('\n');
+function moduleOf(fileName: string, constant: string, rows: string): GeneratedModule {
   return {
     file: new URL(`../../src/foods/generated/${fileName}`, import.meta.url),
     text: [
@@ -20,11 +19,18 @@ function moduleOf(fileName: string, constant: string, foods: readonly Searchable
   };
 }
 
+function rowsOf(foods: readonly SearchableFood[]): string {
+  return foods.map(foodToRow).join('\n');
+}
+
 export function generatedModules(): GeneratedModule[] {
   const sr28 = readSr28();
-  const everyday = everydayFoodsFrom(readSourceTable(), sr28);
+  const table = readSourceTable();
+  const everyday = everydayFoodsFrom(table, sr28);
+  const drinkIds = everyday.filter((_, i) => table[i]?.isDrink).map(({ id }) => id);
   return [
-    moduleOf('everydayRows.ts', 'EVERYDAY_ROWS', everyday),
-    moduleOf('referenceRows.ts', 'REFERENCE_ROWS', referenceFoodsFrom(sr28, everyday)),
+    moduleOf('everydayRows.ts', 'EVERYDAY_ROWS', rowsOf(everyday)),
+    moduleOf('referenceRows.ts', 'REFERENCE_ROWS', rowsOf(referenceFoodsFrom(sr28, everyday))),
+    moduleOf('drinkIds.ts', 'DRINK_IDS', drinkIds.join(' ')),
   ];
 }

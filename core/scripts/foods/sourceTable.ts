@@ -15,6 +15,7 @@ export interface SourceFood {
   key: string;
   name: string;
   isCommon: boolean;
+  isDrink: boolean;
   synonyms: string[];
   origin: Origin;
   portions: { name: string; grams: number }[];
@@ -49,7 +50,7 @@ function originIn(text: string): Origin {
   return { kind: 'recipe', ingredients, cookedGrams };
 }
 
-function foodIn(line: string, portionSets: ReadonlyMap<string, string>): SourceFood {
+function foodIn(line: string, portionSets: ReadonlyMap<string, string>, isDrink: boolean): SourceFood {
   const fields = line.split('|').map((field) => field.trim());
   if (fields.length !== 5) throw new Error(`"${line}" needs five fields.`);
   const [key = '', name = '', synonyms = '', originText = '', portionText = ''] = fields;
@@ -62,6 +63,7 @@ function foodIn(line: string, portionSets: ReadonlyMap<string, string>): SourceF
     key,
     name: name.replace(/^\*/, ''),
     isCommon: name.startsWith('*'),
+    isDrink,
     synonyms: parts(synonyms, ','),
     origin,
     // A food's own portion replaces the one of that name in a set.
@@ -70,11 +72,15 @@ function foodIn(line: string, portionSets: ReadonlyMap<string, string>): SourceF
 }
 
 export function parseSourceTable(text: string): SourceFood[] {
-  const lines = parts(text, '\n').filter((line) => !line.startsWith('#'));
+  const lines = parts(text, '\n');
   const portionSets = new Map(
     lines.filter((line) => line.startsWith('@')).map((line) => parts(line, '=') as [string, string]),
   );
-  return lines.filter((line) => !line.startsWith('@')).map((line) => foodIn(line, portionSets));
+  let heading = '';
+  return lines.flatMap((line) => {
+    if (line.startsWith('#')) heading = line;
+    return /^[#@]/.test(line) ? [] : foodIn(line, portionSets, heading.endsWith('(ml)'));
+  });
 }
 
 export function readSourceTable(): SourceFood[] {
