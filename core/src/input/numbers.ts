@@ -1,9 +1,10 @@
-import { isWithin, limitMessage, type Limit } from '../limits';
+import { isWithin, LIMITS, limitMessage, type Limit } from '../limits';
 import { roundHalfUp } from '../numbers';
 import { tidy, type Reading } from './reading';
 
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS = /^[1-9]\d{0,2}([., ']\d{3})+$/;
+const FRACTION = /^(?:(\d+) +)?(\d+) ?[/⁄] ?(\d+)$/;
 
 /** People often type the field's own unit after the number. */
 function withoutUnit(text: string, unit: string): string {
@@ -32,9 +33,22 @@ export function readGrouped(text: string, limit: Limit, decimals = 2): Reading<n
   return readNumber(THOUSANDS.test(digits) ? digits.replace(/\D/g, '') : digits, limit, decimals);
 }
 
-/** For kcal, grams and minutes: `80,5` rounds to 81. */
+/** For kcal and minutes: `80,5` rounds to 81. */
 export function readWhole(text: string, limit: Limit): Reading<number> {
   return readGrouped(text, limit, 0);
+}
+
+/** A food's weight keeps its tenths: 2.5 g of oil are not 3 g. */
+export function readGrams(text: string): Reading<number> {
+  return readGrouped(text.replace(/ml\s*$/i, ''), LIMITS.grams, 1);
+}
+
+/** A number of portions, which may be a fraction: `1/3`, `1 1/2` or `1½`. */
+export function readCount(text: string, limit: Limit): Reading<number> {
+  const fraction = FRACTION.exec(tidy(text.replace(/[¼-¾⅐-⅞]/, ' $&')));
+  if (!fraction) return readDecimal(text, limit);
+  const value = Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
+  return isWithin(value, limit) ? { value } : { error: limitMessage(limit) };
 }
 
 /** Lets a field stay empty, which reads as null. */
