@@ -32,6 +32,8 @@ export const LIMITS = {
   foodQuery: { label: 'The search', min: 2, max: 120, unit: 'characters' },
 } as const satisfies Record<string, Limit>;
 
+/** In kg a week. */
+export const GOAL_PACES = [0.25, 0.5, 0.75] as const;
 export const MAX_BLOCK_HOURS = 24;
 export const MAX_PORTIONS = 12;
 export const MAX_FOOD_RESULTS = 30;

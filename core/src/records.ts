@@ -87,11 +87,18 @@ export interface DayMark extends DiaryRecord {
   counts: boolean;
 }
 
+export interface WeightGoal {
+  kg: number;
+  /** Always positive: the weight on the day that the goal is set gives the direction. */
+  kgPerWeek: number;
+}
+
 /** The settings behind the target, from a date until the next row. */
 export interface TargetSettings {
   from: PlainDate;
   activityLevel: EverydayLevel | null;
   kcalTargetOverride: number | null;
+  weightGoal?: WeightGoal;
 }
 
 export interface ProfileFields {
@@ -101,6 +108,8 @@ export interface ProfileFields {
   occupationGroup: OccupationGroup | null;
   activityLevel: EverydayLevel | null;
   kcalTargetOverride: number | null;
+  /** Profiles stored before there were goals lack it. */
+  weightGoal?: WeightGoal | null;
   tipReminder: Clock | null;
   newsletterPush: boolean;
   nightShiftAsOneDay: boolean;

@@ -1,8 +1,12 @@
-import type { Profile } from '../records';
+import type { Profile, WeightGoal } from '../records';
 import type { Row } from './columns';
 
 function namedValues(shared: Row, values: Record<string, Row['value']>): Row[] {
   return Object.entries(values).map(([name, value]) => ({ ...shared, name, value }));
+}
+
+function goalValues(goal: WeightGoal | null | undefined): Record<string, number> {
+  return goal ? { goal_kg: goal.kg, goal_kg_per_week: goal.kgPerWeek } : {};
 }
 
 export function profileRows(profile: Profile): Row[] {
@@ -17,15 +21,16 @@ export function profileRows(profile: Profile): Row[] {
         occupational_group: profile.occupationGroup,
         activity_level: profile.activityLevel,
         own_target_kcal: profile.kcalTargetOverride,
+        ...goalValues(profile.weightGoal),
         night_shift_on_one_day: profile.nightShiftAsOneDay,
         tip_reminder: profile.tipReminder,
         newsletter_notifications: profile.newsletterPush,
       },
     ),
-    ...profile.history.flatMap(({ from, activityLevel, kcalTargetOverride }) =>
+    ...profile.history.flatMap(({ from, activityLevel, kcalTargetOverride, weightGoal }) =>
       namedValues(
         { record: 'target setting', diary_day: from },
-        { activity_level: activityLevel, own_target_kcal: kcalTargetOverride },
+        { activity_level: activityLevel, own_target_kcal: kcalTargetOverride, ...goalValues(weightGoal) },
       ),
     ),
   ];

@@ -6,13 +6,20 @@ import type { PlainDate } from '../time/dates';
 
 export type BmiCategory = 'under' | 'normal' | 'over' | 'obese';
 
+export const LOWEST_NORMAL_BMI = 18.5;
+
+/** A weight as the screens show it. What is said about a weight starts from this. */
+export function shownKg(kg: number): number {
+  return roundHalfUp(kg, 1);
+}
+
 export function bodyMassIndex(kg: number, heightCm: number): number {
-  return roundHalfUp(kg / (heightCm / 100) ** 2, 1);
+  return roundHalfUp(shownKg(kg) / (heightCm / 100) ** 2, 1);
 }
 
 /** Takes the rounded BMI, so that the category never contradicts the figure beside it. */
 export function bmiCategory(bmi: number): BmiCategory {
-  if (bmi < 18.5) return 'under';
+  if (bmi < LOWEST_NORMAL_BMI) return 'under';
   if (bmi < 25) return 'normal';
   return bmi < 30 ? 'over' : 'obese';
 }

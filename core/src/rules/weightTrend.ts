@@ -1,15 +1,17 @@
 import { LIMITS } from '../limits';
 import { roundHalfUp } from '../numbers';
 import type { Weighing } from '../records';
-import { daysFromTo, isInRange, type DateRange, type PlainDate } from '../time/dates';
-import { weighingOn } from './body';
+import { dayNumber, plusDays, type DateRange, type PlainDate } from '../time/dates';
+import { shownKg, weighingOn } from './body';
 
 export const JUMP_KG = 5;
 export const STEP_KG = 0.1;
 /** After this many days, a weighing has half of its first pull on the trend. */
 export const TREND_HALF_LIFE_DAYS = 7;
+/** Older weighings have too little pull left to show. */
+export const TREND_MEMORY_DAYS = 12 * TREND_HALF_LIFE_DAYS;
 
-type DatedKg = Pick<Weighing, 'date' | 'kg'>;
+export type DatedKg = Pick<Weighing, 'date' | 'kg'>;
 
 export interface TrendPoint extends DatedKg {
   trendKg: number;
@@ -23,22 +25,44 @@ export interface WeightCourse {
 }
 
 export function kgChange(from: number, to: number): number {
-  return roundHalfUp(to - from, 2);
+  return roundHalfUp(shownKg(to) - shownKg(from), 1);
 }
 
-/** A mean of the weighings so far, fading by their age in days, so that gaps in the diary do not bend it. */
+/**
+ * Takes weighings one by one, oldest first, and gives the trend after each: their mean, fading by their
+ * age in days, so that gaps in the diary do not bend it.
+ */
+export function trendFollower(): (weighing: DatedKg) => number {
+  let [sum, pull, lastDay] = [0, 0, -Infinity];
+  return ({ date, kg }) => {
+    const day = dayNumber(date);
+    const fade = 0.5 ** ((day - lastDay) / TREND_HALF_LIFE_DAYS);
+    [sum, pull, lastDay] = [sum * fade + kg, pull * fade + 1, day];
+    return sum / pull;
+  };
+}
+
 export function withTrend(weighings: readonly DatedKg[]): TrendPoint[] {
-  let [sum, pull] = [0, 0];
-  return weighings.map(({ date, kg }, index) => {
-    const fade = 0.5 ** (daysFromTo(weighings[index - 1]?.date ?? date, date) / TREND_HALF_LIFE_DAYS);
-    [sum, pull] = [sum * fade + kg, pull * fade + 1];
-    return { date, kg, trendKg: roundHalfUp(sum / pull, 2) };
-  });
+  const trendAfter = trendFollower();
+  return weighings.map(({ date, kg }) => ({ date, kg, trendKg: roundHalfUp(trendAfter({ date, kg }), 2) }));
+}
+
+/** Searches from the newest, so that the years before the range cost nothing. */
+export function weighingsIn<T extends DatedKg>(weighings: readonly T[], { from, to }: DateRange): T[] {
+  return weighings.slice(
+    weighings.findLastIndex(({ date }) => date < from) + 1,
+    weighings.findLastIndex(({ date }) => date <= to) + 1,
+  );
+}
+
+/** The weighings that the trend within a range rests on. */
+export function weighingsBehind(weighings: readonly DatedKg[], { from, to }: DateRange): DatedKg[] {
+  return weighingsIn(weighings, { from: plusDays(from, -TREND_MEMORY_DAYS), to });
 }
 
 /** The weights of a period, or null if it has none. The trend also remembers those before it. */
 export function weightCourse(weighings: readonly DatedKg[], period: DateRange): WeightCourse | null {
-  const points = withTrend(weighings).filter(({ date }) => isInRange(date, period));
+  const points = withTrend(weighingsBehind(weighings, period)).filter(({ date }) => date >= period.from);
   const [first, latest] = [points[0], points.at(-1)];
   return first && latest ? { points, first, latest, changeKg: kgChange(first.kg, latest.kg) } : null;
 }
@@ -46,7 +70,7 @@ export function weightCourse(weighings: readonly DatedKg[], period: DateRange): 
 export interface WeighingChecks {
   /** Another weighing on that date, which this one would replace. */
   replaces: Weighing | undefined;
-  /** The weighing in force on that date, if this one is over 5 kg from it: likely a slip of the thumb. */
+  /** The weighing from an earlier day, if this one is over 5 kg from it: likely a slip of the thumb. */
   jumpsFrom: Weighing | undefined;
 }
 
@@ -55,7 +79,10 @@ export function weighingChecks(
   weighings: readonly Weighing[],
 ): WeighingChecks {
   const others = weighings.filter(({ id }) => id !== weighing.id);
-  const inForce = weighingOn(others, weighing.date);
+  const inForce = weighingOn(
+    others.filter(({ date }) => date !== weighing.date),
+    weighing.date,
+  );
   const alreadyAccepted = weighings.some(({ id, kg }) => id === weighing.id && kg === weighing.kg);
   const jumps = inForce && !alreadyAccepted && Math.abs(kgChange(inForce.kg, weighing.kg)) > JUMP_KG;
   return {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { EVERYDAY_LEVELS, GENDERS, OCCUPATION_GROUPS, ROLES } from '../choices';
-import { LIMITS } from '../limits';
-import type { Profile } from '../records';
+import { GOAL_PACES, LIMITS } from '../limits';
+import type { Profile, WeightGoal } from '../records';
 import { clock, instant, numberWithin, oneOf, plainDate, wholeWithin } from './fields';
 
 const heightCm = numberWithin(LIMITS.heightCm);
@@ -9,6 +9,13 @@ const gender = oneOf('Gender', GENDERS);
 const occupationGroup = oneOf('The occupational group', OCCUPATION_GROUPS);
 const activityLevel = oneOf('The activity level', EVERYDAY_LEVELS);
 const kcalTargetOverride = wholeWithin(LIMITS.kcalTargetOverride).nullable();
+const weightGoal: z.ZodType<WeightGoal, WeightGoal> = z.object(
+  {
+    kg: numberWithin(LIMITS.kg),
+    kgPerWeek: z.literal(GOAL_PACES, `The pace must be one of: ${GOAL_PACES.join(', ')} kg a week.`),
+  },
+  'weightGoal must be {kg, kgPerWeek} or null.',
+);
 const switches = {
   tipReminder: clock.nullable(),
   newsletterPush: z.boolean('newsletterPush must be true or false.'),
@@ -24,6 +31,7 @@ export const profileChangeSchema = z
     occupationGroup,
     activityLevel,
     kcalTargetOverride,
+    weightGoal: weightGoal.nullable(),
     ...switches,
     changedOn: plainDate,
   })
@@ -41,10 +49,16 @@ export const profileSchema: z.ZodType<Profile> = z.object({
   occupationGroup: occupationGroup.nullable(),
   activityLevel: activityLevel.nullable(),
   kcalTargetOverride,
+  weightGoal: weightGoal.nullish(),
   ...switches,
   dailyKcalTarget: z.number().nullable(),
   history: z.array(
-    z.object({ from: plainDate, activityLevel: activityLevel.nullable(), kcalTargetOverride }),
+    z.object({
+      from: plainDate,
+      activityLevel: activityLevel.nullable(),
+      kcalTargetOverride,
+      weightGoal: weightGoal.optional(),
+    }),
   ),
   createdAt: instant,
 });
