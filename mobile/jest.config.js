@@ -10,7 +10,7 @@ const onPlatform = (platform) => ({
     '^axios$': require.resolve('axios'),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|victory))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|victory|@exodus))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
