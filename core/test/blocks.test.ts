@@ -1,13 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { copyOn, inSafeOrder } from '../src/shifts/blockCopies';
-import { blockConflict, spanMinutes, spanProblem } from '../src/shifts/blocks';
-import {
-  clockChangeMinutes,
-  crossesMidnight,
-  partsProblem,
-  spansOn,
-  steppedClock,
-} from '../src/shifts/blockTimes';
+import { blockConflict, crossesMidnight, spanMinutes, spanProblem } from '../src/shifts/blocks';
+import { clockChangeMinutes, partsProblem, spansOn, steppedClock } from '../src/shifts/blockTimes';
 import { minutesStartingIn, segmentOn } from '../src/shifts/blockWeek';
 import { weekOf } from '../src/time/dates';
 import { at, sleep, times, work } from './blockSamples';

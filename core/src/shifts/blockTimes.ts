@@ -1,15 +1,7 @@
 import type { BlockKind } from '../choices';
 import { MAX_BLOCK_HOURS } from '../limits';
 import { plusDays, type PlainDate } from '../time/dates';
-import {
-  clockOf,
-  dateOf,
-  DAY_MINUTES,
-  editedInstant,
-  epochOf,
-  minuteOfDay,
-  type Clock,
-} from '../time/instants';
+import { clockAtMinute, clockOf, editedInstant, epochOf, minuteOfDay, type Clock } from '../time/instants';
 import { spanMinutes, spanProblem, type Span } from './blocks';
 import { dayOfSpan, extentOf } from './duties';
 
@@ -21,16 +13,6 @@ export interface ClockSpan {
 
 export function clocksOf({ start, end }: Span): ClockSpan {
   return { start: clockOf(start), end: clockOf(end) };
-}
-
-/** The time of day so many minutes after a midnight, or before it. */
-export function clockAtMinute(minute: number): Clock {
-  const inDay = ((minute % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
-  return [Math.floor(inDay / 60), inDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
-}
-
-export function crossesMidnight({ start, end }: Span): boolean {
-  return dateOf(end) > dateOf(start) && clockOf(end) !== '00:00';
 }
 
 /**

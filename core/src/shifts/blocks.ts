@@ -16,6 +16,10 @@ export function spanMinutes({ start, end }: Span): number {
   return minutesFromTo(start, end);
 }
 
+export function crossesMidnight({ start, end }: Span): boolean {
+  return dateOf(end) > dateOf(start) && clockOf(end) !== '00:00';
+}
+
 export function spanProblem(span: Span): string | null {
   const minutes = spanMinutes(span);
   if (minutes <= 0) return 'The end must be after the start.';

@@ -1,8 +1,16 @@
 import type { TimeBlock } from '../records';
 import { daysFromTo, plusDays, type PlainDate } from '../time/dates';
-import { clockOf, dateOf, DAY_MINUTES, epochOf, minuteOfDay, type Instant } from '../time/instants';
+import {
+  clockAtMinute,
+  clockOf,
+  dateOf,
+  DAY_MINUTES,
+  epochOf,
+  minuteOfDay,
+  type Instant,
+} from '../time/instants';
 import { isHalfOver, isTaken, type DatedTimes, type Occasion } from './blockDay';
-import { clockAtMinute, spansOn, type ClockSpan } from './blockTimes';
+import { spansOn, type ClockSpan } from './blockTimes';
 import { blocksOfKind, dutiesOf, isNap, longestOf, NAP_BELOW_HOURS, type Duty } from './duties';
 
 /** Minutes from the midnight that opens the day of waking; negative on the evening before. */

@@ -26,6 +26,12 @@ export function minuteOfDay(clock: Clock): number {
   return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 }
 
+/** The time of day so many minutes after a midnight, or before it. */
+export function clockAtMinute(minute: number): Clock {
+  const inDay = ((minute % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+  return [Math.floor(inDay / 60), inDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
 export function minutesFromTo(start: Instant, end: Instant): number {
   return (epochOf(end) - epochOf(start)) / MINUTE_MS;
 }
@@ -44,8 +50,18 @@ export function instantAt(date: PlainDate, clock: Clock): Instant {
   return localInstant(localMoment(date, clock));
 }
 
-/** Like `instantAt`, but an unchanged time keeps the offset that it was logged with. */
+/** Whether this device's clock showed the same time at that moment. */
+function isLocal(instant: Instant): boolean {
+  return localInstant(epochOf(instant)).startsWith(instant.slice(0, 16));
+}
+
+/**
+ * Another wall-clock time in the zone of `original`. A time logged elsewhere keeps its offset, and so does
+ * one in the hour that the clocks repeat.
+ */
 export function editedInstant(original: Instant | undefined, date: PlainDate, clock: Clock): Instant {
-  const unchanged = original !== undefined && dateOf(original) === date && clockOf(original) === clock;
-  return unchanged ? original : instantAt(date, clock);
+  if (original === undefined) return instantAt(date, clock);
+  if (dateOf(original) === date && clockOf(original) === clock) return original;
+  const sameOffset = original.replace(/^.{10}T[\d:.]+/, `${date}T${clock}:00`);
+  return isLocal(original) && !isLocal(sameOffset) ? instantAt(date, clock) : sameOffset;
 }

@@ -1,5 +1,5 @@
 import type { TimeBlock } from '@driver-health/core/records';
-import { crossesMidnight } from '@driver-health/core/shifts/blockTimes';
+import { crossesMidnight } from '@driver-health/core/shifts/blocks';
 import { totalMinutes } from '@driver-health/core/shifts/blockWeek';
 import { extentOf } from '@driver-health/core/shifts/duties';
 import { dateOf } from '@driver-health/core/time/instants';

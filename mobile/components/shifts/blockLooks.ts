@@ -1,9 +1,10 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import type { Span } from '@driver-health/core/shifts/blocks';
 import { isNap } from '@driver-health/core/shifts/duties';
+import type { Strain } from '@driver-health/core/shifts/strain';
 import { clockOf, dateOf } from '@driver-health/core/time/instants';
 import type { IconName } from '@/components/ui/Icon';
-import { dateText, spanText } from '@/utils/format';
+import { dateText, durationText, spanText } from '@/utils/format';
 
 interface BlockLook {
   icon: IconName;
@@ -29,4 +30,14 @@ export function partsText(parts: readonly Span[]): string {
 export function datedSpanText({ start, end }: Span): string {
   const endDate = dateOf(end) === dateOf(start) ? '' : `${dateText(dateOf(end))}, `;
   return `${dateText(dateOf(start))}, ${clockOf(start)} to ${endDate}${clockOf(end)}`;
+}
+
+/** `Short rest before: 9 h · Long duty: 11 h`, or nothing. */
+export function strainText({ shortRest, longWork }: Strain): string {
+  return [
+    shortRest !== null && `Short rest before: ${durationText(shortRest)}`,
+    longWork !== null && `Long duty: ${durationText(longWork)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

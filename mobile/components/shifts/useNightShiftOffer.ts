@@ -1,6 +1,5 @@
 import type { TimeBlock } from '@driver-health/core/records';
-import type { Span } from '@driver-health/core/shifts/blocks';
-import { crossesMidnight } from '@driver-health/core/shifts/blockTimes';
+import { crossesMidnight, type Span } from '@driver-health/core/shifts/blocks';
 import { blocksOfKind } from '@driver-health/core/shifts/duties';
 import { useDiaryActions, useProfile } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';
