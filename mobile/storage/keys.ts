@@ -10,3 +10,4 @@ export const settingKey = (name: string): string => `${ROOT}setting:${name}`;
 export const ALL_PAGES_PREFIX = `${ROOT}page:`;
 export const pagePrefix = (uid: string): string => `${ALL_PAGES_PREFIX}${uid}:`;
 export const outboxPrefix = (uid: string): string => `${ROOT}outbox:${uid}:`;
+export const unsentTextPrefix = (uid: string): string => `${ROOT}unsent:${uid}:`;

@@ -1,6 +1,7 @@
 import { apiErrorSchema } from '@driver-health/core/schemas/errors';
-import type { z } from 'zod';
-import { ApiFailure, unreachable } from './failure';
+import { loosely } from '@driver-health/core/schemas/loose';
+import { z } from 'zod';
+import { ApiFailure, unreachable, unreadableAnswer } from './failure';
 
 export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -40,6 +41,19 @@ function failureOf({ status, body, retryAfter }: ApiReply): ApiFailure {
   return new ApiFailure(status === 401 ? 'unauthorized' : 'refused', detail, status);
 }
 
+/** Tells our server's answer, of whatever version, from a Wi-Fi portal's page or JSON. */
+function isOurs(body: unknown, shape: z.ZodType): boolean {
+  if (typeof body !== 'object' || body === null) return false;
+  if (shape instanceof z.ZodObject) return Object.keys(shape.shape).some((field) => field in body);
+  return Array.isArray(body) === shape instanceof z.ZodArray;
+}
+
+export function readAnswer<T>(shape: z.ZodType<T>, body: unknown): T {
+  const answer = loosely(shape).safeParse(body);
+  if (!answer.success) throw unreadableAnswer();
+  return answer.data;
+}
+
 /** Resolves only with a success in the API's own shape. Without a shape, that is a 204. A 304 gives `undefined`. */
 export async function exchange<T = void>(
   transport: Transport,
@@ -51,8 +65,7 @@ export async function exchange<T = void>(
   });
   if ((!shape && reply.status === 204) || (request.ifNoneMatch && reply.status === 304))
     return undefined as T;
-  const answer = reply.status < 300 ? shape?.safeParse(reply.body) : undefined;
-  if (answer?.success) return answer.data;
+  if (shape && reply.status < 300 && isOurs(reply.body, shape)) return readAnswer(shape, reply.body);
   throw failureOf(reply);
 }
 
