@@ -8,6 +8,7 @@ const man = { gender: 'male', age: 40, heightCm: 180, kg: 80 };
 test.each([
   [180, 80, 24.7, 'normal'],
   [180, 80.8, 24.9, 'normal'],
+  [180, 80.84, 24.9, 'normal'],
   [180, 80.9, 25, 'over'],
   [180, 59.8, 18.5, 'normal'],
   [180, 59.7, 18.4, 'under'],

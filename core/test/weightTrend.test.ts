@@ -50,6 +50,11 @@ describe('checks before saving', () => {
     expect(check('new', '02-11', 64.5).jumpsFrom).toBe(stored[1]);
   });
 
+  test('a replacement is compared with an earlier day, not with the weight that it replaces', () => {
+    expect(check('new', '02-10', 98).jumpsFrom).toBe(stored[0]);
+    expect(check('new', '02-10', 60).jumpsFrom).toBeUndefined();
+  });
+
   test('an edit that keeps its weight is not asked about again', () => {
     expect(check('02-10', '02-09', 70).jumpsFrom).toBeUndefined();
   });

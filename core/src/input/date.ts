@@ -6,6 +6,8 @@ import { tidy, type Reading } from './reading';
 
 const SPELLINGS = ['yyyy M d', 'd M yyyy', 'd MMMM yyyy', 'MMMM d yyyy', 'ddMMyyyy', 'yyyyMMdd'];
 const SLASHED = /^(\d{1,2})\/(\d{1,2})\/(\d{4})$/;
+/** A day and a month, or four digits, before a year of two. */
+const SHORT_YEAR = /^(\d{4}|\d{1,2}\W+\d{1,2}\W+|\d{1,2}\W*[a-z][a-z\W]+|[a-z]+\W*\d{1,2}[a-z]*\W+)(\d{2})$/i;
 
 function datesMatching(text: string, spellings: string[]): PlainDate[] {
   const dates = spellings
@@ -20,6 +22,7 @@ export function readDate(text: string): Reading<PlainDate> {
   const typed = tidy(text);
   const words = typed
     .replace(/(\d)(st|nd|rd|th)\b/i, '$1')
+    .replace(/[a-z]+/i, (month) => ` ${month.replace(/^sept$/i, 'Sep')} `)
     .replace(/[\s.,/-]+/g, ' ')
     .trim();
   const slashed = SLASHED.exec(typed);
@@ -31,4 +34,12 @@ export function readDate(text: string): Reading<PlainDate> {
     };
   }
   return { value: date };
+}
+
+/** Also reads `24.3.86` and `240386`: nobody is born in the future, or a hundred years old and driving. */
+export function readDateOfBirth(text: string, today: PlainDate): Reading<PlainDate> {
+  const thisYear = Number(today.slice(0, 4));
+  const withCentury = (_: string, start: string, year: string): string =>
+    `${start}${thisYear - ((thisYear - Number(year)) % 100)}`;
+  return readDate(tidy(text).replace(/['’]/, '').replace(SHORT_YEAR, withCentury));
 }

@@ -9,16 +9,17 @@ import { ProfileForm } from './ProfileForm';
 export function MyProfile(): ReactNode {
   const { finish } = useSheetExit();
   const { show } = useToaster();
-  const { from } = useLocalSearchParams<{ from?: string }>();
+  const { from, part } = useLocalSearchParams<{ from?: string; part?: string }>();
+  const goalOnly = part === 'goal';
   const refused = useRefusedProfileChange();
   const onSaved = (): void => {
     show({ text: 'Profile saved' });
     finish();
   };
   return (
-    <ProfileForm toFix={from === 'not-saved' ? refused : undefined} onSaved={onSaved}>
+    <ProfileForm toFix={from === 'not-saved' ? refused : undefined} goalOnly={goalOnly} onSaved={onSaved}>
       {({ fields, footer, unsaved }) => (
-        <Sheet title="Profile" footer={footer} unsaved={unsaved}>
+        <Sheet title={goalOnly ? 'Goal' : 'Profile'} footer={footer} unsaved={unsaved}>
           {fields}
         </Sheet>
       )}

@@ -1,63 +1,69 @@
-import type { EverydayLevel, Gender } from '@driver-health/core/choices';
 import { roundHalfUp } from '@driver-health/core/numbers';
-import {
-  bmiCategory,
-  bodyMassIndex,
-  GENDER_KCAL,
-  restingKcal,
-  type Body,
-} from '@driver-health/core/rules/body';
-import { calculatedTarget, LEVEL_FACTORS } from '@driver-health/core/rules/target';
+import { bodyMassIndex, GENDER_KCAL, restingKcal } from '@driver-health/core/rules/body';
+import { KCAL_IN_A_KG, LEVEL_FACTORS, type TargetWorking } from '@driver-health/core/rules/target';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Banner } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { kcalText, oneDecimal } from '@/utils/format';
-
-/** The profile as far as it can be read while it is being typed. */
-interface Preview extends Partial<Omit<Body, 'gender'>> {
-  gender: Gender | null;
-  level: EverydayLevel | null;
-  override: number | null | undefined;
-}
-
-function bodyOf({ kg, heightCm, age, gender }: Preview): Body | null {
-  return kg && heightCm && age && gender ? { kg, heightCm, age, gender } : null;
-}
+import { bmiText } from '@/components/weight/weightText';
+import { kcalText } from '@/utils/format';
+import { targetText } from './targetText';
+import type { ProfileDraft } from './useProfileDraft';
 
 /** BMI and target, which stay in view beside Save. */
-export function ProfileFigures(preview: Preview): ReactNode {
-  const { kg, heightCm, level, override } = preview;
-  const body = bodyOf(preview);
-  const bmi = kg && heightCm ? bodyMassIndex(kg, heightCm) : null;
-  const target = override ?? (body && level && calculatedTarget(body, level));
+export function ProfileFigures({
+  readings: { kg, heightCm, kcalTargetOverride },
+  target,
+}: ProfileDraft): ReactNode {
+  const bmi = kg.value && heightCm.value ? bodyMassIndex(kg.value, heightCm.value) : null;
+  const kcal = kcalTargetOverride.value ?? target?.calculated;
   return (
     <View aria-live="polite" style={{ flex: 1.5 }}>
       <Txt variant="strong" tone={bmi ? 'ink' : 'quiet'} maxScale={1.3}>
-        {bmi ? `BMI ${oneDecimal(bmi)}, ${bmiCategory(bmi)}` : 'BMI –'}
+        {bmi ? bmiText(bmi) : 'BMI –'}
       </Txt>
-      <Txt variant="strong" tone={target ? 'accent' : 'quiet'} maxScale={1.3}>
-        {`Target ${target ? kcalText(target) : '–'}`}
+      <Txt variant="strong" tone={kcal ? 'accent' : 'quiet'} maxScale={1.3}>
+        {`Target ${kcal ? kcalText(kcal) : '–'}`}
       </Txt>
     </View>
   );
 }
 
-export function TargetArithmetic(preview: Preview): ReactNode {
-  const body = bodyOf(preview);
-  const { level } = preview;
-  if (!body || !level) return null;
+const term = (value: number): string => `${value < 0 ? '−' : '+'} ${Math.abs(value)}`;
 
+function Sum({ name, text }: { name: string; text: string }): ReactNode {
+  return (
+    <View>
+      <Txt variant="caption">{name}</Txt>
+      <Txt>{text}</Txt>
+    </View>
+  );
+}
+
+export function TargetArithmetic({ target }: { target: TargetWorking }): ReactNode {
+  const { body, level, goal, goalKcal, floored, calculated, own } = target;
   const resting = roundHalfUp(restingKcal(body), 2);
-  const constant = GENDER_KCAL[body.gender];
-  const signed = `${constant < 0 ? '−' : '+'} ${Math.abs(constant)}`;
   const daily = roundHalfUp(resting * LEVEL_FACTORS[level], 2);
+  const rounded = floored ? '' : `, so ${kcalText(calculated)}`;
+  const missesPace = goalKcal !== 0 && (floored || own !== null);
   return (
     <Card eyebrow="How the target is worked out">
-      <Txt variant="caption">At rest (Mifflin-St Jeor)</Txt>
-      <Txt>{`10 × ${body.kg} kg + 6.25 × ${body.heightCm} cm − 5 × ${body.age} years ${signed} = ${resting} kcal`}</Txt>
-      <Txt variant="caption">With everyday movement, to the nearest 10</Txt>
-      <Txt>{`${resting} × ${LEVEL_FACTORS[level]} = ${daily}, so ${kcalText(calculatedTarget(body, level))}`}</Txt>
+      <Sum
+        name="At rest (Mifflin-St Jeor)"
+        text={`10 × ${body.kg} kg + 6.25 × ${body.heightCm} cm − 5 × ${body.age} years ${term(GENDER_KCAL[body.gender])} = ${resting} kcal`}
+      />
+      <Sum
+        name="With everyday movement"
+        text={`${resting} × ${LEVEL_FACTORS[level]} = ${daily}${goalKcal ? '' : rounded}`}
+      />
+      {goal && goalKcal !== 0 && (
+        <Sum
+          name={`To ${goalKcal < 0 ? 'lose' : 'gain'} ${goal.kgPerWeek} kg a week, at ${KCAL_IN_A_KG} kcal per kg`}
+          text={`${daily} ${term(goalKcal)} = ${roundHalfUp(daily + goalKcal, 2)}${rounded}`}
+        />
+      )}
+      <Banner tone={missesPace ? 'caution' : 'accent'} text={targetText(target)} />
     </Card>
   );
 }

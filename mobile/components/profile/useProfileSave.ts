@@ -1,13 +1,12 @@
 import type { ProfileFields } from '@driver-health/core/records';
-import type { ProfileChange } from '@driver-health/core/schemas/profile';
+import { isSameGoal } from '@driver-health/core/rules/weightGoal';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { useState } from 'react';
 import { useWeightQuestion } from '@/components/weight/useWeightQuestion';
 import { useDiaryActions, useProfile, useWeighings } from '@/context/DiaryContext';
 import { useToaster } from '@/context/ToasterContext';
 import { newId } from '@/storage/newId';
-
-type ProfileValues = Pick<ProfileChange, keyof ProfileFields> & { kg: number };
+import type { ProfileValues } from './useProfileDraft';
 
 /** Saves only what the driver changed in the form, so that changes made on another phone stand. */
 export function useProfileSave(today: PlainDate): (values: ProfileValues) => Promise<boolean> {
@@ -25,8 +24,10 @@ export function useProfileSave(today: PlainDate): (values: ProfileValues) => Pro
       if (!weighing) return false;
       await save('weights', weighing);
     }
-    const changed = Object.entries(fields).filter(
-      ([name, value]) => value !== opened[name as keyof ProfileFields],
+    const changed = Object.entries(fields).filter(([name, value]) =>
+      name === 'weightGoal'
+        ? !isSameGoal(fields.weightGoal, opened.weightGoal)
+        : value !== opened[name as keyof ProfileFields],
     );
     if (changed.length > 0) await changeProfile(Object.fromEntries(changed));
     return true;

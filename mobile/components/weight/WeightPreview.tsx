@@ -51,7 +51,7 @@ export function WeightPreview({ kg, restingKg, before, today, onTurn }: WeightPr
         <Txt variant="caption" centered>
           Slide the dial, or type below.
         </Txt>
-      </Column>{' '}
+      </Column>
       <Figures washed figures={figures} />
     </Card>
   );

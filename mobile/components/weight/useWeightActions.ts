@@ -1,6 +1,5 @@
 import type { Weighing } from '@driver-health/core/records';
 import { useEntryActions } from '@/components/entries/useEntryActions';
-import { useWeighings } from '@/context/DiaryContext';
 import type { RecordInput } from '@/sync/newWrites';
 import { removing, saving } from '@/sync/steps';
 import { kgText } from '@/utils/format';
@@ -13,7 +12,6 @@ interface WeightActions {
 }
 
 export function useWeightActions(stored: Weighing | null): WeightActions {
-  const weighings = useWeighings();
   const { commit } = useEntryActions();
   const agreeOn = useWeightQuestion();
 
