@@ -11,9 +11,13 @@ import type {
 import type { PlainDate } from './time/dates';
 import type { Clock, Instant } from './time/instants';
 
+/** For each field that was ever changed, the ids of its latest edits, oldest first. */
+export type Edits = Record<string, number[]>;
+
 export interface DiaryRecord {
   id: string;
   editedAt: Instant;
+  edits?: Edits | null;
 }
 
 export interface Weighing extends DiaryRecord {
@@ -123,6 +127,7 @@ export interface Profile extends ProfileFields {
   /** Oldest first. */
   history: TargetSettings[];
   createdAt: Instant;
+  edits?: Edits | null;
 }
 
 export interface Content {

@@ -61,4 +61,5 @@ export const profileSchema: z.ZodType<Profile> = z.object({
     }),
   ),
   createdAt: instant,
+  edits: z.record(z.string(), z.array(z.number())).nullish(),
 });
