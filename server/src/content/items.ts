@@ -81,6 +81,8 @@ export async function updateContent(db: Db, id: string, write: ContentWrite): Pr
   return row && contentOf(row);
 }
 
+export const GONE = 'This item no longer exists.';
+
 export async function deleteContent(db: Db, id: string): Promise<void> {
   await db.deleteFrom('content').where('id', '=', id).execute();
 }

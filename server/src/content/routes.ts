@@ -16,15 +16,15 @@ import {
   claimAnnouncement,
   deleteContent,
   findContent,
+  GONE,
   insertContent,
   listContent,
   updateContent,
 } from './items';
-import { listMarks, saveMark } from './marks';
+import { listMarks, markItem } from './marks';
 
 /** The longest body still fits when every character is escaped. */
 const CONTENT_LIMIT_BYTES = 512 * 1024;
-const GONE = 'This item no longer exists.';
 
 export function addContentRoutes(app: Api): void {
   const { db, broadcast } = app.database;
@@ -109,13 +109,9 @@ export function addMarkRoutes(app: Api): void {
         response: { 200: markSchema },
       },
     },
-    async ({ session, body }) => {
-      // A withdrawn item still takes marks: it may have been read offline, and may be published again.
-      const item = await findContent(db, body.contentId);
-      if (!item || (item.publishedAt === null && session.role !== 'editor')) throw notFound(GONE);
-      return saveMark(db, session.uid, body).catch((error: unknown) => {
+    ({ session, body }) =>
+      markItem(db, session, body).catch((error: unknown) => {
         throw isMissingParent(error) ? notFound(GONE) : error;
-      });
-    },
+      }),
   );
 }
