@@ -155,6 +155,6 @@ describe('the usual sleep', () => {
   });
 
   test('a nap can end just after midnight', () => {
-    expect(napEnding(at('02-09 00:12'), 30)).toEqual({ start: '23:40', end: '00:10' });
+    expect(napEnding(at('02-09 00:12'), 30)).toEqual({ start: at('02-08 23:40'), end: at('02-09 00:10') });
   });
 });

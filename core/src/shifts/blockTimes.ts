@@ -1,7 +1,15 @@
 import type { BlockKind } from '../choices';
 import { MAX_BLOCK_HOURS } from '../limits';
 import { plusDays, type PlainDate } from '../time/dates';
-import { clockAtMinute, clockOf, editedInstant, epochOf, minuteOfDay, type Clock } from '../time/instants';
+import {
+  clockAtMinute,
+  clockOf,
+  editedInstant,
+  epochOf,
+  minuteOfDay,
+  wallMinute,
+  type Clock,
+} from '../time/instants';
 import { spanMinutes, spanProblem, type Span } from './blocks';
 import { dayOfSpan, extentOf } from './duties';
 
@@ -70,8 +78,7 @@ export function partsProblem(spans: readonly Span[]): PartProblem | null {
 
 /** Minutes that a clock change adds to a span (positive) or takes from it (negative). */
 export function clockChangeMinutes(span: Span): number {
-  const onTheWall = (instant: string): number => epochOf(`${instant.slice(0, 16)}Z`);
-  return Math.round(spanMinutes(span) - (onTheWall(span.end) - onTheWall(span.start)) / 60_000);
+  return Math.round(spanMinutes(span) - (wallMinute(span.end) - wallMinute(span.start)));
 }
 
 /** Moves a time to the next multiple of `step` minutes, or with a negative step to the one before. */

@@ -2,7 +2,7 @@ import type { BlockKind } from '../choices';
 import { sumOf } from '../numbers';
 import type { TimeBlock } from '../records';
 import { isInRange, type DateRange, type PlainDate } from '../time/dates';
-import { clockOf, dateOf, DAY_MINUTES, minuteOfDay } from '../time/instants';
+import { dateOf, DAY_MINUTES, minuteOn, type Instant } from '../time/instants';
 import { spanMinutes, type Span } from './blocks';
 
 export function totalMinutes(spans: readonly Span[]): number {
@@ -14,20 +14,20 @@ export function minutesStartingIn(range: DateRange, kind: BlockKind, blocks: rea
   return totalMinutes(blocks.filter((block) => block.kind === kind && isInRange(dateOf(block.start), range)));
 }
 
-/** A stretch of a day's 24-hour strip, from 0 at its first midnight to 1 at the next. */
+/** A stretch of a day's 24-hour strip, from 0 at its start to 1 at its end. */
 export interface StripSegment {
   from: number;
   to: number;
 }
 
-export function shareOfDay(instant: string): number {
-  return minuteOfDay(clockOf(instant)) / DAY_MINUTES;
+/** Where a time lies on the strip that begins at an hour of `date`; outside 0 to 1 if it is not on it. */
+export function placeOn(date: PlainDate, instant: Instant, fromHour = 0): number {
+  return (minuteOn(date, instant) - fromHour * 60) / DAY_MINUTES;
 }
 
-/** The piece of a span that lies on a date, by the wall clock, or null if none does. */
-export function segmentOn(date: PlainDate, { start, end }: Span): StripSegment | null {
-  if (date < dateOf(start) || date > dateOf(end)) return null;
-  const from = date === dateOf(start) ? shareOfDay(start) : 0;
-  const to = date === dateOf(end) ? shareOfDay(end) : 1;
+/** The piece of a span that lies on a strip, by the wall clock, or null if none does. */
+export function segmentOn(date: PlainDate, { start, end }: Span, fromHour = 0): StripSegment | null {
+  const from = Math.max(0, placeOn(date, start, fromHour));
+  const to = Math.min(1, placeOn(date, end, fromHour));
   return to > from ? { from, to } : null;
 }

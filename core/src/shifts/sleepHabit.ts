@@ -1,57 +1,38 @@
 import type { TimeBlock } from '../records';
-import { daysFromTo, plusDays, type PlainDate } from '../time/dates';
+import { plusDays, type PlainDate } from '../time/dates';
 import {
   clockAtMinute,
   clockOf,
   dateOf,
   DAY_MINUTES,
-  epochOf,
   minuteOfDay,
+  minuteOn,
+  minutesFromTo,
+  plusMinutes,
   type Instant,
 } from '../time/instants';
 import { isHalfOver, isTaken, type DatedTimes, type Occasion } from './blockDay';
-import { spansOn, type ClockSpan } from './blockTimes';
-import { blocksOfKind, dutiesOf, isNap, longestOf, NAP_BELOW_HOURS, type Duty } from './duties';
-
-/** Minutes from the midnight that opens the day of waking; negative on the evening before. */
-interface Night {
-  bed: number;
-  wake: number;
-}
+import type { Span } from './blocks';
+import { spansOn } from './blockTimes';
+import { isNap, NAP_BELOW_HOURS } from './duties';
+import {
+  endedByAlarm,
+  followsLateWork,
+  isSimilar,
+  minutesUpBeforeWork,
+  sleepHistoryOf,
+  TRAVEL_MINUTES,
+  type Night,
+  type WorkAround,
+} from './nights';
 
 const FIRST_GUESS: Night = { bed: -60, wake: 7 * 60 };
 const HABIT_SLEEPS = 3;
-const SIMILAR_SIGN_OFF_MINUTES = 90;
-const TRAVEL_MINUTES = 60;
-/** A duty that starts before 03:00 comes before that day's sleep; a later one comes after it. */
-const EARLIEST_MORNING_DUTY = 3 * 60;
-/** A sign-off from 23:00 on moves the sleep after it. */
-const LATE_SIGN_OFF = -60;
-/** A sign-on before 08:00 sets an alarm, which makes that night unlike the others. */
-const EARLY_SIGN_ON = 8 * 60;
+const OFFERED_FOR_MINUTES = 16 * 60;
 
 const toFiveMinutes = (minute: number): number => Math.floor(minute / 5) * 5;
 
-function minuteOn(day: PlainDate, instant: Instant): number {
-  return daysFromTo(day, dateOf(instant)) * DAY_MINUTES + minuteOfDay(clockOf(instant));
-}
-
-/** The end of the duty before a day's sleep and the start of the one after, where there are any. */
-function workAround(day: PlainDate, duties: readonly Duty[]): { signOff?: number; signOn?: number } {
-  const startingFrom = (minute: number): Duty[] =>
-    duties.filter(
-      (duty) => minuteOn(day, duty.start) >= minute && minuteOn(day, duty.start) < minute + DAY_MINUTES,
-    );
-  const before = startingFrom(EARLIEST_MORNING_DUTY - DAY_MINUTES).at(-1);
-  const [after] = startingFrom(EARLIEST_MORNING_DUTY);
-  return { signOff: before && minuteOn(day, before.end), signOn: after && minuteOn(day, after.start) };
-}
-
-function mainSleepOn(day: PlainDate, sleeps: readonly TimeBlock[]): TimeBlock | undefined {
-  return longestOf(sleeps.filter((sleep) => dateOf(sleep.end) === day && !isNap(sleep)));
-}
-
-/** The middle one of the latest nights, by bedtime: a real night, and never an odd one out. */
+/** The middle one of the latest nights: a real night, and never an odd one out. */
 function typicalOf(nights: readonly Night[]): Night | undefined {
   const latest = nights.slice(-HABIT_SLEEPS);
   return latest.length < HABIT_SLEEPS
@@ -59,72 +40,76 @@ function typicalOf(nights: readonly Night[]): Night | undefined {
     : latest.sort((a, b) => a.bed + a.wake - b.bed - b.wake)[1];
 }
 
-function habitOn(day: PlainDate, sleeps: readonly TimeBlock[], duties: readonly Duty[]): Night {
-  const { signOff, signOn } = workAround(day, duties);
-  const isEarly = (minute: number | undefined): boolean => minute !== undefined && minute < EARLY_SIGN_ON;
-  // The day's duty is often logged after its sleep; until then, the day before stands in for it.
-  const expectsAlarm = isEarly(signOn ?? workAround(plusDays(day, -1), duties).signOn);
-  const nights = sleeps
-    .filter((sleep) => sleep === mainSleepOn(dateOf(sleep.end), sleeps))
-    .map(({ start, end }) => ({
-      bed: minuteOn(dateOf(end), start),
-      wake: minuteOn(dateOf(end), end),
-      after: workAround(dateOf(end), duties).signOff,
-      hadAlarm: isEarly(workAround(dateOf(end), duties).signOn),
-    }));
-  const alike = nights.filter(({ after }) =>
-    after === undefined || signOff === undefined
-      ? after === signOff
-      : Math.abs(after - signOff) <= SIMILAR_SIGN_OFF_MINUTES,
+/** How the driver slept between duties most like these. */
+function habitFor(work: WorkAround, nights: readonly Night[]): Night {
+  const afterAlike = nights.filter(({ signOff }) => isSimilar(signOff, work.signOff));
+  const ordinary = nights.filter((night) => !followsLateWork(night));
+  const beforeAlike = ({ signOn }: Night): boolean => isSimilar(signOn, work.signOn);
+  return (
+    typicalOf(afterAlike.filter(beforeAlike)) ??
+    typicalOf(followsLateWork(work) ? afterAlike : ordinary.filter(beforeAlike)) ??
+    typicalOf(ordinary.filter((night) => !endedByAlarm(night))) ??
+    FIRST_GUESS
   );
-  const ordinary = nights.filter(({ after }) => after === undefined || after < LATE_SIGN_OFF);
-  const fits = (night: { hadAlarm: boolean }): boolean => night.hadAlarm === expectsAlarm;
-  let { bed, wake } =
-    typicalOf(alike.filter(fits)) ?? typicalOf(ordinary.filter(fits)) ?? typicalOf(ordinary) ?? FIRST_GUESS;
-
-  if (signOff !== undefined && bed <= signOff) {
-    const delay = toFiveMinutes(signOff + TRAVEL_MINUTES) - bed;
-    [bed, wake] = [bed + delay, wake + delay];
-  }
-  if (signOn !== undefined && wake >= signOn) {
-    const alarm = toFiveMinutes(signOn - TRAVEL_MINUTES);
-    // A bedtime that would leave only a nap comes from another kind of day, so it moves too.
-    if (alarm - bed < NAP_BELOW_HOURS * 60) bed = Math.max(bed - (wake - alarm), signOff ?? -Infinity);
-    wake = alarm;
-  }
-  return { bed, wake };
 }
 
-/**
- * The sleep to offer: how the driver slept after duties that ended at about the same time, kept clear of
- * the duties around it. Null when that day's sleep is logged already, or there is no room for one.
- */
-export function usualSleep({ blocks, now, day: askedFor }: Occasion): DatedTimes | null {
-  const sleeps = blocksOfKind(blocks, 'sleep');
-  const duties = dutiesOf(blocks);
+/** A habit moved clear of the duties around it. An alarm follows the sign-on. */
+function fitted(habit: Night, { signOff, signOn }: WorkAround): Night {
+  let { bed, wake } = habit;
+  const home = signOff === undefined ? -Infinity : toFiveMinutes(signOff + TRAVEL_MINUTES);
+  if (signOff !== undefined && bed <= signOff) [bed, wake] = [home, wake + home - bed];
+  if (signOn === undefined) return { bed, wake };
 
-  const offerOn = (day: PlainDate): DatedTimes | null => {
-    const { bed, wake } = habitOn(day, sleeps, duties);
-    const parts = [{ start: clockAtMinute(bed), end: clockAtMinute(wake) }];
-    const [span] = spansOn('sleep', day, parts);
-    const hasRoom = bed < wake && wake >= 0 && wake < DAY_MINUTES && !isTaken('sleep', span!, sleeps);
-    return hasRoom && !mainSleepOn(day, sleeps) ? { day, parts } : null;
-  };
+  const alarm =
+    endedByAlarm(habit) && isSimilar(habit.signOn, signOn)
+      ? signOn - Math.max(0, minutesUpBeforeWork(habit))
+      : Math.min(wake, signOn - TRAVEL_MINUTES);
+  if (alarm === wake) return { bed, wake };
+  // A bedtime that would leave only a nap comes from another kind of day, so it moves too.
+  if (alarm - bed < NAP_BELOW_HOURS * 60) bed = Math.max(toFiveMinutes(bed - wake + alarm), home);
+  return { bed, wake: toFiveMinutes(alarm) };
+}
+
+const spanOf = ({ day, parts }: DatedTimes): Span => spansOn('sleep', day, parts)[0]!;
+
+/** The sleep that the form opens with. Null when that day's sleep is logged already, or has no room. */
+export function usualSleep({ blocks, now, day: askedFor }: Occasion): DatedTimes | null {
+  const { nights, workAround } = sleepHistoryOf(blocks);
+
+  function offerOn(day: PlainDate, upBy = Infinity): DatedTimes | null {
+    if (nights.has(day)) return null;
+    const work = workAround(day);
+    // Without a roster, a duty is logged after its sleep; until then, the day before stands in for it.
+    const isRostered = blocks.some(({ kind, start }) => kind === 'work' && dateOf(start) >= day);
+    const { signOn } = isRostered ? work : workAround(plusDays(day, -1));
+    const night = fitted(habitFor({ ...work, signOn }, [...nights.values()]), work);
+    const wake = Math.min(night.wake, upBy);
+    const offer = { day, parts: [{ start: clockAtMinute(night.bed), end: clockAtMinute(wake) }] };
+    const hasRoom = night.bed < wake && wake >= 0 && wake < DAY_MINUTES;
+    return hasRoom && !isTaken('sleep', spanOf(offer), blocks) ? offer : null;
+  }
   if (askedFor !== null) return offerOn(askedFor);
 
   const today = offerOn(dateOf(now));
   if (!today) return null;
-  const span = spansOn('sleep', today.day, today.parts)[0]!;
-  if (!isHalfOver(span, now)) return offerOn(plusDays(today.day, -1)) ?? today;
+  if (!isHalfOver(spanOf(today), now)) return offerOn(plusDays(today.day, -1)) ?? today;
   // Whoever is logging is awake.
-  const wokeEarly = epochOf(span.end) > epochOf(now);
-  return wokeEarly
-    ? { ...today, parts: [{ start: clockOf(span.start), end: napEnding(now, 0).end }] }
-    : today;
+  const wokeEarly = minutesFromTo(now, spanOf(today).end) > 0;
+  return wokeEarly ? offerOn(today.day, toFiveMinutes(minuteOn(today.day, now))) : today;
+}
+
+/** The sleep that the driver has probably just had, and not logged. It takes a roster or a habit to guess. */
+export function likelySleep(blocks: readonly TimeBlock[], now: Instant): Span | null {
+  const offer = blocks.length > 0 && usualSleep({ blocks, now, day: null });
+  if (!offer) return null;
+  const span = spanOf(offer);
+  const awake = minutesFromTo(span.end, now);
+  const isFresh = awake >= 0 && awake <= OFFERED_FOR_MINUTES;
+  return isFresh && !isNap(span) && !isTaken('work', span, blocks) ? span : null;
 }
 
 /** A nap that has just ended. */
-export function napEnding(now: Instant, minutes: number): ClockSpan {
-  const wake = toFiveMinutes(minuteOfDay(clockOf(now)));
-  return { start: clockAtMinute(wake - minutes), end: clockAtMinute(wake) };
+export function napEnding(now: Instant, minutes: number): Span {
+  const end = plusMinutes(now, -(minuteOfDay(clockOf(now)) % 5));
+  return { start: plusMinutes(end, -minutes), end };
 }

@@ -1,5 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
-import type { PlainDate } from './dates';
+import { dayNumber, type PlainDate } from './dates';
 
 /** ISO 8601 with the UTC offset at which it was logged, so it keeps its wall-clock time for good. */
 export type Instant = string;
@@ -36,9 +36,24 @@ export function minutesFromTo(start: Instant, end: Instant): number {
   return (epochOf(end) - epochOf(start)) / MINUTE_MS;
 }
 
+/** Minutes since 1970 by the wall clock alone, as if no clock ever changed. */
+export function wallMinute(instant: Instant): number {
+  return epochOf(`${instant.slice(0, 16)}:00Z`) / MINUTE_MS;
+}
+
+/** Wall-clock minutes from the midnight that opens a date; negative before it. */
+export function minuteOn(date: PlainDate, instant: Instant): number {
+  return wallMinute(instant) - dayNumber(date) * DAY_MINUTES;
+}
+
 /** A moment as this device's time zone shows it. */
 export function localInstant(moment: Date | number): Instant {
   return formatISO(moment);
+}
+
+/** So much elapsed time later, in this device's zone. */
+export function plusMinutes(instant: Instant, minutes: number): Instant {
+  return localInstant(epochOf(instant) + minutes * MINUTE_MS);
 }
 
 /** A date and wall-clock time in this device's zone, as a `Date` for pickers and formatting. */

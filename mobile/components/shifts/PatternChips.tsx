@@ -1,6 +1,6 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import { patternKey } from '@driver-health/core/shifts/blockPatterns';
-import type { ClockSpan } from '@driver-health/core/shifts/blockTimes';
+import { clocksOf, type ClockSpan } from '@driver-health/core/shifts/blockTimes';
 import { napEnding } from '@driver-health/core/shifts/sleepHabit';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
@@ -53,7 +53,7 @@ export function NapChips({ onChoose }: { onChoose(parts: ClockSpan[], day: Plain
             spoken={`Nap of ${minutes} min, just ended`}
             onPress={() => {
               const now = thisMinute();
-              onChoose([napEnding(now, minutes)], dateOf(now));
+              onChoose([clocksOf(napEnding(now, minutes))], dateOf(now));
             }}
           />
         ))}

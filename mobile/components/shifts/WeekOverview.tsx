@@ -36,7 +36,7 @@ export function WeekOverview({ week, timeBlocks, foodLogs, now }: WeekOverviewPr
       <DayStrips
         dates={datesIn(week)}
         blocks={timeBlocks}
-        meals={[...new Set(foodLogs.map((log) => log.eatenAt))]}
+        meals={foodLogs}
         now={now}
         spoken="Work, sleep and meals of each day, from midnight to midnight. The list below gives the times."
       />

@@ -1,8 +1,10 @@
 import type { BlockKind } from '@driver-health/core/choices';
+import type { TimeBlock } from '@driver-health/core/records';
 import type { Span } from '@driver-health/core/shifts/blocks';
 import { isNap } from '@driver-health/core/shifts/duties';
 import type { Strain } from '@driver-health/core/shifts/strain';
 import { clockOf, dateOf } from '@driver-health/core/time/instants';
+import type { Href } from 'expo-router';
 import type { IconName } from '@/components/ui/Icon';
 import { dateText, durationText, spanText } from '@/utils/format';
 
@@ -16,6 +18,20 @@ export const BLOCK_LOOKS: Record<BlockKind, BlockLook> = {
   work: { icon: 'bus-outline', dayLabel: 'The shift starts on' },
   sleep: { icon: 'moon-outline', dayLabel: 'The sleep ends on' },
 };
+
+export function editorOf({ kind, id, start }: TimeBlock): Href {
+  return { pathname: '/add-block', params: { kind, id, date: dateOf(start) } };
+}
+
+/** The facts that there are, with dots between them. */
+export function dotted(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** `45 min`, `8 h`, `7 h 38`. */
+export function briefDuration(minutes: number): string {
+  return durationText(minutes).replace(/(h \d+) min/, '$1');
+}
 
 export function entryName(kind: BlockKind, parts: readonly Span[]): string {
   if (kind === 'work') return 'Shift';
@@ -34,10 +50,8 @@ export function datedSpanText({ start, end }: Span): string {
 
 /** `Short rest before: 9 h · Long duty: 11 h`, or nothing. */
 export function strainText({ shortRest, longWork }: Strain): string {
-  return [
+  return dotted(
     shortRest !== null && `Short rest before: ${durationText(shortRest)}`,
     longWork !== null && `Long duty: ${durationText(longWork)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

@@ -1,0 +1,57 @@
+import { dutiesOf } from '@driver-health/core/shifts/duties';
+import { hasBegun } from '@driver-health/core/shifts/lastBlocks';
+import { likelySleep } from '@driver-health/core/shifts/sleepHabit';
+import { diaryDayOf } from '@driver-health/core/rules/diaryDay';
+import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
+import { clockAtMinute, dateOf, instantAt, type Instant } from '@driver-health/core/time/instants';
+import type { ReactNode } from 'react';
+import { Card } from '@/components/ui/Card';
+import { useDiaryRange, useProfile, useTimeBlocks } from '@/context/DiaryContext';
+import { SlimStrip } from './DayStrips';
+import { DutyOutlook } from './DutyOutlook';
+import { LastBlocks } from './LastBlocks';
+import { SleepOffer } from './SleepOffer';
+
+/** How far off the last shift, the driver's habits and the next duty are looked for. */
+const REACH_DAYS = 28;
+
+interface DutyCardProps {
+  day: PlainDate;
+  today: PlainDate;
+  now: Instant;
+}
+
+/** Work and sleep on Today: what comes next, what was last, and the day hour by hour. */
+export function DutyCard({ day, today, now }: DutyCardProps): ReactNode {
+  const { nightShiftAsOneDay } = useProfile();
+  const blocks = useTimeBlocks({ from: plusDays(day, -REACH_DAYS), to: plusDays(day, REACH_DAYS) });
+  const { status, foodLogs } = useDiaryRange({
+    from: day,
+    to: day === today ? dateOf(now) : plusDays(day, 1),
+  });
+  const isToday = day === today;
+  const asOf = isToday ? now : instantAt(day, '23:59');
+  const duties = dutiesOf(blocks);
+  const last = duties.findLast((duty) => hasBegun(duty, asOf));
+  const next = duties.find((duty) => !hasBegun(duty, asOf));
+  const sleep = isToday && status === 'ready' && likelySleep(blocks, now);
+
+  // The strip of a day that runs past midnight starts later, so that the night is on it.
+  const isOverBy = (hour: number): boolean =>
+    diaryDayOf(instantAt(plusDays(day, 1), clockAtMinute(hour * 60)), {
+      nightShiftAsOneDay,
+      timeBlocks: blocks,
+    }) > day;
+  const fromHour = [0, 6].find(isOverBy) ?? 12;
+
+  return (
+    <Card flush>
+      {isToday && <DutyOutlook last={last} next={next} blocks={blocks} now={now} />}
+      <LastBlocks duty={last} blocks={blocks} asOf={asOf} day={day} today={today} />
+      {blocks.length > 0 && (
+        <SlimStrip date={day} fromHour={fromHour} blocks={blocks} meals={foodLogs} now={now} />
+      )}
+      {sleep && <SleepOffer sleep={sleep} />}
+    </Card>
+  );
+}
