@@ -4,11 +4,13 @@ import { Button } from '@/components/ui/Button';
 import { ClockField } from '@/components/ui/ClockField';
 import { DateStrip } from '@/components/ui/DateStrip';
 import { Column } from '@/components/ui/Layout';
+import { Txt } from '@/components/ui/Txt';
 import { dateText } from '@/utils/format';
 import type { EntryTime } from './useEntryTime';
 
 export function EntryTimeFields({ time, tried }: { time: EntryTime; tried: boolean }): ReactNode {
   const [left, setLeft] = useState(false);
+  const at = time.instant.value;
   return (
     <Column>
       <ClockField
@@ -19,11 +21,16 @@ export function EntryTimeFields({ time, tried }: { time: EntryTime; tried: boole
         error={tried || left ? time.instant.error : undefined}
       />
       <DateStrip
-        value={time.date}
-        today={time.calendarToday}
-        max={time.calendarToday}
-        onChange={time.setDate}
+        value={time.choice.day ?? time.day}
+        today={time.today}
+        max={time.today}
+        onChange={time.setDay}
       />
+      {at && time.date !== time.day && (
+        <Txt variant="caption" centered>
+          {`${dateText(time.date)}, ${clockOf(at)} counts to ${dateText(time.day, 'EEEE')}.`}
+        </Txt>
+      )}
     </Column>
   );
 }

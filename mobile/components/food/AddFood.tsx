@@ -44,7 +44,7 @@ export function AddFood(): ReactNode {
   const [meal, setMeal] = useState<MealSlot>(
     () => MEAL_SLOTS.find((slot) => slot === params.meal) ?? likelyMeal(clockOf(now), logs, today),
   );
-  const time = useEntryTime({ day, pastClock: likelyMealClock(meal, logs) });
+  const time = useEntryTime({ day, usualClock: (on) => (on === today ? null : likelyMealClock(meal, logs)) });
   const [step, setStep] = useState<Step>({ show: 'list' });
   // Not state: a keystroke must not draw this component again.
   const lastSearch = useRef('');

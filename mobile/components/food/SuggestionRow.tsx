@@ -25,7 +25,7 @@ export function SuggestionRow({
   children,
 }: SuggestionRowProps): ReactNode {
   const { food, helping } = suggestion;
-  const amount = food && helping.grams !== null ? amountText(helping.grams, food.portions) : 'kcal only';
+  const amount = amountText(helping);
   return (
     <Row
       divided={divided}
