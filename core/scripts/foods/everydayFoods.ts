@@ -29,7 +29,7 @@ export function everydayFoodsFrom(table: readonly SourceFood[], sr28: Sr28): Sea
     };
   }
 
-  return table.map(({ key, name, isCommon, synonyms, origin, portions }) => ({
+  return table.map(({ key, name, isCommon, group, synonyms, origin, portions }) => ({
     id: `f_${key}`,
     source: 'provider',
     providerId: origin.kind === 'sr28' ? origin.number : null,
@@ -38,6 +38,7 @@ export function everydayFoodsFrom(table: readonly SourceFood[], sr28: Sr28): Sea
     portions,
     estimate: origin.kind === 'recipe' || origin.isStandIn,
     synonyms,
+    group,
     standing: isCommon ? 'common' : 'everyday',
   }));
 }

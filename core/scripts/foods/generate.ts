@@ -1,5 +1,6 @@
 import { foodToRow, type SearchableFood } from '../../src/foods/rows';
 import { everydayFoodsFrom } from './everydayFoods';
+import { nameRowsOf } from './names';
 import { referenceFoodsFrom } from './referenceFoods';
 import { readSourceTable } from './sourceTable';
 import { readSr28 } from './sr28';
@@ -25,12 +26,12 @@ function rowsOf(foods: readonly SearchableFood[]): string {
 
 export function generatedModules(): GeneratedModule[] {
   const sr28 = readSr28();
-  const table = readSourceTable();
-  const everyday = everydayFoodsFrom(table, sr28);
-  const drinkIds = everyday.filter((_, i) => table[i]?.isDrink).map(({ id }) => id);
+  const everyday = everydayFoodsFrom(readSourceTable(), sr28);
+  const drinkIds = everyday.filter(({ group }) => group === 'drink').map(({ id }) => id);
   return [
     moduleOf('everydayRows.ts', 'EVERYDAY_ROWS', rowsOf(everyday)),
     moduleOf('referenceRows.ts', 'REFERENCE_ROWS', rowsOf(referenceFoodsFrom(sr28, everyday))),
+    moduleOf('nameRows.ts', 'NAME_ROWS', nameRowsOf(everyday)),
     moduleOf('drinkIds.ts', 'DRINK_IDS', drinkIds.join(' ')),
   ];
 }

@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { FOOD_GROUPS, type FoodGroup } from '../../src/foods/rows';
 
 export interface Ingredient {
   /** An SR28 number, or the key of another food of the table. */
@@ -15,7 +16,7 @@ export interface SourceFood {
   key: string;
   name: string;
   isCommon: boolean;
-  isDrink: boolean;
+  group: FoodGroup | undefined;
   synonyms: string[];
   origin: Origin;
   portions: { name: string; grams: number }[];
@@ -50,7 +51,7 @@ function originIn(text: string): Origin {
   return { kind: 'recipe', ingredients, cookedGrams };
 }
 
-function foodIn(line: string, portionSets: ReadonlyMap<string, string>, isDrink: boolean): SourceFood {
+function foodIn(line: string, portionSets: ReadonlyMap<string, string>, heading: string): SourceFood {
   const fields = line.split('|').map((field) => field.trim());
   if (fields.length !== 5) throw new Error(`"${line}" needs five fields.`);
   const [key = '', name = '', synonyms = '', originText = '', portionText = ''] = fields;
@@ -63,7 +64,7 @@ function foodIn(line: string, portionSets: ReadonlyMap<string, string>, isDrink:
     key,
     name: name.replace(/^\*/, ''),
     isCommon: name.startsWith('*'),
-    isDrink,
+    group: FOOD_GROUPS.find((group) => heading.endsWith(`(${group})`)),
     synonyms: parts(synonyms, ','),
     origin,
     // A food's own portion replaces the one of that name in a set.
@@ -79,7 +80,7 @@ export function parseSourceTable(text: string): SourceFood[] {
   let heading = '';
   return lines.flatMap((line) => {
     if (line.startsWith('#')) heading = line;
-    return /^[#@]/.test(line) ? [] : foodIn(line, portionSets, heading.endsWith('(ml)'));
+    return /^[#@]/.test(line) ? [] : foodIn(line, portionSets, heading);
   });
 }
 

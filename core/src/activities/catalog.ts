@@ -90,5 +90,5 @@ export function findActivityKinds(query: string): ActivityKind[] {
     name,
     synonyms: SYNONYMS_BY_CODE.get(code) ?? [],
   }));
-  return bestMatches(index, query.replace(DURATION, ' '));
+  return bestMatches(index, query.replace(DURATION, ' ')).map(({ item }) => item);
 }

@@ -1,39 +1,66 @@
+import { isWithin, LIMITS } from '../limits';
 import type { FoodWord } from '../meals/records';
-import { helpingOf, type Helping } from '../rules/foodLogs';
-import { suggestedAmount } from './amount';
+import { roundHalfUp } from '../numbers';
+import { foodKcal } from '../rules/kcal';
+import type { Helping } from '../rules/foodLogs';
 import { EVERYDAY_FOODS } from './everyday';
+import { amountOf, saidAmountOf } from './line/amounts';
+import { foodChoice } from './line/choices';
+import { accountsFor } from './line/leftOvers';
+import { choiceOf, readItems, rowsOf } from './line/rows';
 import type { FoodChoice, LineRow, Pantry } from './line/types';
-import { splitIntoParts } from './matching/query';
-import { isMinor, termsIn } from './matching/words';
 import { createFoodSearch } from './search';
 
 export type { FoodChoice, LineRow, Pantry };
 
+const NO_PANTRY: Pantry = { own: [], recent: [] };
 const search = createFoodSearch(EVERYDAY_FOODS);
 
-/** Builds the indexes now, so that the first keystroke need not. */
+/** Builds the search's index now, so that the first keystroke need not. Reading a line needs none. */
 export function warmFoods(): void {
   search.warm();
 }
 
-/** The foods that some words may mean, best first, each at the amount that the words name. */
-export function findChoices(text: string, pantry: Pantry): FoodChoice[] {
-  return search(text, pantry).map((food) => {
-    const { portion, count, grams } = suggestedAmount(text, food);
-    return { food, helping: helpingOf(food, grams), portion, count, isGuess: false, amountProblem: null };
-  });
-}
-
 /** Reads a typed or dictated meal, a row for each food. */
 export function readLine(line: string, pantry: Pantry): LineRow[] {
-  return splitIntoParts(line).map((part) => {
-    const [choice = null] = findChoices(part, pantry);
-    const key = termsIn(part).filter((term) => !isMinor(term));
-    return { text: part.trim(), key: key.join(' '), status: choice ? 'sure' : 'unmatched', choice };
-  });
+  return rowsOf(readItems(line, pantry), line, pantry);
 }
 
-/** What to remember once the driver has changed a row to this helping. */
+/** The foods that some words may mean, best first, each at the amount that the words name. */
+export function findChoices(text: string, pantry: Pantry): FoodChoice[] {
+  const items = readItems(text, pantry);
+  const [first] = items;
+  if (!first) return [];
+  const saidAmounts = new Map(items.map((item) => [item.meaning?.food?.id, saidAmountOf(item)]));
+  const firstSaid = saidAmountOf(first);
+  const changers = first.tokens.filter(({ kind }) => kind === 'changer');
+  const found = search.matches(text, pantry).map(({ item: food, isGuess }) => {
+    const amount = amountOf(saidAmounts.get(food.id) ?? firstSaid, food, pantry.usualGrams?.get(food.id));
+    return foodChoice(food, amount, isGuess || !accountsFor(food, changers));
+  });
+
+  const read = items.length === 1 && choiceOf(first, text, pantry);
+  if (!read) return found;
+  const others = found.filter(({ food }) => food?.id !== read.food?.id);
+  if (!read.isGuess) return [read, ...others];
+  return others.length < found.length ? found : [...found, read];
+}
+
+/** What to remember once the driver has changed a row to this helping, or null if its words cannot be kept. */
 export function correctionOf(row: LineRow, helping: Helping): Pick<FoodWord, 'words' | 'helping'> | null {
-  return row.key === '' ? null : { words: row.key, helping };
+  const [item] = readItems(row.text, NO_PANTRY);
+  if (!item || !isWithin(row.key.length, LIMITS.name)) return null;
+  const { count = 1, grams: typedGrams } = saidAmountOf(item);
+  const { grams, kcalPer100g } = helping;
+  if (count === 1 || typedGrams !== undefined || count === row.choice?.helping.grams)
+    return { words: row.key, helping };
+  if (grams === null || kcalPer100g === null) {
+    const kcal = roundHalfUp(helping.kcal / count);
+    return isWithin(kcal, LIMITS.typedKcal) ? { words: row.key, helping: { ...helping, kcal } } : null;
+  }
+  // Making three of "2 eggs" says nothing about the size of an egg.
+  const piece = row.choice?.portion?.grams;
+  const one = piece && grams % piece === 0 ? piece : roundHalfUp(grams / count, 1);
+  const single = { ...helping, grams: one, kcal: foodKcal(kcalPer100g, one) };
+  return isWithin(one, LIMITS.grams) ? { words: row.key, helping: single } : null;
 }

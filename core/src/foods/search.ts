@@ -1,11 +1,11 @@
 import { MAX_FOOD_RESULTS } from '../limits';
 import type { Food } from '../records';
-import { bestMatches } from './matching/bestMatches';
+import { bestMatches, type Found } from './matching/bestMatches';
 import { NameIndex } from './matching/nameIndex';
 import { readQuery } from './matching/query';
 import { plainFood, type SearchableFood } from './rows';
 
-export { suggestedAmount, type SuggestedAmount } from './amount';
+export { suggestedAmount } from './amount';
 
 export interface MyFoods {
   own: readonly Food[];
@@ -14,14 +14,16 @@ export interface MyFoods {
 
 export interface FoodSearch {
   (query: string, mine?: MyFoods): Food[];
+  /** The same foods, each marked if it fits the query badly. */
+  matches(query: string, mine?: MyFoods): Found<Food>[];
   /** Builds the index now, so that the first search need not. */
   warm(): void;
 }
 
 /** Keeps what the table has for a query, which is the same for every driver. */
 export interface TableCache {
-  get(query: string): readonly Food[] | undefined;
-  set(query: string, foods: readonly Food[]): void;
+  get(query: string): readonly Found<Food>[] | undefined;
+  set(query: string, found: readonly Found<Food>[]): void;
 }
 
 function lazyIndex(foods: readonly SearchableFood[]): () => NameIndex<SearchableFood> {
@@ -47,7 +49,6 @@ export function createFoodSearch(table: readonly SearchableFood[], cache?: Table
   const synonymsById = new Map(everydayFoods.map(({ id, synonyms }) => [id, synonyms]));
   const everyday = lazyIndex(everydayFoods);
   const reference = lazyIndex(table.filter(({ standing }) => standing === 'reference'));
-  const plainFoods = new Map<SearchableFood, Food>();
   let last: { foods: Food[]; index: NameIndex<Food> } | undefined;
 
   function indexOfMine({ own, recent }: MyFoods): NameIndex<Food> {
@@ -60,40 +61,39 @@ export function createFoodSearch(table: readonly SearchableFood[], cache?: Table
   }
 
   // A word that the table knows is no typo: "beer" must not find the driver's beef stew.
-  function fullMatches<T>(index: NameIndex<T>, query: string): T[] {
+  function fullMatches<T>(index: NameIndex<T>, query: string): Found<T>[] {
     return index
       .findFull(readQuery(query), (term) => everyday().vocabulary.has(term))
-      .filter(({ foundBy }) => foundBy !== 'incidental')
-      .map(({ item }) => item);
+      .filter(({ foundBy }) => foundBy !== 'incidental');
   }
 
-  function shown(food: SearchableFood): Food {
-    if (!plainFoods.has(food)) plainFoods.set(food, plainFood(food));
-    return plainFoods.get(food)!;
-  }
-
-  function tableMatches(query: string): readonly Food[] {
+  function tableMatches(query: string): readonly Found<Food>[] {
     const known = cache?.get(query);
     if (known) return known;
     const first = bestMatches(everyday(), query);
-    const rest = first.length < MAX_FOOD_RESULTS ? fullMatches(reference(), query) : [];
-    const foods = first.concat(rest).slice(0, MAX_FOOD_RESULTS).map(shown);
-    cache?.set(query, foods);
-    return foods;
+    const hasRoom = first.length < MAX_FOOD_RESULTS && everydayFoods.length < table.length;
+    const found = first
+      .concat(hasRoom ? fullMatches(reference(), query) : [])
+      .slice(0, MAX_FOOD_RESULTS)
+      .map(({ item, isGuess }) => ({ item: plainFood(item), isGuess }));
+    cache?.set(query, found);
+    return found;
   }
 
-  function search(query: string, mine?: MyFoods): Food[] {
-    const found = new Map<string, Food>();
-    for (const food of [...(mine ? fullMatches(indexOfMine(mine), query) : []), ...tableMatches(query)]) {
-      if (found.size < MAX_FOOD_RESULTS && !found.has(food.id)) found.set(food.id, food);
+  function matches(query: string, mine?: MyFoods): Found<Food>[] {
+    const byId = new Map<string, Found<Food>>();
+    for (const found of [...(mine ? fullMatches(indexOfMine(mine), query) : []), ...tableMatches(query)]) {
+      if (byId.size < MAX_FOOD_RESULTS && !byId.has(found.item.id)) byId.set(found.item.id, found);
     }
-    return [...found.values()];
+    return [...byId.values()];
   }
+
+  const search = (query: string, mine?: MyFoods): Food[] => matches(query, mine).map(({ item }) => item);
 
   function warm(): void {
     everyday();
     reference();
   }
 
-  return Object.assign(search, { warm });
+  return Object.assign(search, { matches, warm });
 }

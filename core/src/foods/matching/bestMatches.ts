@@ -9,6 +9,12 @@ const WEAKEST_PARTIAL_SHARE = 0.5;
 const CONVINCING_SCORE = 0.9;
 const MAX_PARTS = 2;
 
+export type Found<T> = Pick<Match<T>, 'item' | 'isGuess'>;
+
+function asGuess<T>({ item }: Found<T>): Found<T> {
+  return { item, isGuess: true };
+}
+
 function worthShowing<T>(matches: readonly Match<T>[]): Match<T>[] {
   const weakest = (matches[0]?.score ?? 0) * WEAKEST_PARTIAL_SHARE;
   const isNamed = matches.some(({ missing, foundBy }) => missing.length === 0 && foundBy === 'name');
@@ -30,17 +36,18 @@ function otherReadings<T>(text: string, { missing }: Match<T>): string[] {
  * The items to offer for a query, best first. Where no one name fits ("quiche and salad"), each thing named
  * gets a place at the top, before the variants of any one of them.
  */
-export function bestMatches<T>(index: NameIndex<T>, text: string): T[] {
+export function bestMatches<T>(index: NameIndex<T>, text: string): Found<T>[] {
   const phrase = readQuery(text);
   const [best, ...rest] = worthShowing(index.findAny(phrase));
   if (!best) {
     // In "RX bar", the measure is all there is to go by.
     const minorWords = phrase.filter(({ term }) => MEASURE_WORDS.has(term));
-    return minorWords.length < phrase.length
-      ? worthShowing(index.findAny(minorWords)).map(({ item }) => item)
-      : [];
+    return minorWords.length < phrase.length ? worthShowing(index.findAny(minorWords)).map(asGuess) : [];
   }
   const readings = best.score < CONVINCING_SCORE ? otherReadings(text, best) : [];
   const named = readings.flatMap((reading) => index.findAny(readQuery(reading)).slice(0, 1));
-  return [...new Set([best, ...named, ...rest].map(({ item }) => item))];
+  const first = [best, ...named.map(asGuess)];
+  return [...first, ...rest].filter(
+    ({ item }, i) => !first.some((other, at) => at < i && other.item === item),
+  );
 }

@@ -1,10 +1,10 @@
-import { sumOf } from '../../numbers';
 import { readPhrase, wordsIn, type PhraseWord } from './words';
 
-/** A name or a synonym as terms. A term's weight is its share of the label, so the weights add up to 1. */
+/** A name or a synonym as terms, each with its weight. */
 export interface Label {
   terms: string[];
   weights: number[];
+  totalWeight: number;
   head: string | undefined;
 }
 
@@ -16,17 +16,17 @@ const ALL_QUALIFIERS_WEIGHT = 0.15;
  * The label's words are added to `termBySpelling`.
  */
 export function labelOf(text: string, termBySpelling: Map<string, string>): Label {
-  const qualifierAt = text.search(/[,(]|$/);
+  const qualifierAt = Math.min(`${text},`.indexOf(','), `${text}(`.indexOf('('));
   const main = readPhrase(wordsIn(text.slice(0, qualifierAt)));
   const qualifiers = qualifierAt < text.length ? readPhrase(wordsIn(text.slice(qualifierAt))) : [];
-  const qualifierWeight = ALL_QUALIFIERS_WEIGHT / qualifiers.length;
-  const words = main.concat(qualifiers);
-  const weights = words.map(({ role }, i) => (i < main.length ? WEIGHTS[role] : qualifierWeight));
-  const total = sumOf(weights, (weight) => weight);
-  for (const { spelling, term } of words) termBySpelling.set(spelling, term);
-  return {
-    terms: words.map(({ term }) => term),
-    weights: weights.map((weight) => weight / total),
-    head: main.find(({ role }) => role === 'head')?.term,
-  };
+  const label: Label = { terms: [], weights: [], totalWeight: 0, head: undefined };
+  main.concat(qualifiers).forEach(({ spelling, term, role }, i) => {
+    const weight = i < main.length ? WEIGHTS[role] : ALL_QUALIFIERS_WEIGHT / qualifiers.length;
+    label.terms.push(term);
+    label.weights.push(weight);
+    label.totalWeight += weight;
+    if (role === 'head' && i < main.length) label.head = term;
+    termBySpelling.set(spelling, term);
+  });
+  return label;
 }

@@ -93,8 +93,8 @@ export class NameIndex<T> {
     const fitOf = createScorer(query);
     return entries
       .map(({ item, position, labels, boost }) => {
-        const { score, missing, foundBy } = fitOf(labels);
-        return { item, position, missing, foundBy, score: score * boost };
+        const { score, missing, foundBy, isGuess } = fitOf(labels);
+        return { item, position, missing, foundBy, isGuess, score: score * boost };
       })
       .sort(bestFirst);
   }

@@ -8,6 +8,8 @@ export interface QueryWord {
   /** A name must hold every essential word to count as a full match. */
   isEssential: boolean;
   isHead: boolean;
+  /** It is short and unknown, so that its meanings are a matter of chance. */
+  isDoubtful: boolean;
   meanings: Meanings;
 }
 
@@ -88,9 +90,11 @@ export function resolveQuery(
   const isAllMinor = phrase.every(({ role }) => role === 'minor');
   return found.map(({ word: { role, spelling }, meanings }, i) => {
     const standsInAsHead = isAllMinor && i === found.length - 1;
+    const isDoubtful = isGuess(spelling, meanings);
     return {
       spelling,
-      weight: WEIGHTS[standsInAsHead ? 'head' : role] * (isGuess(spelling, meanings) ? GUESS_FACTOR : 1),
+      isDoubtful,
+      weight: WEIGHTS[standsInAsHead ? 'head' : role] * (isDoubtful ? GUESS_FACTOR : 1),
       isEssential: standsInAsHead || role !== 'minor',
       isHead: standsInAsHead || role === 'head',
       meanings,

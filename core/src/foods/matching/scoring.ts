@@ -7,6 +7,8 @@ export interface Fit {
   score: number;
   /** The essential words of the query that no label holds. */
   missing: QueryWord[];
+  /** It lacks a word of the query, has one only by a far-fetched typo, or is found by a word in passing. */
+  isGuess: boolean;
   /** `incidental` where the query only brushes a synonym, as "banana" does "banana muffin". */
   foundBy: 'name' | 'synonym' | 'incidental';
 }
@@ -52,6 +54,7 @@ function higherOf(a: readonly number[], b: readonly number[]): number[] {
 export function createScorer(query: readonly QueryWord[]): (labels: readonly Label[]) => Fit {
   const totalWeight = sumOf(query, ({ weight }) => weight);
   const qualitiesByTerm = qualitiesByTermOf(query);
+  const isFarFetched = query.some(({ isEssential, isDoubtful }) => isEssential && isDoubtful);
   const headMeanings = query.find(({ isHead }) => isHead)?.meanings;
 
   function hitOn(label: Label): LabelHit | undefined {
@@ -59,18 +62,17 @@ export function createScorer(query: readonly QueryWord[]): (labels: readonly Lab
     for (let i = 0; i < label.terms.length; i++) {
       const qualities = qualitiesByTerm.get(label.terms[i] ?? '');
       if (!qualities) continue;
-      const closeness = (hit?.closeness ?? 0) + (label.weights[i] ?? 0);
+      const closeness = (hit?.closeness ?? 0) + (label.weights[i] ?? 0) / label.totalWeight;
       hit = { label, closeness, qualities: hit ? higherOf(hit.qualities, qualities) : qualities };
     }
     return hit;
   }
 
   function scoreOf({ label, closeness, qualities }: LabelHit, anywhere: readonly number[]): number {
-    const covered = query.reduce(
-      (sum, { weight }, i) =>
-        sum + weight * Math.max(qualities[i] ?? 0, OTHER_LABEL_FACTOR * (anywhere[i] ?? 0)),
-      0,
-    );
+    let covered = 0;
+    for (let i = 0; i < query.length; i++) {
+      covered += query[i]!.weight * Math.max(qualities[i]!, OTHER_LABEL_FACTOR * anywhere[i]!);
+    }
     const headBonus = label.head !== undefined && headMeanings?.has(label.head) ? SAME_HEAD_BONUS : 0;
     return (covered / totalWeight) * (1 - CLOSENESS_SHARE * (1 - closeness) + headBonus);
   }
@@ -92,9 +94,11 @@ export function createScorer(query: readonly QueryWord[]): (labels: readonly Lab
       score = Math.max(score, scoreOf(hit, anywhere) * (hit.label === labels[0] ? 1 : synonymFactor));
       isClose ||= hit.closeness >= INCIDENTAL_CLOSENESS;
     }
+    const missing = query.filter((word, i) => word.isEssential && !anywhere[i]);
     return {
       score,
-      missing: query.filter((word, i) => word.isEssential && !anywhere[i]),
+      missing,
+      isGuess: missing.length > 0 || isFarFetched || !(isNamed || isClose),
       foundBy: isNamed ? 'name' : isClose ? 'synonym' : 'incidental',
     };
   };

@@ -1,4 +1,4 @@
-import SearchableMap from 'minisearch/SearchableMap';
+import { isWithinSlips, startingWith } from './sortedWords';
 import { SPELLINGS } from './wordLists';
 import { termOf } from './words';
 
@@ -15,6 +15,7 @@ const SHORTEST_SWAPPED_PREFIX = 5;
 const SHORTEST_DOUBLE_TYPO = 7;
 const LONGEST_WORD = 24;
 const SHORTEST_PART = 3;
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 const SPELLINGS_BY_TERM = new Map(SPELLINGS.map((group) => [termOf(group[0] ?? ''), group]));
 
@@ -25,13 +26,19 @@ function neighbourSwaps(word: string): string[] {
   );
 }
 
+function withOtherFirstLetter(word: string): string[] {
+  const rest = word.slice(1);
+  return [rest, ...ALPHABET.flatMap((letter) => [letter + rest, letter + word])];
+}
+
 function keepBest(meanings: Meanings, term: string | undefined, quality: number): void {
   if (term !== undefined && quality > (meanings.get(term) ?? 0)) meanings.set(term, quality);
 }
 
-/** The words of a list of names, in MiniSearch's radix tree for look-up by prefix and by edit distance. */
+/** The words of a list of names, sorted for look-up by prefix and by slips. */
 export class Vocabulary {
-  private readonly termBySpelling = new SearchableMap<string>();
+  private readonly termBySpelling = new Map<string, string>();
+  private readonly spellings: string[];
   private readonly terms = new Set<string>();
 
   constructor(termBySpelling: ReadonlyMap<string, string>) {
@@ -43,6 +50,7 @@ export class Vocabulary {
     for (const [term, group] of SPELLINGS_BY_TERM) {
       if (this.terms.has(term)) for (const spelling of group) this.termBySpelling.set(spelling, term);
     }
+    this.spellings = [...this.termBySpelling.keys()].sort();
   }
 
   has(term: string): boolean {
@@ -54,9 +62,11 @@ export class Vocabulary {
     const isWord = this.has(term);
     const meanings: Meanings = new Map(isWord ? [[term, 1]] : []);
     const isFinished = isWord && spelling.length >= SHORTEST_PART;
-    for (const longer of this.termBySpelling.atPrefix(spelling).values()) {
-      keepBest(meanings, longer, isFinished ? LONGER_WORD_QUALITY : PREFIX_QUALITY);
-    }
+    this.add(
+      meanings,
+      startingWith(this.spellings, spelling),
+      isFinished ? LONGER_WORD_QUALITY : PREFIX_QUALITY,
+    );
     return meanings;
   }
 
@@ -66,23 +76,28 @@ export class Vocabulary {
     for (const swapped of neighbourSwaps(spelling)) {
       if (this.has(termOf(swapped))) keepBest(meanings, termOf(swapped), SWAP_QUALITY);
       if (swapped.length < SHORTEST_SWAPPED_PREFIX) continue;
-      for (const longer of this.termBySpelling.atPrefix(swapped).values()) {
-        keepBest(meanings, longer, DOUBTFUL_TYPO_QUALITY);
-      }
+      this.add(meanings, startingWith(this.spellings, swapped), DOUBTFUL_TYPO_QUALITY);
     }
+    const alike = startingWith(this.spellings, spelling.charAt(0));
     for (const typed of new Set([spelling, termOf(spelling)])) {
-      for (const [near, [term]] of this.termBySpelling.fuzzyGet(typed, 1)) {
-        keepBest(meanings, term, near[0] === typed[0] ? TYPO_QUALITY : DOUBTFUL_TYPO_QUALITY);
-      }
+      this.add(
+        meanings,
+        alike.filter((word) => isWithinSlips(typed, word, 1)),
+        TYPO_QUALITY,
+      );
+      this.add(meanings, withOtherFirstLetter(typed), DOUBTFUL_TYPO_QUALITY);
     }
   }
 
   /** Adds long words that are two slips away, such as "broccoli" for "brocolli". */
   addDoubleTypos(meanings: Meanings, spelling: string): void {
     if (spelling.length < SHORTEST_DOUBLE_TYPO || spelling.length > LONGEST_WORD) return;
-    for (const [near, [term]] of this.termBySpelling.fuzzyGet(spelling, 2)) {
-      if (near.startsWith(spelling.slice(0, 2))) keepBest(meanings, term, DOUBTFUL_TYPO_QUALITY);
-    }
+    const alike = startingWith(this.spellings, spelling.slice(0, 2));
+    this.add(
+      meanings,
+      alike.filter((word) => isWithinSlips(spelling, word, 2)),
+      DOUBTFUL_TYPO_QUALITY,
+    );
   }
 
   /** Two words typed as one ("icecream"), of which the second may be unfinished. */
@@ -93,8 +108,12 @@ export class Vocabulary {
       const [first, second] = [spelling.slice(0, at), spelling.slice(at)];
       if (!this.has(termOf(first))) continue;
       if (this.has(termOf(second))) return [first, second];
-      if (this.termBySpelling.atPrefix(second).size > 0) unfinished ??= [first, second];
+      if (startingWith(this.spellings, second).length > 0) unfinished ??= [first, second];
     }
     return unfinished;
+  }
+
+  private add(meanings: Meanings, spellings: readonly string[], quality: number): void {
+    for (const spelling of spellings) keepBest(meanings, this.termBySpelling.get(spelling), quality);
   }
 }

@@ -1,4 +1,4 @@
-function wordSet(words: string): ReadonlySet<string> {
+export function wordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
@@ -52,10 +52,13 @@ export const DESCRIBING_WORDS = wordSet(`
 
 /** Other ways to write a word. The first of each group stands for the rest, in names and queries alike. */
 export const SPELLINGS: readonly (readonly string[])[] = `
-  large big lg xl huge grande venti, small little sm tiny, medium med, serving portion helping,
-  bag packet pack, can tin, canned tinned, tablespoon tbsp tbs, teaspoon tsp, spoon spoonful,
-  g gr gram gramme, kg kilo, l litre liter ltr, oz ounce, piece pc, roast roasted, flavour flavor,
-  sandwich sarnie butty sanga sammich, vegetable veg veggie vege, chocolate choc choccy, barbecue bbq barbeque,
+  large big lg xl huge massive giant jumbo grande venti grosse grosser grossen,
+  small little wee sm tiny kleine kleiner kleinen, slice scheibe scheiben, cup tasse tassen, bottle flasche flaschen,
+  glass glas, plate teller, pot becher, medium med, serving portion helping,
+  bag packet pack pkt, can tin dose, canned tinned, tablespoon tbsp tbs, teaspoon tsp, spoon spoonful,
+  g gr gm gram gramm gramme, kg kilo kilogram, l litre liter ltr, ml mls millilitre milliliter mil, oz ounce, lb lbs, kcal cal calorie,
+  piece pc stuck, roast roasted, flavour flavor,
+  sandwich sarnie sambo butty sanga sammich, vegetable veg veggie vege, chocolate choc choccy, barbecue bbq barbeque,
   yoghurt yogurt joghurt yogourt yog, doughnut donut, omelette omelet, chilli chili chile, lasagne lasagna,
   pitta pita, hummus houmous humous hommus, whisky whiskey, mayonnaise mayo, fillet filet, savoury savory,
   wholemeal wholewheat wholegrain, skimmed skim nonfat, decaf decaffeinated decaff, prawn shrimp,
@@ -63,7 +66,7 @@ export const SPELLINGS: readonly (readonly string[])[] = `
   kebab kebap kabob, bolognese bolognaise bol bolo, spaghetti spag, macaroni mac, mashed mash,
   potato spud tattie, muesli musli, mince minced, bread loaf loaves, half halves, caesar ceaser, leaf leaves, light lite, chapati chapatti,
   poppadom papadum poppadum papad, dal dahl dhal daal, naan nan, avocado avo, burger hamburger,
-  soya soy, tomato tom, roll brotchen semmel, cheese kase, ham schinken, chicken hahnchen huhn, rice reis, biscuit biccy bikkie
+  soya soy, tomato tom, roll brotchen semmel, cheese kase, ham schinken, chicken chkn hahnchen huhn, sharing share, rice reis, biscuit biccy bikkie
 `
   .split(',')
   .map((group) => group.trim().split(/\s+/));

@@ -14,6 +14,8 @@ const USUAL_TERMS = new Map(
   SPELLINGS.flatMap(([usual = '', ...rest]) => rest.map((word) => [singular(word), singular(usual)])),
 );
 
+const NEGATIONS = ['free', 'no ', 'no-', 'without', 'ohne'];
+
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ł: 'l', ø: 'o', ı: 'i' };
 
 const MINOR_TERMS = new Set(
@@ -24,15 +26,18 @@ const MINOR_TERMS = new Set(
 
 /** Lower case, without accents and apostrophes. */
 export function folded(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’`ßłøı]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
+  const lower = text.toLowerCase();
+  if (/^[a-z \d,-]*$/.test(lower)) return lower;
+  return lower.normalize('NFD').replace(/[\u0300-\u036f'’`ßłøı]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
 }
 
 /** "No sugar", "without sugar" and "sugar-free" become the one word `_sugar`, which never finds sugar. */
 export function wordsIn(text: string): string[] {
-  const negated = folded(text)
+  const plain = folded(text);
+  // Patterns are slow without a JIT, and most names are only letters.
+  const mayNegate = NEGATIONS.some((word) => plain.includes(word));
+  if (!mayNegate && /^[a-z ]*$/.test(plain)) return plain.split(' ').filter(Boolean);
+  const negated = plain
     .replace(/\b([a-z]{3,})[ -]?free\b(?![ -]range)/g, '_$1')
     .replace(/\b(?:no|without|ohne)[ -]+(?:added )?(?=[a-z])/g, '_');
   return negated.match(/\d+|_?[a-z\u0370-\u1fff\u3040-\ud7ff]+/g) ?? [];
@@ -40,8 +45,11 @@ export function wordsIn(text: string): string[] {
 
 /** Singular and plural give the same result, which need not be a word: "cookies" and "cookie" give "cooky". */
 function singular(word: string): string {
-  if (word.length > 4 && /ies?$/.test(word)) return word.replace(/ies?$/, 'y');
-  if (word.length < 4 || !word.endsWith('s') || /(ss|us)$/.test(word)) return word;
+  const ending = word.slice(-2);
+  if (ending === 'ie' && word.length > 4) return `${word.slice(0, -2)}y`;
+  if (word.length < 4 || ending[1] !== 's' || ending === 'ss' || ending === 'us') return word;
+  if (ending !== 'es') return word.slice(0, -1);
+  if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`;
   return word.slice(0, /(o|ch|sh|ss|x)es$/.test(word) ? -2 : -1);
 }
 
