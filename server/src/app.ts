@@ -1,15 +1,16 @@
-import { HOUR_MS } from '@driver-health/core/time/instants';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import { addEntryRoutes } from './accounts/entryRoutes';
 import { addResetRoutes } from './accounts/resetRoutes';
 import { addAccountRoutes } from './accounts/routes';
 import { addContentRoutes, addMarkRoutes } from './content/routes';
 import { loadStarterContent } from './content/starter';
-import { deleteExpired } from './db/housekeeping';
 import { openDatabase } from './db/open';
+import { createDiaryCap } from './diary/cap';
 import { addDiaryRoutes } from './diary/routes';
 import { addEventRoutes } from './events/routes';
 import { addFoodRoutes } from './foods/routes';
+import { addHealthRoute } from './health';
+import { startHousekeeping } from './housekeeping';
 import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
 import { notFound } from './http/apiError';
@@ -28,13 +29,10 @@ const REQUEST_TIMEOUT_MS = 30_000;
 async function attachDatabase(app: FastifyInstance, settings: Settings): Promise<void> {
   const database = await openDatabase(settings);
   app.decorate('database', database);
-  const housekeeping = setInterval(() => {
-    deleteExpired(database.db).catch((error: unknown) =>
-      app.log.error({ err: error }, 'housekeeping failed'),
-    );
-  }, HOUR_MS).unref();
+  app.decorate('diaryCap', createDiaryCap(database.db, app.log));
+  const stopHousekeeping = startHousekeeping(database, app.log);
   app.addHook('onClose', async () => {
-    clearInterval(housekeeping);
+    await stopHousekeeping();
     await database.close();
   });
   await loadStarterContent(database.db);
@@ -44,11 +42,8 @@ async function addRoutes(app: Api, settings: Settings): Promise<void> {
   const apiSegments = new Set<string>();
   app.addHook('onRoute', ({ url }) => void apiSegments.add(firstSegment(url)));
 
-  const health = {
-    summary: 'Check that the server is up',
-    response: { 200: z.object({ status: z.string() }) },
-  };
-  app.get('/health', { config: { access: 'open' }, schema: health }, async () => ({ status: 'ok' }));
+  addHealthRoute(app);
+  addEntryRoutes(app, settings);
   addAccountRoutes(app);
   addResetRoutes(app, settings);
   addProfileRoutes(app);

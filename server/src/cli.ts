@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../../package.json';
+import type { JoinCodeOptions } from './commands/joinCode';
 import { reportFailure } from './commands/reportFailure';
 import type { Settings } from './settings';
 
@@ -38,8 +39,18 @@ program
   });
 
 program
+  .command('join-code')
+  .description('print the code that drivers need to register')
+  .option('--new', 'replace the code; existing accounts stay')
+  .option('--url <address>', 'also print the join link; drivers reach the server at this address')
+  .option('--page <file>', 'write a printable HTML page with the link as a QR code; needs --url')
+  .action(async (options: JoinCodeOptions) =>
+    (await import('./commands/joinCode')).runJoinCode(await settings(), options),
+  );
+
+program
   .command('add-editor <email>')
-  .description('create an editor and print a code for its password, or promote an account that has no diary')
+  .description('print a code whose holder becomes an editor under this address')
   .action(async (email: string) =>
     (await import('./commands/accounts')).runAddEditor(await settings(), email),
   );
@@ -59,6 +70,13 @@ program
   );
 
 program
+  .command('delete-account <email>')
+  .description("delete a leaver's account and diary for good")
+  .action(async (email: string) =>
+    (await import('./commands/accounts')).runDeleteAccount(await settings(), email),
+  );
+
+program
   .command('backup <file>')
   .description('copy the SQLite database to a new file; the server may keep running')
   .action(async (file: string) => (await import('./commands/backup')).runBackup(await settings(), file));
@@ -66,6 +84,11 @@ program
 program
   .command('restore <file>')
   .description('replace the SQLite database with a backup; stop the server first')
-  .action(async (file: string) => (await import('./commands/backup')).runRestore(await settings(), file));
+  .action(async (file: string) => (await import('./commands/restore')).runRestore(await settings(), file));
+
+program
+  .command('move-database')
+  .description('copy the SQLite database into the empty PostgreSQL at DATABASE_URL; stop the server first')
+  .action(async () => (await import('./commands/moveDatabase')).runMoveDatabase(await settings()));
 
 await program.parseAsync().catch(reportFailure);

@@ -1,10 +1,11 @@
+import { Socket } from 'node:net';
 import { STARTER_CONTENT } from '@driver-health/core/content/starter';
 import { expect, test, vi } from 'vitest';
 import { enter, inParallel, newEmail, PASSWORD, tally } from '../test/support/client';
 import { commandForFile, lastLine } from '../test/support/command';
 import { postgresDatabase, runSql } from '../test/support/database';
 import { openEvents } from '../test/support/events';
-import { databaseForTest } from '../test/support/hooks';
+import { databaseForTest, serverForTest } from '../test/support/hooks';
 import { bodyFor } from '../test/support/records';
 
 const PATIENCE_MS = 20_000;
@@ -29,7 +30,7 @@ async function twoServers() {
 
 test('migrations and starter content run once', async () => {
   const { editor, query } = await twoServers();
-  expect(await query('select version from migrations')).toEqual([{ version: 1 }]);
+  expect(await query('select version from migrations')).toEqual([{ version: 1 }, { version: 2 }]);
   expect((await editor.get('/content')).body).toHaveLength(STARTER_CONTENT.length);
 });
 
@@ -70,6 +71,15 @@ test('after the database drops every connection, streams are sent to reconnect a
   await vi.waitUntil(() => after.newsletters().length > 0, PATIENCE_MS);
   expect(after.newsletters()).toMatchObject([{ id }]);
   expect(await two.stop()).toMatchObject({ code: 0, stderr: '' });
+});
+
+test('connections keep themselves alive well before a firewall drops them', async () => {
+  const keepAlive = vi.spyOn(Socket.prototype, 'setKeepAlive');
+  await serverForTest({}, await databaseForTest(postgresDatabase));
+  // One of the pool, and the one that listens.
+  expect(keepAlive.mock.calls.length).toBeGreaterThanOrEqual(2);
+  for (const call of keepAlive.mock.calls) expect(call).toEqual([true, 30_000]);
+  keepAlive.mockRestore();
 });
 
 test('a database that does not exist gets one clear line', async () => {

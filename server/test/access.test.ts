@@ -21,6 +21,7 @@ const EXPECTED: Record<string, number[]> = {
   'POST /auth/reset': [202, 202, 202, 202],
   'POST /auth/reset/confirm': [400, 400, 400, 400],
   'POST /auth/logout': [401, 204, 204, 204],
+  'PUT /account': [401, 403, 403, 403],
   'DELETE /account': [401, 403, 403, 403],
   'GET /profile': [401, 200, 200, 200],
   'PUT /profile': [401, 200, 200, 200],

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
@@ -7,9 +8,19 @@ import { commandForFile, lastLine } from './support/command';
 import { sqliteDatabase } from './support/database';
 import { openEvents } from './support/events';
 import { databaseForTest, serverForTest } from './support/hooks';
-import { bodyFor } from './support/records';
+import { bodyFor, fillDiary } from './support/records';
 
-const COMMANDS = ['serve', 'add-editor', 'remove-editor', 'reset-code', 'backup', 'restore'];
+const COMMANDS = [
+  'serve',
+  'join-code',
+  'add-editor',
+  'remove-editor',
+  'reset-code',
+  'delete-account',
+  'backup',
+  'restore',
+  'move-database',
+];
 const command = await commandForFile();
 const oneLine = (start: string) => ({
   code: 1,
@@ -94,14 +105,28 @@ describe('account commands, beside a running server', () => {
     expect(await run('remove-editor', email)).toEqual(oneLine(`${email} is not an editor`));
   });
 
-  test('add-editor promotes an account only while it has no diary', async () => {
-    const { server, run } = await running();
+  test('add-editor takes over an account only while it has no diary, and leaves an editor alone', async () => {
+    const { server, run, setPassword } = await running();
     const driver = await server.register();
     const { body: weighing } = await driver.post('/weights', bodyFor('weights'));
     expect(await run('add-editor', driver.email)).toEqual(oneLine(`${driver.email} keeps a diary`));
     await driver.delete(`/weights/${weighing.id}`);
-    expect((await run('add-editor', driver.email)).stdout).toContain('keeps its password');
-    expect((await driver.get('/profile')).body.role).toBe('editor');
+    expect((await setPassword(driver.email, (await run('add-editor', driver.email)).stdout)).status).toBe(
+      204,
+    );
+    const editor = await server.signIn(driver.email);
+    expect((await run('add-editor', driver.email)).stdout).toContain('is an editor already');
+    expect((await editor.get('/profile')).body.role).toBe('editor');
+  });
+
+  test("delete-account removes a leaver, and tells the leaver's phone so", async () => {
+    const { server, run } = await running();
+    const leaver = await server.register();
+    await fillDiary(leaver);
+    expect(await run('delete-account', leaver.email.toUpperCase())).toMatchObject({ code: 0, stderr: '' });
+    expect((await leaver.get('/content')).body.error.code).toBe('account_deleted');
+    expect(await server.db.selectFrom('diary').select('id').execute()).toEqual([]);
+    expect(await run('delete-account', leaver.email)).toEqual(oneLine('There is no account'));
   });
 
   test('reset-code prints the code alone on its last line', async () => {
@@ -114,6 +139,27 @@ describe('account commands, beside a running server', () => {
     expect(await run('add-editor', 'not an address')).toEqual(oneLine('Enter an e-mail address'));
   });
 });
+
+test('whichever command creates the database says so', async () => {
+  const printedBy = async (env: Record<string, string>, args: string[]) =>
+    (await (args[0] === 'serve' ? (await command.serve(env)).stop() : command.run(env, ...args))).stdout;
+  for (const args of [['add-editor', 'editor@example.org'], ['join-code'], ['serve']]) {
+    const { env } = await databaseForTest();
+    expect(await printedBy(env, args)).toContain('Created a new, empty database');
+    expect(await printedBy(env, args)).not.toContain('Created');
+  }
+});
+
+test.each(['reset-code', 'remove-editor', 'delete-account'])(
+  '%s refuses a mistyped DATA_DIR',
+  async (name) => {
+    const { env } = await databaseForTest(sqliteDatabase);
+    expect(await command.run(env, name, 'driver@example.org')).toEqual(
+      oneLine('There is no database in DATA_DIR'),
+    );
+    expect(readdirSync(env.DATA_DIR)).toEqual([]);
+  },
+);
 
 test('processes that start together on an empty database all succeed', async () => {
   const { env } = await databaseForTest();

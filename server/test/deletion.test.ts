@@ -1,21 +1,26 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { COLLECTIONS } from '@driver-health/core/collections';
+import { HOUR_MS } from '@driver-health/core/time/instants';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { resetCodeFor } from '../src/accounts/administration';
 import { digest } from '../src/accounts/digest';
 import { countAttempt } from '../src/accounts/throttles';
+import { updateUser } from '../src/accounts/users';
 import { sqlitePath } from '../src/db/sqliteFile';
-import { createScrubber } from '../src/db/sqliteScrubber';
+import { hasDiary } from '../src/diary/queries';
 import { inParallel, PASSWORD, type Account } from './support/client';
 import { sqliteDatabase } from './support/database';
-import { databaseForTest, serverForFile, serverForTest, UNLIMITED } from './support/hooks';
+import { databaseForTest, serverForFile, serverForTest, setClock, UNLIMITED } from './support/hooks';
 import { bodyFor, fillDiary, PROFILE, wholeDiary } from './support/records';
+import { seedMeals } from './support/seed';
 import type { TestServer } from './support/testServer';
 
-const TABLES_WITHOUT_PERSONAL_DATA = ['content', 'migrations', 'milestones'];
+const TABLES_WITHOUT_PERSONAL_DATA = ['content', 'migrations', 'milestones', 'join_codes', 'rebuilds_due'];
+/** They hold hashes of random ids and tokens, and only after the deletion. */
+const TABLES_OF_ENDINGS = ['deleted_accounts', 'ended_sessions'];
 const server = await serverForFile();
 
 async function busyDriver(on: TestServer) {
@@ -26,7 +31,7 @@ async function busyDriver(on: TestServer) {
   const [tip] = (await driver.get('/content?type=tip')).body;
   await driver.put('/content-progress', { contentId: tip.id, readAt: '2025-03-16T12:00:00+01:00' });
   await resetCodeFor(on.db, driver.email);
-  await countAttempt(on.db, driver.email, 'reset');
+  await countAttempt(on.db, { action: 'resetMail', subject: driver.email });
   return driver;
 }
 
@@ -46,13 +51,13 @@ test('deleting an account empties every table of it, and leaves a colleague whol
   const [driver, colleague] = [await busyDriver(server), await busyDriver(server)];
   // A new table fails here until `busyDriver` fills it, or it is declared free of personal data.
   const before = await tablesThatMention(driver);
-  expect(Object.keys(before).filter((name) => !before[name])).toEqual([]);
+  expect(Object.keys(before).filter((name) => !before[name])).toEqual(TABLES_OF_ENDINGS);
   expect(before).toHaveProperty('diary');
 
   expect((await driver.delete('/account', { password: PASSWORD })).status).toBe(204);
   expect(Object.entries(await tablesThatMention(driver)).filter(([, mentioned]) => mentioned)).toEqual([]);
   expect(await tablesThatMention(colleague)).toEqual(before);
-  expect((await driver.get('/profile')).status).toBe(401);
+  expect((await driver.get('/profile')).body.error.code).toBe('account_deleted');
   await expect(server.signIn(driver.email)).rejects.toThrow('401');
   expect(await wholeDiary(await server.register(driver.email))).toEqual(COLLECTIONS.map(() => []));
 });
@@ -82,6 +87,29 @@ test('writes that race the deletion are saved or get 401, and none is left behin
   expect((await tablesThatMention(driver)).diary).toBe(false);
 });
 
+test('a deletion that a crash cut short is finished at the next start', async () => {
+  const { uid } = await server.register();
+  await seedMeals(server.db, uid, 600);
+  await updateUser(server.db, uid, { closed: 1 });
+  await (await serverForTest({}, server.database)).close();
+  for (const table of ['users', 'diary'] as const)
+    expect(await server.db.selectFrom(table).select('uid').where('uid', '=', uid).execute()).toEqual([]);
+});
+
+test('a colleague is served while a long diary is being erased', async () => {
+  const [driver, colleague] = [await server.register(), await server.register()];
+  await seedMeals(server.db, driver.uid, 10_000);
+  const deletion = driver.delete('/account', { password: PASSWORD });
+  await vi.waitUntil(async () => (await driver.get('/profile')).status === 401, {
+    interval: 1,
+    timeout: 20_000,
+  });
+  expect((await colleague.post('/food-logs', bodyFor('food-logs'))).status).toBe(201);
+  expect(await hasDiary(server.db, driver.uid)).toBe(true);
+  expect((await deletion).status).toBe(204);
+  expect(await hasDiary(server.db, driver.uid)).toBe(false);
+});
+
 async function interleavedSqliteDiaries() {
   const database = await databaseForTest(sqliteDatabase);
   const own = await serverForTest(UNLIMITED, database);
@@ -108,16 +136,34 @@ test("no readable trace stays in SQLite's files, the write-ahead log included", 
   expect(tracesOnDisk()).toEqual([]);
 });
 
-test('a large SQLite file is rebuilt later, at shutdown at the latest', async () => {
-  const { own, driver, tracesOnDisk, path } = await interleavedSqliteDiaries();
-  const connection = new Sqlite(path);
-  onTestFinished(() => void connection.close());
-  const scrubber = createScrubber(own.db, connection, 0);
-  connection.prepare('delete from users where uid = ?').run(driver.uid);
-  connection.exec('delete from throttles');
+test('a large SQLite file is rebuilt in a quiet minute, or else after a day or at shutdown', async () => {
+  const moments = [
+    (own: TestServer) => own.app.database.scrubWhenQuiet(),
+    (own: TestServer) => own.close(),
+    async (own: TestServer) => {
+      await seedMeals(own.db, (await own.register()).uid, 100);
+      setClock(Date.now() + 24 * HOUR_MS);
+      await own.app.database.scrubWhenQuiet();
+    },
+  ];
+  for (const moment of moments) {
+    const { own, driver, tracesOnDisk } = await interleavedSqliteDiaries();
+    await seedMeals(own.db, (await own.register()).uid, 5000);
+    await driver.delete('/account', { password: PASSWORD });
+    await own.app.database.scrubWhenQuiet();
+    expect(tracesOnDisk()).not.toEqual([]);
+    await moment(own);
+    expect(tracesOnDisk()).toEqual([]);
+  }
+});
 
-  await scrubber.scrub();
+test('a deletion does not wait for a backup, and its traces go once that is over', async () => {
+  const { own, driver, tracesOnDisk, path } = await interleavedSqliteDiaries();
+  const backup = new Sqlite(path).exec('begin; select count(*) from users');
+  expect((await driver.delete('/account', { password: PASSWORD })).status).toBe(204);
   expect(tracesOnDisk()).not.toEqual([]);
-  await scrubber.finish();
+  backup.close();
+  await own.app.database.scrubWhenQuiet();
+  await own.app.database.scrubWhenQuiet();
   expect(tracesOnDisk()).toEqual([]);
 });

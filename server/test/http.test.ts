@@ -87,11 +87,12 @@ describe('answers', () => {
   });
 
   test('health data is not cached, and the content policy is strict but allows plain http', async () => {
-    const { headers } = await driver.get('/profile');
-    expect(headers).toMatchObject({
+    const { headers } = await server.nobody.get('/a-screen');
+    expect(headers).toMatchObject({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' });
+    expect((await driver.get('/profile')).headers).toMatchObject({
       'cache-control': 'no-store',
       'x-content-type-options': 'nosniff',
-      'referrer-policy': 'no-referrer',
+      'strict-transport-security': headers['strict-transport-security'],
     });
     const policy = String(headers['content-security-policy']).split(';');
     expect(policy).toEqual(

@@ -4,7 +4,7 @@ import { text as readText } from 'node:stream/consumers';
 import { MINUTE_MS } from '@driver-health/core/time/instants';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test, vi } from 'vitest';
-import { resetCodeFor } from '../src/accounts/administration';
+import { addEditor, resetCodeFor } from '../src/accounts/administration';
 import { inParallel, newEmail, tally } from './support/client';
 import { serverForFile, serverForTest, setClock } from './support/hooks';
 
@@ -37,6 +37,13 @@ const ask = (email: string) => server.nobody.post('/auth/reset', { email });
 const confirm = (email: string, code: string, password = NEW_PASSWORD) =>
   server.nobody.post('/auth/reset/confirm', { email, code, password });
 const mailsTo = (email: string) => inbox.filter(({ to }) => to.includes(email));
+
+async function mailedCode(email: string) {
+  const earlier = mailsTo(email).length;
+  await ask(email);
+  const { source } = await vi.waitUntil(() => mailsTo(email)[earlier], 20_000);
+  return /^[A-Z2-9]{8}$/m.exec(source)![0];
+}
 
 test('a mailed code sets the password once, and ends every sign-in', async () => {
   const driver = await server.register();
@@ -93,15 +100,67 @@ test("without SMTP the answer names the administrator, and the administrator's c
   );
 });
 
+test('when the mail server refuses, the answer names the administrator', async () => {
+  const own = await serverForTest({ ...MAIL, SMTP_URL: MAIL.SMTP_URL.replace('depot', 'stranger') });
+  for (const email of [(await own.register()).email, newEmail()])
+    expect((await own.nobody.post('/auth/reset', { email })).body).toEqual({ delivery: 'administrator' });
+  expect(own.log.join('')).toContain('check SMTP_URL');
+});
+
+test('asking for a code cancels none that is in hand, printed or mailed', async () => {
+  for (const codeFor of [mailedCode, (email: string) => resetCodeFor(server.db, email)]) {
+    const { email } = await server.register();
+    const inHand = await codeFor(email);
+    const later = await mailedCode(email);
+    expect([(await confirm(email, inHand)).status, (await confirm(email, later)).status]).toEqual([204, 400]);
+  }
+});
+
+test("whoever registered a new editor's address keeps no way in, not even by mail", async () => {
+  const stranger = await server.register();
+  const { email } = stranger;
+  const strangersCode = await mailedCode(email);
+  const printed = await addEditor(server.db, email);
+  expect((await stranger.get('/profile')).status).toBe(401);
+  await expect(server.signIn(email)).rejects.toThrow('401');
+  expect((await confirm(email, strangersCode)).status).toBe(400);
+
+  // Closing waits for mail that is under way.
+  const beside = await serverForTest(MAIL, server.database);
+  await beside.nobody.post('/auth/reset', { email });
+  await beside.app.close();
+  expect(mailsTo(email)).toHaveLength(1);
+
+  expect((await confirm(email, printed!)).status).toBe(204);
+  expect((await (await server.signIn(email, NEW_PASSWORD)).get('/profile')).body.role).toBe('editor');
+});
+
 test.each([
-  [4, 204],
-  [5, 400],
-])('after %i wrong tries in parallel the right code gets %i', async (tries, status) => {
+  ['one sender', () => '192.0.2.1', { 400: 5, 429: 105 }],
+  ['many senders', (index: number) => `192.0.2.${index}`, { 400: 100, 429: 10 }],
+])("wrong codes from %s are bounded, and leave the owner's code alive", async (_who, addressOf, statuses) => {
   const { email } = await server.register();
   const code = await resetCodeFor(server.db, email);
-  expect(tally(await inParallel(tries, () => confirm(email, 'AAAAAAAA')))).toEqual({ 400: tries });
-  expect((await confirm(email, code)).status).toBe(status);
+  const guess = { email, code: 'AAAAAAAA', password: NEW_PASSWORD };
+  const guesses = await inParallel(110, (index) =>
+    server.from(addressOf(index)).post('/auth/reset/confirm', guess),
+  );
+  expect(tally(guesses)).toEqual(statuses);
+  expect((await confirm(email, code)).status).toBe(204);
 });
+
+test.each([
+  [4, 204],
+  [5, 429],
+])(
+  'after %i wrong tries of its own in parallel, a sender with the right code gets %i',
+  async (tries, status) => {
+    const { email } = await server.register();
+    const code = await resetCodeFor(server.db, email);
+    expect(tally(await inParallel(tries, () => confirm(email, 'AAAAAAAA')))).toEqual({ 400: tries });
+    expect((await confirm(email, code)).status).toBe(status);
+  },
+);
 
 test('a code used in parallel works once', async () => {
   const { email } = await server.register();

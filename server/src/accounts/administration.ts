@@ -1,35 +1,46 @@
-import { email as emailSchema } from '@driver-health/core/schemas/accounts';
+import { BLANK_PROFILE } from '@driver-health/core/rules/profile';
+import { knownEmail, newEmail } from '@driver-health/core/schemas/accounts';
 import type { Db, UserRow } from '../db/tables';
 import { hasDiary } from '../diary/queries';
 import { OperatorError } from '../operatorError';
-import { issueResetCode } from './resetCodes';
+import { cancelResetCodes, issueResetCode } from './resetCodes';
+import { endAllSessions } from './sessions';
+import { clearThrottles } from './throttles';
 import { createUser, findUserByEmail, updateUser, withUserLocked } from './users';
 
-function readEmail(typed: string): string {
-  const { data, error } = emailSchema.safeParse(typed);
+function readEmail(typed: string, schema = knownEmail): string {
+  const { data, error } = schema.safeParse(typed);
   if (error) throw new OperatorError(error.issues[0]!.message);
   return data;
 }
 
-async function accountOf(db: Db, typedEmail: string): Promise<UserRow> {
+export async function accountOf(db: Db, typedEmail: string): Promise<UserRow> {
   const email = readEmail(typedEmail);
   const user = await findUserByEmail(db, email);
   if (!user) throw new OperatorError(`There is no account for ${email}.`);
   return user;
 }
 
-/** Creates an editor, or promotes an account that has no diary. Gives a reset code if it has no password yet. */
+/**
+ * Gives the code that sets the editor's password, or null for someone who is an editor already. Anyone can
+ * have registered the address, so an existing account keeps no password, sign-in or code of its own.
+ */
 export async function addEditor(db: Db, typedEmail: string): Promise<string | null> {
-  const created = await createUser(db, { email: readEmail(typedEmail), password_hash: null, role: 'editor' });
-  const { uid } = created ?? (await accountOf(db, typedEmail));
-  return withUserLocked(db, uid, async (transaction, { email, password_hash }) => {
+  if (!(await findUserByEmail(db, readEmail(typedEmail))))
+    await createUser(db, { email: readEmail(typedEmail, newEmail), password_hash: null, role: 'editor' });
+  const { uid } = await accountOf(db, typedEmail);
+  return withUserLocked(db, uid, async (transaction, { email, role, password_hash }) => {
+    if (role === 'editor' && password_hash !== null) return null;
     if (await hasDiary(transaction, uid)) {
       throw new OperatorError(
         `${email} keeps a diary, and an editor has none. Use another address for editing.`,
       );
     }
-    await updateUser(transaction, uid, { role: 'editor' });
-    return password_hash === null ? issueResetCode(transaction, uid) : null;
+    const profile = JSON.stringify(BLANK_PROFILE);
+    await updateUser(transaction, uid, { role: 'editor', password_hash: null, profile });
+    await endAllSessions(transaction, uid);
+    await cancelResetCodes(transaction, uid);
+    return resetCodeFor(transaction, email);
   });
 }
 
@@ -40,6 +51,10 @@ export async function removeEditor(db: Db, typedEmail: string): Promise<void> {
   await updateUser(db, uid, { role: 'driver' });
 }
 
+/** It replaces the administrator's earlier code, and lifts any pause after wrong ones. */
 export async function resetCodeFor(db: Db, typedEmail: string): Promise<string> {
-  return issueResetCode(db, (await accountOf(db, typedEmail)).uid);
+  const { uid, email } = await accountOf(db, typedEmail);
+  await clearThrottles(db, email, 'resetCode');
+  await cancelResetCodes(db, uid, 'administrator');
+  return issueResetCode(db, uid, 'administrator');
 }

@@ -4,7 +4,8 @@ import type { Settings } from '../settings';
 import { CODE_LIFE_MINUTES, issueResetCode } from './resetCodes';
 import { findUserByEmail } from './users';
 
-const SMTP_TIMEOUT_MS = 15_000;
+/** Below the app's 15 seconds, so that a driver hears of a silent mail server. */
+const SMTP_TIMEOUT_MS = 10_000;
 
 function mailText(code: string): string {
   return [
@@ -15,11 +16,17 @@ function mailText(code: string): string {
   ].join('\n\n');
 }
 
-/** Mails a code in the background, so that the time an answer takes does not tell who has an account. */
+export interface ResetMailer {
+  /** Whether the mail server lets this server in. The answer does not depend on any address. */
+  isWorking(): Promise<boolean>;
+  /** Works in the background, so that the time an answer takes does not tell who has an account. */
+  mailCode(email: string): void;
+}
+
 export function createResetMailer(
   app: FastifyInstance,
   { smtpUrl, from }: NonNullable<Settings['mail']>,
-): (email: string) => void {
+): ResetMailer {
   const transport = createTransport({
     url: smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -31,8 +38,9 @@ export function createResetMailer(
 
   async function mailCode(email: string): Promise<void> {
     const user = await findUserByEmail(app.database.db, email);
-    if (!user) return;
-    const text = mailText(await issueResetCode(app.database.db, user.uid));
+    // A new editor's account opens only with the code that `add-editor` printed.
+    if (!user?.password_hash) return;
+    const text = mailText(await issueResetCode(app.database.db, user.uid, 'email'));
     await transport.sendMail({
       from,
       to: { name: '', address: email },
@@ -41,12 +49,18 @@ export function createResetMailer(
     });
   }
 
-  return (email) => {
-    const mailing: Promise<unknown> = mailCode(email)
-      .catch((error: unknown) =>
-        app.log.error({ err: error }, 'a reset mail could not be sent; check SMTP_URL'),
-      )
-      .finally(() => underWay.delete(mailing));
-    underWay.add(mailing);
+  function report(error: unknown): false {
+    app.log.error({ err: error }, 'a reset mail could not be sent; check SMTP_URL');
+    return false;
+  }
+
+  return {
+    isWorking: () => transport.verify().catch(report),
+    mailCode(email) {
+      const mailing: Promise<unknown> = mailCode(email)
+        .catch(report)
+        .finally(() => underWay.delete(mailing));
+      underWay.add(mailing);
+    },
   };
 }

@@ -10,13 +10,14 @@ import type { Settings } from '../settings';
 import { hashPassword } from './passwords';
 import { redeemResetCode } from './resetCodes';
 import { createResetMailer } from './resetMail';
+import { senderOf, senderTag } from './senders';
 import { endAllSessions } from './sessions';
-import { clearThrottles, countAttempt } from './throttles';
+import { checkGuess, clearThrottles, countAttempt } from './throttles';
 import { findUserByEmail, updateUser, withUserLocked } from './users';
 
 export function addResetRoutes(app: Api, { mail }: Settings): void {
   const { db, broadcast } = app.database;
-  const mailCode = mail && createResetMailer(app, mail);
+  const mailer = mail && createResetMailer(app, mail);
 
   app.post(
     '/auth/reset',
@@ -29,9 +30,9 @@ export function addResetRoutes(app: Api, { mail }: Settings): void {
       },
     },
     async ({ body: { email } }, reply) => {
-      if (!mailCode) return reply.code(202).send({ delivery: 'administrator' });
-      await countAttempt(db, email, 'reset');
-      mailCode(email);
+      if (mailer) await countAttempt(db, { action: 'resetMail', subject: email });
+      if (!mailer || !(await mailer.isWorking())) return reply.code(202).send({ delivery: 'administrator' });
+      mailer.mailCode(email);
       return reply.code(202).send({ delivery: 'email' });
     },
   );
@@ -46,19 +47,22 @@ export function addResetRoutes(app: Api, { mail }: Settings): void {
         response: { 204: noContent },
       },
     },
-    async ({ body: { email, code, password } }, reply) => {
-      const passwordHash = await hashPassword(password);
+    async (request, reply) => {
+      const { email, code, password } = request.body;
       const user = await findUserByEmail(db, email);
-      const redeemed =
-        user &&
-        (await withUserLocked(db, user.uid, async (transaction) => {
+      const attempt = { action: 'resetCode', subject: email, sender: senderOf(request, user) } as const;
+      const redeemed = await checkGuess(db, attempt, async () => {
+        const password_hash = await hashPassword(password);
+        if (!user) return false;
+        return withUserLocked(db, user.uid, async (transaction) => {
           if (!(await redeemResetCode(transaction, user.uid, code))) return false;
-          await updateUser(transaction, user.uid, { password_hash: passwordHash });
+          await updateUser(transaction, user.uid, { password_hash, last_sender: senderTag(request, user) });
           await endAllSessions(transaction, user.uid);
-          await clearThrottles(transaction, email, ['password']);
+          await clearThrottles(transaction, email, 'password');
           return true;
-        }));
-      if (!redeemed) {
+        });
+      });
+      if (!user || !redeemed) {
         const message = 'That code is wrong or no longer valid. Check it, or ask for a new one.';
         throw new ApiError(400, { code: 'wrong_code', message, field: 'code' });
       }

@@ -1,80 +1,56 @@
 import {
+  accountChangeSchema,
   accountDeletionSchema,
-  registrationSchema,
-  sessionSchema,
-  signInSchema,
+  type AccountChange,
 } from '@driver-health/core/schemas/accounts';
+import { profileSchema } from '@driver-health/core/schemas/profile';
+import { isDuplicate } from '../db/errors';
+import type { Db, UserRow } from '../db/tables';
 import { announce } from '../events/announcements';
 import { noContent, type Api } from '../http/api';
-import { ApiError } from '../http/apiError';
 import { profileOf } from '../profile/profiles';
-import { createPasswordCheck } from './passwordCheck';
-import { hashPassword } from './passwords';
-import { endSession, startSession } from './sessions';
-import { clearThrottles } from './throttles';
-import { createUser, deleteUser, getUser, withUserLocked } from './users';
+import { deleteAccount } from './deletion';
+import { hashPassword, passwordMatches } from './passwords';
+import { emailTaken, wrongPassword } from './refusals';
+import { cancelResetCodes } from './resetCodes';
+import { endOtherSessions, endSession, type Session } from './sessions';
+import { checkGuess, clearThrottles } from './throttles';
+import { getUser, updateUser, withUserLocked } from './users';
 
-function emailTaken(): ApiError {
-  const message = 'There is already an account with this e-mail address. Sign in instead.';
-  return new ApiError(409, { code: 'email_taken', message, field: 'email' });
+/** Each sign-in has its own count of wrong passwords, which nobody else can run up. */
+async function confirmOwner(db: Db, { uid, tokenHash }: Session, password: string): Promise<UserRow> {
+  const user = await getUser(db, uid);
+  const attempt = {
+    action: 'password',
+    subject: user.email,
+    sender: { id: tokenHash, isTrusted: true },
+  } as const;
+  if (!(await checkGuess(db, attempt, () => passwordMatches(user.password_hash, password))))
+    throw wrongPassword();
+  return user;
 }
 
-function wrongCredentials(): ApiError {
-  return new ApiError(401, {
-    code: 'wrong_credentials',
-    message: 'The e-mail address or the password is wrong.',
+async function changeAccount(
+  db: Db,
+  session: Session,
+  { password, newPassword, email }: AccountChange,
+): Promise<void> {
+  const confirmed = await confirmOwner(db, session, password);
+  const password_hash = newPassword && (await hashPassword(newPassword));
+  await withUserLocked(db, session.uid, async (transaction, user) => {
+    if (user.password_hash !== confirmed.password_hash) throw wrongPassword();
+    await updateUser(transaction, user.uid, { email, password_hash }).catch((error: unknown) => {
+      throw isDuplicate(error) ? emailTaken('Choose another.') : error;
+    });
+    // A code may lie in a mailbox that is no longer the owner's.
+    await cancelResetCodes(transaction, user.uid);
+    await clearThrottles(transaction, user.email, 'password');
+    if (newPassword) await endOtherSessions(transaction, session);
   });
 }
 
 export function addAccountRoutes(app: Api): void {
-  const { db, broadcast, scrub } = app.database;
-  const checkPassword = createPasswordCheck(db);
-
-  app.post(
-    '/auth/register',
-    {
-      config: { access: 'entry' },
-      schema: {
-        summary: 'Create a driver account',
-        body: registrationSchema,
-        response: { 201: sessionSchema },
-      },
-    },
-    async ({ body: { email, password } }, reply) => {
-      const passwordHash = await hashPassword(password);
-      const session = await db.transaction().execute(async (transaction) => {
-        const user = await createUser(transaction, { email, password_hash: passwordHash, role: 'driver' });
-        if (!user) throw emailTaken();
-        // Someone who tried to sign in before having an account starts with a clean slate.
-        await clearThrottles(transaction, email, ['password']);
-        return {
-          token: await startSession(transaction, user.uid),
-          profile: await profileOf(transaction, user),
-        };
-      });
-      return reply.code(201).send(session);
-    },
-  );
-
-  app.post(
-    '/auth/login',
-    {
-      config: { access: 'entry' },
-      schema: { summary: 'Sign in', body: signInSchema, response: { 200: sessionSchema } },
-    },
-    async ({ body: { email, password } }) => {
-      const checked = await checkPassword(email, password);
-      if (!checked) throw wrongCredentials();
-      return withUserLocked(db, checked.uid, async (transaction, user) => {
-        // A reset during the check has ended all sign-ins, and that includes this one.
-        if (user.password_hash !== checked.password_hash) throw wrongCredentials();
-        return {
-          token: await startSession(transaction, user.uid),
-          profile: await profileOf(transaction, user),
-        };
-      });
-    },
-  );
+  const { db, broadcast } = app.database;
 
   app.post(
     '/auth/logout',
@@ -83,6 +59,23 @@ export function addAccountRoutes(app: Api): void {
       await endSession(db, tokenHash);
       await announce(broadcast, { kind: 'signedOut', uid, tokenHash });
       return reply.code(204).send(undefined);
+    },
+  );
+
+  app.put(
+    '/account',
+    {
+      schema: {
+        summary: 'Change the password or the e-mail address',
+        body: accountChangeSchema,
+        response: { 200: profileSchema },
+      },
+    },
+    async ({ session, body }) => {
+      await changeAccount(db, session, body);
+      // This device's event stream ends with the others, and simply reconnects.
+      if (body.newPassword) await announce(broadcast, { kind: 'signedOut', uid: session.uid });
+      return profileOf(db, await getUser(db, session.uid));
     },
   );
 
@@ -96,17 +89,8 @@ export function addAccountRoutes(app: Api): void {
       },
     },
     async ({ session, body }, reply) => {
-      const user = await getUser(db, session.uid);
-      if (!(await checkPassword(user.email, body.password))) {
-        throw new ApiError(403, {
-          code: 'wrong_password',
-          message: 'The password is wrong.',
-          field: 'password',
-        });
-      }
-      await deleteUser(db, user);
-      await scrub();
-      await announce(broadcast, { kind: 'signedOut', uid: user.uid });
+      await confirmOwner(db, session, body.password);
+      await deleteAccount(app.database, session.uid);
       return reply.code(204).send(undefined);
     },
   );

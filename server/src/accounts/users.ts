@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { BLANK_PROFILE } from '@driver-health/core/rules/profile';
 import type { Db, UserRow } from '../db/tables';
 import { notSignedIn } from '../http/apiError';
-import { clearThrottles } from './throttles';
+
+/** The user was there when the request began. */
+const deletedMeanwhile = (): Error => notSignedIn('account_deleted');
 
 /** Gives nothing if the e-mail address is taken. */
 export function createUser(
@@ -11,7 +13,14 @@ export function createUser(
 ): Promise<UserRow | undefined> {
   return db
     .insertInto('users')
-    .values({ ...account, uid: randomUUID(), profile: JSON.stringify(BLANK_PROFILE), created_at: Date.now() })
+    .values({
+      ...account,
+      uid: randomUUID(),
+      profile: JSON.stringify(BLANK_PROFILE),
+      created_at: Date.now(),
+      access_changed_at: 0,
+      closed: 0,
+    })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
@@ -22,15 +31,27 @@ export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefi
 }
 
 export function getUser(db: Db, uid: string): Promise<UserRow> {
-  return db.selectFrom('users').selectAll().where('uid', '=', uid).executeTakeFirstOrThrow(notSignedIn);
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('uid', '=', uid)
+    .where('closed', '=', 0)
+    .executeTakeFirstOrThrow(deletedMeanwhile);
 }
 
 export async function updateUser(
   db: Db,
   uid: string,
-  change: Partial<Pick<UserRow, 'password_hash' | 'role' | 'profile'>>,
+  change: Partial<Omit<UserRow, 'uid' | 'created_at'>>,
 ): Promise<void> {
-  await db.updateTable('users').set(change).where('uid', '=', uid).execute();
+  const changesAccess = [change.email, change.password_hash, change.role].some(
+    (value) => value !== undefined,
+  );
+  await db
+    .updateTable('users')
+    .set(changesAccess ? { ...change, access_changed_at: Date.now() } : change)
+    .where('uid', '=', uid)
+    .execute();
 }
 
 /** Runs a check and its write as one step. An update is the row lock that both databases have. */
@@ -44,16 +65,9 @@ export function withUserLocked<T>(
       .updateTable('users')
       .set((row) => ({ role: row.ref('role') }))
       .where('uid', '=', uid)
+      .where('closed', '=', 0)
       .returningAll()
-      .executeTakeFirstOrThrow(notSignedIn);
+      .executeTakeFirstOrThrow(deletedMeanwhile);
     return work(transaction, user);
-  });
-}
-
-/** Every table with a `uid` follows by its foreign key. */
-export function deleteUser(db: Db, { uid, email }: UserRow): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
-    await transaction.deleteFrom('users').where('uid', '=', uid).execute();
-    await clearThrottles(transaction, email, ['password', 'reset']);
   });
 }

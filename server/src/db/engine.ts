@@ -17,5 +17,9 @@ export interface Engine {
   adopt(): Promise<void>;
   /** Clears deleted rows out of the database's files, where the server can. */
   scrub(): Promise<void>;
+  /** Does the clearing that was put off, here or by a command, if this is a good moment. */
+  scrubWhenQuiet(): Promise<void>;
+  /** The same, whatever the moment. */
+  finishScrub(): Promise<void>;
   close(): Promise<void>;
 }

@@ -6,6 +6,8 @@ import type { Db } from './tables';
 
 const SCHEMA_LOCK = 7_311_027;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** The system's own two hours are longer than firewalls keep an idle link, and LISTEN's is mostly idle. */
+const KEEP_ALIVE_AFTER_MS = 30_000;
 
 /** Naming a statement makes each connection parse and plan it once. */
 function withPreparedStatements(pool: pg.Pool): PostgresPool {
@@ -39,7 +41,13 @@ function withPreparedStatements(pool: pg.Pool): PostgresPool {
 export function openPostgres(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const config = { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  const config = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
+  };
 
   const pool = new pg.Pool(config);
   // The pool drops an idle connection that breaks, and opens another when it needs one.
@@ -54,6 +62,8 @@ export function openPostgres(connectionString: string): Engine {
     adopt: async () => {},
     // PostgreSQL's files are its own; autovacuum reclaims deleted rows.
     scrub: async () => {},
+    scrubWhenQuiet: async () => {},
+    finishScrub: async () => {},
     async close() {
       await broadcast.close();
       await db.destroy();

@@ -15,6 +15,12 @@ export interface UserRow {
   /** JSON: the profile's fields and their history. */
   profile: string;
   created_at: number;
+  /** When the e-mail address, the password or the role last changed, or 0. */
+  access_changed_at: number;
+  /** 1 while a deleted account's diary is being erased. */
+  closed: 0 | 1;
+  /** A few bits of a hash of the network address of the last sign-in: see `senderTag`. */
+  last_sender: string | null;
 }
 
 export interface SessionRow {
@@ -23,19 +29,34 @@ export interface SessionRow {
   expires_at: number;
 }
 
+/** Why a token no longer works. It names no user and no time, so it can outlive the account. */
+export interface EndedSessionRow {
+  token_hash: string;
+  reason: 'signed_out' | 'account_deleted';
+}
+
 export interface ResetCodeRow {
   uid: string;
   code_hash: string;
-  tries: number;
+  delivery: 'email' | 'administrator';
   expires_at: number;
 }
 
 export interface ThrottleRow {
-  /** Counted by address, not by user, so that known and unknown addresses behave alike. */
-  email_hash: string;
-  action: 'password' | 'reset';
+  /** Counted by e-mail address, not by user, so that known and unknown addresses behave alike. */
+  subject_hash: string;
+  action: 'password' | 'resetCode' | 'resetMail' | 'joinCode';
+  /** Empty in the count of all senders together. */
+  sender_hash: string;
   attempts: number;
   expires_at: number;
+}
+
+/** Only the latest counts. It is kept readable, as it has to be printed again. */
+export interface JoinCodeRow {
+  /** 0 for a database's first code. */
+  renewed_at: number;
+  code: string;
 }
 
 /**
@@ -81,6 +102,12 @@ export interface Tables {
   milestones: { name: string };
   users: UserRow;
   sessions: SessionRow;
+  ended_sessions: EndedSessionRow;
+  /** A hash of each deleted account's random id, by which `restore` finds it in a backup. */
+  deleted_accounts: { uid_hash: string };
+  /** Deletions whose traces may still be in SQLite's file. */
+  rebuilds_due: { asked_at: number };
+  join_codes: JoinCodeRow;
   reset_codes: ResetCodeRow;
   throttles: ThrottleRow;
   diary: DiaryRow;

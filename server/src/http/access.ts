@@ -2,7 +2,7 @@ import type { Role } from '@driver-health/core/choices';
 import { MINUTE_MS } from '@driver-health/core/time/instants';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { findSession, type Session } from '../accounts/sessions';
+import { sessionOf, type Session } from '../accounts/sessions';
 import type { Settings } from '../settings';
 import { ApiError, notSignedIn, tooMany } from './apiError';
 
@@ -31,6 +31,10 @@ const ONLY_FOR: Record<Role, string> = {
   editor: 'Only editors can change content.',
 };
 
+export function requireRole(session: Session, role: Role): void {
+  if (session.role !== role) throw new ApiError(403, { code: 'forbidden', message: ONLY_FOR[role] });
+}
+
 /** Closes every route that does not say otherwise. It runs before a body is read. */
 export async function guardRoutes(app: FastifyInstance, settings: Settings): Promise<void> {
   await app.register(rateLimit, { global: false });
@@ -55,11 +59,10 @@ export async function guardRoutes(app: FastifyInstance, settings: Settings): Pro
     if (access === 'entry') return countAgainst(perAddress, request);
 
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
-    const session = token && (await findSession(app.database.db, token));
-    if (!session) throw notSignedIn();
+    if (!token) throw notSignedIn();
+    const session = await sessionOf(app.database.db, token);
     request.session = session;
     await countAgainst(perUser, request);
-    if (access && access !== session.role)
-      throw new ApiError(403, { code: 'forbidden', message: ONLY_FOR[access] });
+    if (access) requireRole(session, access);
   });
 }

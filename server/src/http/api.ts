@@ -8,11 +8,13 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { Engine } from '../db/engine';
+import type { OpenDatabase } from '../db/open';
+import type { DiaryCap } from '../diary/cap';
 
 declare module 'fastify' {
   interface FastifyInstance {
-    database: Engine;
+    database: OpenDatabase;
+    diaryCap: DiaryCap;
   }
 }
 

@@ -15,9 +15,15 @@ export function invalid(message: string, field?: string): ApiError {
   return new ApiError(400, { code: 'invalid', message, field });
 }
 
-export function notSignedIn(): ApiError {
-  const detail = { code: 'not_signed_in', message: 'Please sign in again.' };
-  return new ApiError(401, detail, { 'www-authenticate': 'Bearer' });
+const NO_SIGN_IN = {
+  not_signed_in: 'Please sign in again.',
+  signed_out: 'You were signed out. Please sign in again.',
+  account_deleted: 'This account has been deleted.',
+};
+
+/** A phone erases its copy of the diary on any reason but the default, so give one only if it is certain. */
+export function notSignedIn(code: keyof typeof NO_SIGN_IN = 'not_signed_in'): ApiError {
+  return new ApiError(401, { code, message: NO_SIGN_IN[code] }, { 'www-authenticate': 'Bearer' });
 }
 
 export function notFound(message: string): ApiError {

@@ -24,10 +24,12 @@ export async function routesOf(server: TestServer): Promise<Route[]> {
 
 /** A body that passes the route's schema. */
 export function validBody({ method, path }: Route, contentId: string): Record<string, unknown> | undefined {
-  if (path === '/account') return { password: 'not the password' };
+  if (path === '/account') return { password: 'not the password', newPassword: PASSWORD, email: newEmail() };
   if (method === 'GET' || method === 'DELETE') return undefined;
   const stem = [...COLLECTIONS, 'content' as const].find((name) => name === path.split('/')[1]);
   if (stem) return bodyFor(stem);
+  if (path === '/sync/writes') return { writes: [] };
+  if (path === '/sync/check') return { held: {} };
   if (path === '/profile') return PROFILE;
   if (path === '/content-progress') return { contentId, readAt: '2025-03-16T12:00:00+01:00' };
   return { email: newEmail(), password: PASSWORD, code: 'AAAAAAAA' };

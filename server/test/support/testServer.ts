@@ -12,10 +12,13 @@ export async function startTestServer(env: Record<string, string> = {}, given?: 
   const database = given ?? (await freshDatabase());
   const log: string[] = [];
   const app = await buildApp(readSettings({ ...database.env, ...env }), { write: (line) => log.push(line) });
-  const transport: Transport = async (call) => {
-    const response = await app.inject(call as InjectOptions);
-    return answerOf(response.statusCode, response.headers, response.body);
-  };
+  const transportFrom =
+    (remoteAddress?: string): Transport =>
+    async (call) => {
+      const response = await app.inject({ ...call, remoteAddress } as InjectOptions);
+      return answerOf(response.statusCode, response.headers, response.body);
+    };
+  const transport = transportFrom();
   const nobody = clientOn(transport);
 
   return {
@@ -24,6 +27,9 @@ export async function startTestServer(env: Record<string, string> = {}, given?: 
     database,
     log,
     nobody,
+    /** Someone at another network address. */
+    from: (address: string, token?: string) => clientOn(transportFrom(address), token),
+    as: (token: string) => clientOn(transport, token),
     register: (email?: string, password?: string) => enter(transport, 'register', email, password),
     signIn: (email: string, password?: string) => enter(transport, 'login', email, password),
     async editor(email = newEmail()) {
