@@ -60,6 +60,7 @@ export const ownFood = z
     kcalPer100g: numberWithin(LIMITS.kcalPer100g),
     ...nutrients,
     portions: portions.default([]),
+    typedPerPortion: z.boolean().optional(),
   })
   .transform((food) => ({ ...food, source: 'custom' as const, providerId: null }));
 
