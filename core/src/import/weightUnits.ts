@@ -1,0 +1,57 @@
+import { isWithin, LIMITS } from '../limits';
+import { roundHalfUp } from '../numbers';
+import { ask, type WeightUnit } from './outcome';
+import { headingWords } from './table';
+
+export interface WrittenWeight {
+  amount: number;
+  unit?: WeightUnit;
+}
+
+const POUND_KG = 0.45359237;
+export const STONE_POUNDS = 14;
+const UNITS: Record<WeightUnit, { kg: number; words: RegExp }> = {
+  kg: { kg: 1, words: /\b(kgs?|kilos?|kilogramm?s?)\b/ },
+  st: { kg: STONE_POUNDS * POUND_KG, words: /\b(st|stones?)\b/ },
+  lb: { kg: POUND_KG, words: /\b(lbs?|pounds?)\b/ },
+  g: { kg: 0.001, words: /\b(g|gramm?s?)\b/ },
+};
+const UNIT_NAMES = Object.keys(UNITS) as WeightUnit[];
+
+const NUMBER = '\\d+(?:[.,]\\d+)?(?:e\\+?\\d+)?';
+const STONES_AND_POUNDS = new RegExp(`\\b(\\d{1,2}) ?(?:st(?:ones?)?[ .,:]*|[:'] ?)(${NUMBER})`, 'i');
+const AMOUNT = new RegExp(`(^-)?(${NUMBER}) ?([a-z%]*)`, 'gi');
+
+const numberOf = (digits: string): number => Number(digits.replace(',', '.'));
+
+export function unitNamedIn(text: string): WeightUnit | undefined {
+  const words = headingWords(text);
+  return words === '' ? undefined : UNIT_NAMES.find((unit) => UNITS[unit].words.test(words));
+}
+
+/** The figures in a text that could be a weight. One with a unit, such as `14 st 5`, rules out the others. */
+export function weightsIn(text: string): WrittenWeight[] {
+  const [, stones, pounds] = STONES_AND_POUNDS.exec(text) ?? [];
+  if (pounds && numberOf(pounds) < STONE_POUNDS) {
+    return [{ amount: Number(stones) * STONE_POUNDS + numberOf(pounds), unit: 'lb' }];
+  }
+  const figures = [...text.matchAll(AMOUNT)]
+    .filter(([, , , word]) => word !== '%')
+    .map(([, minus = '', digits, word]) => ({ amount: numberOf(minus + digits), unit: unitNamedIn(word!) }));
+  const withUnit = figures.find(({ unit }) => unit);
+  return withUnit ? [withUnit] : figures;
+}
+
+export function inKg(amount: number, unit: WeightUnit): number {
+  return roundHalfUp(amount * UNITS[unit].kg, 2);
+}
+
+/** The unit of bare figures, where only one makes a person's weight of them. Otherwise the driver is asked. */
+export function settleUnit(amounts: readonly number[]): WeightUnit {
+  const sorted = amounts.filter((amount) => amount > 0).sort((a, b) => a - b);
+  const example = sorted[sorted.length >> 1] ?? 0;
+  const units = UNIT_NAMES.filter((name) => isWithin(inKg(example, name), LIMITS.kg));
+  const [unit = 'kg', rival] = units;
+  // A figure that fits stones alone is as likely a BMI or a share of fat.
+  return rival || unit === 'st' ? ask({ about: 'unit', example, units }) : unit;
+}

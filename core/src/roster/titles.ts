@@ -1,0 +1,43 @@
+import { checksumOf } from '../checksum';
+import { groupedBy } from './grouping';
+import type { RosterDuty } from './roster';
+
+/** Duties whose titles differ only in their numbers, such as "Dienst 4711" and "Dienst 4712". */
+export interface TitleGroup {
+  /** A checksum, so that remembering a choice does not keep the title. */
+  key: string;
+  label: string;
+  duties: RosterDuty[];
+  /** The title says that there is no work. */
+  off: boolean;
+}
+
+const OFF =
+  /\b(off|rest|restday|leave|holidays?|vacation|sick|free|rd|a\/l|al|(dienst)?frei|freier tag|ruhe(tag|zeit)?|\w*urlaub|krank|(rooster)?vrij|vrije dag|rust(dag)?|verlof|vakantie|ziek|repos)\b|\bcong[^\w\s]/i;
+const WORK_ALL_THE_SAME =
+  /\b(sign|book|drop|kick|one)\w*[- ]?off\b|\b(rest ?day|rd|day off) work|\b(bank|public) holiday/gi;
+
+export function saysOff(title: string): boolean {
+  return OFF.test(title.replace(WORK_ALL_THE_SAME, ''));
+}
+
+const stemOf = (name: string | null): string =>
+  (name ?? '').replace(/\d+([/:.-]\d+)*/g, '…').replace(/…( ?…)+/g, '…');
+
+/** The largest group first. */
+export function titleGroups(duties: readonly RosterDuty[]): TitleGroup[] {
+  return [...groupedBy(duties, ({ name }) => stemOf(name).toLowerCase())]
+    .map(([stem, members]) => {
+      const { name } = members[0]!;
+      const label = members.every((duty) => duty.name === name)
+        ? name
+        : stemOf(name).replace(/^…$/, 'Numbered duties');
+      return {
+        key: String(checksumOf(stem)),
+        label: label ?? 'No title',
+        duties: members,
+        off: saysOff(stem),
+      };
+    })
+    .sort((a, b) => b.duties.length - a.duties.length);
+}
