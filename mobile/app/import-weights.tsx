@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { ImportRoute } from '@/components/import/ImportRoute';
+
+export default function ImportWeightsRoute(): ReactNode {
+  return <ImportRoute screen="ImportWeights" title="Import weights" />;
+}
