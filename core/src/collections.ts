@@ -33,13 +33,23 @@ interface Traits<R> {
   dates: ((record: Omit<R, 'editedAt'>) => DateRange) | null;
   /** Lists are in this order. The server, which sorts by number, takes the time of editing for a text. */
   order(record: R): number | string;
+  /** Fields that only make sense together. If two devices clash over one, the driver chooses them as a whole. */
+  linked?: readonly (keyof R & string)[];
 }
 
 /** What a collection is. The compiler asks for a new one here, and in every other table by `Collection`. */
 const TRAITS: { [C in Collection]: Traits<RecordOf[C]> } = {
   weights: { dates: ({ date }) => oneDay(date), order: ({ date }) => Date.parse(date) },
-  'food-logs': { dates: ({ eatenAt }) => oneDay(dateOf(eatenAt)), order: ({ eatenAt }) => epochOf(eatenAt) },
-  activities: { dates: ({ doneAt }) => oneDay(dateOf(doneAt)), order: ({ doneAt }) => epochOf(doneAt) },
+  'food-logs': {
+    dates: ({ eatenAt }) => oneDay(dateOf(eatenAt)),
+    order: ({ eatenAt }) => epochOf(eatenAt),
+    linked: ['foodId', 'foodName', 'kcalPer100g', 'grams', 'kcal', 'proteinG', 'fatG', 'carbsG', 'portions'],
+  },
+  activities: {
+    dates: ({ doneAt }) => oneDay(dateOf(doneAt)),
+    order: ({ doneAt }) => epochOf(doneAt),
+    linked: ['type', 'met', 'minutes', 'kcal'],
+  },
   'time-blocks': {
     dates: ({ start, end }) => {
       // Across zones, the end's local date can lie before the start's.
@@ -47,12 +57,13 @@ const TRAITS: { [C in Collection]: Traits<RecordOf[C]> } = {
       return first <= last ? { from: first, to: last } : { from: last, to: first };
     },
     order: ({ start }) => epochOf(start),
+    linked: ['start', 'end'],
   },
   foods: { dates: null, order: ({ name }) => name.toLowerCase() },
   meals: { dates: null, order: ({ name }) => name.toLowerCase() },
   pins: { dates: null, order: ({ editedAt }) => epochOf(editedAt) },
   'food-words': { dates: null, order: ({ editedAt }) => epochOf(editedAt) },
-  rotas: { dates: null, order: ({ from }) => Date.parse(from) },
+  rotas: { dates: null, order: ({ from }) => Date.parse(from), linked: ['from', 'until', 'days'] },
   'day-marks': { dates: ({ date }) => oneDay(date), order: ({ date }) => Date.parse(date) },
 };
 
@@ -60,6 +71,10 @@ export const COLLECTIONS = Object.keys(TRAITS) as readonly Collection[];
 
 export function orderOf<C extends Collection>(collection: C, record: RecordOf[C]): number | string {
   return TRAITS[collection].order(record);
+}
+
+export function linkedFields(collection: Collection): readonly string[] {
+  return TRAITS[collection].linked ?? [];
 }
 
 export function datesTouched<C extends Collection>(

@@ -1,7 +1,7 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { OwnFood, Profile, TimeBlock, Weighing } from '@driver-health/core/records';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
-import type { DateRange } from '@driver-health/core/time/dates';
+import type { DateRange, PlainDate } from '@driver-health/core/time/dates';
 import { useCallback, useEffect } from 'react';
 import type { WholeCollection } from '@/storage/pages';
 import { device } from '@/sync/device';
@@ -10,12 +10,22 @@ import {
   outboxView,
   refusedProfileChange,
   refusedRecord,
+  rivalRecord,
   syncSummary,
+  type RefusedItem,
   type OutboxView,
   type SyncSummary,
 } from '@/sync/views/outboxViews';
+import { misdatedRecords, type MisdatedRecord } from '@/sync/views/clockViews';
 import { profileOf } from '@/sync/views/profileViews';
-import { allRecords, diaryRange, recordsIn, type DiaryRange } from '@/sync/views/recordViews';
+import {
+  allRecords,
+  collectionStatus,
+  diaryRange,
+  recordsIn,
+  type DiaryRange,
+  type LoadStatus,
+} from '@/sync/views/recordViews';
 import type { DiaryState } from '@/sync/state';
 import { todayIn } from '@/sync/platform';
 import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
@@ -23,6 +33,10 @@ import { signedOut, useDiaryView, useOpenDiary } from './openDiary';
 // Every hook here gives the server's records with the waiting writes laid over them.
 
 const selectProfile = (state: DiaryState): Profile => profileOf(state, todayIn(device));
+const selectMisdated = (state: DiaryState): ReturnType<typeof useMisdatedRecords> => {
+  const today = todayIn(device, state.clockAheadMs);
+  return { today, records: misdatedRecords(state, today) };
+};
 const selectTimeBlocks = (state: DiaryState, range: DateRange): TimeBlock[] =>
   recordsIn(state, 'time-blocks', range);
 
@@ -32,6 +46,11 @@ export function useProfile(): Profile {
 
 export function useRecords<C extends WholeCollection>(collection: C): readonly RecordOf[C][] {
   return useDiaryView(useCallback((state) => allRecords(state, collection), [collection]));
+}
+
+/** Whether an empty list of such records means that there are none. */
+export function useLoadStatus(collection: WholeCollection): LoadStatus {
+  return useDiaryView(useCallback((state) => collectionStatus(state, collection), [collection]));
 }
 
 /** Oldest first. */
@@ -76,6 +95,21 @@ export function useRefusedProfileChange(): ProfileChange {
   return useDiaryView(refusedProfileChange);
 }
 
+/** The version on show that a refused write lost to. */
+export function useRivalVersion(item: RefusedItem): object | undefined {
+  return useDiaryView(
+    useCallback(
+      (state) => (item.write.kind === 'profile' ? selectProfile(state) : rivalRecord(state, item)),
+      [item],
+    ),
+  );
+}
+
+/** Entries dated in the future, and the true date as far as the device knows it. */
+export function useMisdatedRecords(): { today: PlainDate; records: MisdatedRecord[] } {
+  return useDiaryView(selectMisdated);
+}
+
 export function useSyncSummary(): SyncSummary {
   return useDiaryView(syncSummary);
 }
@@ -90,11 +124,13 @@ const SIGNED_OUT: DiaryActions = {
   remove: signedOut,
   changeProfile: signedOut,
   mark: signedOut,
+  noteInForm: () => () => undefined,
   holdUpdates: () => () => undefined,
   refresh: () => Promise.resolve(),
   wholeDiary: signedOut,
   searchFoods: signedOut,
   discard: signedOut,
+  relist: signedOut,
   sendAgain: signedOut,
   setStuckAside: signedOut,
 };

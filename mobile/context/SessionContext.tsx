@@ -11,11 +11,13 @@ import {
 } from 'react';
 import { claimStorage } from '@/storage/claimStorage';
 import { device, onChanceToSync } from '@/sync/device';
-import { Session, type AccountActions, type SessionState } from '@/sync/session';
+import type { AccountActions } from '@/sync/accountActions';
+import { Session, type Ending, type SessionState } from '@/sync/session';
 import { standingOf } from '@/sync/views/profileViews';
 import { useDialog } from './DialogContext';
 import { OpenDiaryContext, useDiaryView } from './openDiary';
 import { useToaster } from './ToasterContext';
+import { useEarlierDiaryOffer } from './useEarlierDiaryOffer';
 
 export interface SessionView extends AccountActions {
   status: SessionState['status'];
@@ -23,7 +25,18 @@ export interface SessionView extends AccountActions {
   needsOnboarding: boolean;
   /** The e-mail of a user whose sign-in the server ended. */
   endedFor: string | null;
+  /** Why the server ended it. */
+  endedNotice: string | null;
 }
+
+const NOTICES: Record<Ending, string | null> = {
+  signed_out: 'You were signed out. Sign in again, and anything that was waiting will be sent.',
+  unknown:
+    'The server no longer knows your sign-in, but your diary is kept on this device. Sign in again. If your account is gone, register with the same address and password to upload it.',
+  account_deleted: 'The account has been deleted, and nothing of it is left on this device.',
+  left: null,
+  handed_over: null,
+};
 
 const SessionContext = createContext<SessionView | null>(null);
 
@@ -33,7 +46,7 @@ function useRunningSession(): Session {
   const [turn, setTurn] = useState(0);
   const { choose } = useDialog();
   useEffect(() => {
-    const stopWaking = onChanceToSync(() => session.wake());
+    const stopWaking = onChanceToSync(session.isCutOff, () => session.wake());
     const release = claimStorage(async () => {
       release();
       await session.stop();
@@ -92,6 +105,7 @@ interface SessionViewProps {
 
 function SessionViewProvider({ state, actions, children }: SessionViewProps): ReactNode {
   const { role, needsOnboarding } = useDiaryView(standingOf);
+  useEarlierDiaryOffer();
   const view = useMemo<SessionView>(
     () => ({
       ...actions,
@@ -99,6 +113,7 @@ function SessionViewProvider({ state, actions, children }: SessionViewProps): Re
       role: state.status === 'signedIn' ? role : null,
       needsOnboarding,
       endedFor: state.status === 'signedOut' ? state.endedFor : null,
+      endedNotice: state.status === 'signedOut' ? NOTICES[state.ending] : null,
     }),
     [actions, state, role, needsOnboarding],
   );

@@ -1,35 +1,58 @@
 import type { Role } from '@driver-health/core/choices';
-import { ACCOUNT_KEY } from './keys';
-import { parseLoosely, type KeyValueStore } from './keyValueStore';
+import { ACCOUNT_KEY, EARLIER_ACCOUNT_PREFIX, outboxPrefix, pagePrefix } from './keys';
+import { keysWith, parseLoosely, type KeyValueStore } from './keyValueStore';
 
 /** Who last signed in here. Without a token of theirs, it only fills in the sign-in form. */
 export interface Account {
   uid: string;
   email: string;
   role: Role;
+  /** Tells this driver from someone else who registers the same address after the server lost it. */
+  passwordCheck?: number;
 }
 
-export interface TokenStore {
-  read(): Promise<string | null>;
-  write(value: string): Promise<void>;
-  clear(): Promise<void>;
+export function accountFrom({ uid, email, role, passwordCheck }: Account): Account {
+  return { uid, email, role, passwordCheck };
 }
 
-export async function readAccount(store: KeyValueStore): Promise<Account | null> {
-  const { uid, email, role } = parseLoosely<Account>(await store.getItem(ACCOUNT_KEY)) ?? {};
-  return uid && email && role ? { uid, email, role } : null;
+export async function readAccount(store: KeyValueStore, key = ACCOUNT_KEY): Promise<Account | null> {
+  const stored = parseLoosely<Account>(await store.getItem(key).catch(() => null));
+  return stored?.uid && stored.email && stored.role ? accountFrom(stored as Account) : null;
 }
 
-export function writeAccount(store: KeyValueStore, { uid, email, role }: Account): Promise<void> {
-  return store.setItem(ACCOUNT_KEY, JSON.stringify({ uid, email, role }));
+export async function hasPages(store: KeyValueStore, uid: string): Promise<boolean> {
+  return (await keysWith(store, pagePrefix(uid))).length > 0;
 }
 
-/** The token is stored with its owner, so one user's writes can never go out under another's. */
-export function writeToken(tokens: TokenStore, uid: string, token: string): Promise<void> {
-  return tokens.write(JSON.stringify({ uid, token }));
+/** Users who are no longer signed in here, but whose copy or waiting writes are kept for them. */
+export async function earlierAccounts(store: KeyValueStore): Promise<Account[]> {
+  const keys = await keysWith(store, EARLIER_ACCOUNT_PREFIX);
+  return (await Promise.all(keys.map((key) => readAccount(store, key)))).filter(
+    (account) => account !== null,
+  );
 }
 
-export async function readToken(tokens: TokenStore, uid: string): Promise<string | null> {
-  const stored = parseLoosely<{ uid: string; token: string }>(await tokens.read());
-  return stored?.uid === uid ? (stored.token ?? null) : null;
+/** Makes way for the next user, or for nobody. What is kept of the last one stays under their own id. */
+export async function switchAccount(store: KeyValueStore, next: Account | null): Promise<void> {
+  const last = await readAccount(store);
+  if (last && last.uid !== next?.uid) {
+    const kept = await keysWith(store, pagePrefix(last.uid), outboxPrefix(last.uid));
+    if (kept.length > 0) await store.setItem(EARLIER_ACCOUNT_PREFIX + last.uid, JSON.stringify(last));
+  }
+  if (!next) return store.removeItem(ACCOUNT_KEY);
+  await store.setItem(ACCOUNT_KEY, JSON.stringify(next));
+  await store.removeItem(EARLIER_ACCOUNT_PREFIX + next.uid);
+}
+
+export async function wipePages(store: KeyValueStore, uid: string): Promise<void> {
+  const keys = await keysWith(store, pagePrefix(uid));
+  if (keys.length > 0) await store.multiRemove(keys);
+}
+
+/** Removes every key that names the user, settings included, except those with the `spared` prefix. */
+export async function wipeUser(store: KeyValueStore, uid: string, spared?: string): Promise<void> {
+  const keys = (await store.getAllKeys()).filter(
+    (key) => key.includes(uid) && !(spared && key.startsWith(spared)),
+  );
+  if (keys.length > 0) await store.multiRemove(keys);
 }

@@ -4,13 +4,11 @@ export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-export async function removeByPrefix(store: KeyValueStore, ...prefixes: string[]): Promise<void> {
-  const keys = (await store.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
-  if (keys.length > 0) await store.multiRemove(keys);
+export async function keysWith(store: KeyValueStore, ...prefixes: string[]): Promise<string[]> {
+  return (await store.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 }
 
 /** Null for a missing or damaged value. */

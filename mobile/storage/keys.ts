@@ -7,7 +7,9 @@ export const WEB_TOKEN_KEY = `${ROOT}token`;
 
 export const settingKey = (name: string): string => `${ROOT}setting:${name}`;
 
-export const ALL_PAGES_PREFIX = `${ROOT}page:`;
-export const pagePrefix = (uid: string): string => `${ALL_PAGES_PREFIX}${uid}:`;
+export const EARLIER_ACCOUNT_PREFIX = `${ROOT}earlier-account:`;
+export const pagePrefix = (uid: string): string => `${ROOT}page:${uid}:`;
 export const outboxPrefix = (uid: string): string => `${ROOT}outbox:${uid}:`;
+export const unfinishedKey = (uid: string, changeId: string): string =>
+  `${ROOT}unfinished:${uid}:${changeId}`;
 export const unsentTextPrefix = (uid: string): string => `${ROOT}unsent:${uid}:`;

@@ -1,11 +1,20 @@
 import { COLLECTIONS, type Collection, type RecordOf } from '@driver-health/core/collections';
 import type { Content, ContentMark, Profile } from '@driver-health/core/records';
+import type { Version } from '@driver-health/core/sync/edits';
+
+/** A record that was deleted, kept so that a restored server can be told again. */
+export interface Deletion extends Version {
+  collection: Collection;
+  id: string;
+}
 
 /** The cache of what the server holds: a page set per kind of row, and pages on each page set. */
 export interface RowOf extends RecordOf {
   profile: Profile;
   marks: ContentMark;
   content: Content;
+  /** By the month in which this device learnt of them. */
+  deletions: Deletion;
   /** Its one empty page says that the account began on this device, so a month without a page is empty. */
   'began-here': never;
 }
@@ -13,7 +22,7 @@ export interface RowOf extends RecordOf {
 export type PageSetName = keyof RowOf;
 
 export interface Page<Row = object> {
-  /** False where it only holds this device's own writes to a month that was never fetched. */
+  /** False where it only holds this device's own writes to a list that was never fetched. */
   complete: boolean;
   rows: readonly Row[];
 }

@@ -3,6 +3,7 @@ import { daysFromTo, plusMonths, type Month } from '@driver-health/core/time/dat
 import { isCollection, isMonthly, PAGING, type Page, type PageAddress, type PageSetName } from './pages';
 
 const MONTHS_KEPT = 13;
+const DELETION_MONTHS_KEPT = 4;
 const CONTENT_CHARS_KEPT = 250_000;
 
 /** The months that stay on the device, newest first. Later ones, which hold rosters, stay too. */
@@ -11,12 +12,14 @@ export function keptMonths(thisMonth: Month): Month[] {
 }
 
 export function isKept({ pageSet, part }: PageAddress, thisMonth: Month): boolean {
+  if (pageSet === 'deletions') return part > plusMonths(thisMonth, -DELETION_MONTHS_KEPT);
   return !isMonthly(pageSet) || part > plusMonths(thisMonth, -MONTHS_KEPT);
 }
 
 const WORTH_BESIDE_DIARY: Record<Exclude<PageSetName, Collection>, number> = {
   content: -70,
   marks: -65,
+  deletions: -60,
   profile: Infinity,
   'began-here': Infinity,
 };
@@ -28,7 +31,7 @@ export function worthOf({ pageSet, part }: PageAddress, thisMonth: Month): numbe
     case 'month':
       return -Math.abs(daysFromTo(`${part}-01`, `${thisMonth}-01`));
     case 'year':
-      return Number(part);
+      return Number(part) || 0;
     case 'whole':
       return 10_000;
   }

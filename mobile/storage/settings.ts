@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { settingKey } from './keys';
 
-/** Settings belong to the device, not to a user, so they outlast a sign-out. */
+/** Settings belong to the device and outlast a sign-out, unless their name holds the user's id. */
 export function readSetting(name: string): Promise<string | null> {
   return AsyncStorage.getItem(settingKey(name));
 }

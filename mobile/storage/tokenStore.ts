@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { TokenStore } from './account';
+import type { TokenStore } from './tokens';
 
 const KEY = 'driver-health.1.token';
 

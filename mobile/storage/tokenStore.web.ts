@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { TokenStore } from './account';
+import type { TokenStore } from './tokens';
 import { WEB_TOKEN_KEY } from './keys';
 
 /** A browser has no keychain. The server's content policy keeps other scripts away from this storage. */

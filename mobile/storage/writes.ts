@@ -3,9 +3,15 @@ import type { DiaryRecord } from '@driver-health/core/records';
 import type { MarkChange } from '@driver-health/core/schemas/content';
 import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
+import type { Version } from '@driver-health/core/sync/edits';
 import type { PlainDate } from '@driver-health/core/time/dates';
 
-export interface RecordWrite<C extends Collection = Collection> {
+interface Origin {
+  /** Not a new act of the driver's, but what this device holds and the server lacks. */
+  givenBack?: boolean;
+}
+
+export interface RecordWrite<C extends Collection = Collection> extends Origin {
   kind: 'save';
   collection: C;
   record: RecordOf[C];
@@ -18,7 +24,7 @@ export interface RecordWrite<C extends Collection = Collection> {
   formerId?: string;
 }
 
-export interface Removal<C extends Collection = Collection> {
+export interface Removal<C extends Collection = Collection> extends Origin {
   kind: 'remove';
   collection: C;
   id: string;
@@ -26,30 +32,60 @@ export interface Removal<C extends Collection = Collection> {
   record?: RecordOf[C];
 }
 
+export interface ProfileWrite extends Origin, Version {
+  kind: 'profile';
+  change: ProfileChange & { changedOn: PlainDate };
+}
+
 export type Write =
   | RecordWrite
   | Removal
-  | { kind: 'profile'; change: ProfileChange & { changedOn: PlainDate } }
+  | ProfileWrite
   | { kind: 'mark'; change: MarkChange }
   /** Stands for a stored value that can no longer be read. It is never written or sent. */
   | { kind: 'damaged' };
 
-/** A write in the outbox. With a refusal it is no longer sent, and is listed under "Not saved". */
-export interface OutboxItem {
-  key: string;
+/** With a refusal, a write is no longer sent, and is listed under "Not saved". */
+export interface NewItem {
   write: Write;
   refusal?: ApiErrorDetail;
 }
 
-export function isAbout(write: Write, collection: Collection, id: string): write is RecordWrite | Removal {
-  if (write.kind === 'save') return write.collection === collection && write.record.id === id;
-  return write.kind === 'remove' && write.collection === collection && write.id === id;
+export interface OutboxItem extends NewItem {
+  key: string;
 }
 
-/** Whether a later write leaves nothing of an earlier one to be sent or fixed. */
-export function supersedes(later: Write, earlier: Write): boolean {
-  if (later.kind === 'save') return isAbout(earlier, later.collection, later.formerId ?? later.record.id);
-  if (later.kind === 'remove') return isAbout(earlier, later.collection, later.id);
-  if (later.kind !== 'profile' || earlier.kind !== 'profile') return false;
-  return Object.keys(earlier.change).every((field) => field in later.change);
+export function isAboutRecord(write: Write): write is RecordWrite | Removal {
+  return write.kind === 'save' || write.kind === 'remove';
+}
+
+/** The id of the record that a write is about. */
+export function subjectOf(write: RecordWrite | Removal): string {
+  return write.kind === 'save' ? write.record.id : write.id;
+}
+
+/** The records or profile fields that an item has a word on. */
+function mattersOf({ write, refusal }: NewItem): string[] {
+  if (write.kind !== 'profile') return isAboutRecord(write) ? [subjectOf(write)] : [];
+  return refusal?.fields ?? Object.keys(write.change).filter((field) => field !== 'changedOn');
+}
+
+/** The refused items whose place a later item takes, counting only the later items that pass the test. */
+export function supersededItems(
+  outbox: readonly OutboxItem[],
+  counts: (later: OutboxItem) => boolean = () => true,
+): Set<OutboxItem> {
+  const superseded = new Set<OutboxItem>();
+  const [decided, givenBack] = [new Set<string | undefined>(), new Set<string | undefined>()];
+  for (const item of [...outbox].reverse()) {
+    const { write, refusal } = item;
+    const peers = 'givenBack' in write ? givenBack : decided;
+    const open = refusal ? mattersOf(item) : [];
+    if (open.length > 0 && open.every((matter) => decided.has(matter) || peers.has(matter)))
+      superseded.add(item);
+    if (!counts(item) && !superseded.has(item)) continue;
+    const alsoEnded = write.kind === 'save' ? [write.formerId, write.replaces?.id] : [];
+    for (const matter of [...mattersOf({ write }), ...alsoEnded]) peers.add(matter);
+  }
+  return superseded;
 }

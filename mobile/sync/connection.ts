@@ -1,3 +1,4 @@
+import { localInstant, type Instant } from '@driver-health/core/time/instants';
 import type { Api } from './api/api';
 import { ApiFailure, unreachable } from './api/failure';
 import { SerialQueue } from './serialQueue';
@@ -21,7 +22,7 @@ export class Connection {
     private readonly platform: Platform,
     private readonly copy: LocalCopy,
     readonly token: string,
-    private readonly onUnauthorized: () => void,
+    private readonly onUnauthorized: (code: string) => void,
   ) {}
 
   get isClosed(): boolean {
@@ -33,15 +34,28 @@ export class Connection {
       const network = await reachNetwork(this.platform);
       if (this.closed) throw unreachable();
       const answer = await request(network.api(this.token));
-      this.copy.dispatch({ type: 'called', reachable: true });
+      this.copy.dispatch({ type: 'noted', facts: { reachable: true } });
       return answer;
     } catch (error) {
       if (error instanceof ApiFailure && !this.closed) {
-        this.copy.dispatch({ type: 'called', reachable: error.kind !== 'unreachable' });
-        if (error.kind === 'unauthorized') this.onUnauthorized();
+        const mismatch = error.kind === 'mismatch' && { mismatch: error.message };
+        this.copy.dispatch({
+          type: 'noted',
+          facts: { reachable: error.kind !== 'unreachable', ...mismatch },
+        });
+        if (error.kind === 'unauthorized') this.onUnauthorized(error.detail.code);
       }
       throw error;
     }
+  }
+
+  /** A call that tells the server this device's time, and learns how wrong it is. */
+  async callWithClock<T extends { clockAheadMs: number }>(
+    request: (api: Api, sentAt: Instant) => Promise<T>,
+  ): Promise<T> {
+    const answer = await this.call((api) => request(api, localInstant(this.platform.now())));
+    this.copy.dispatch({ type: 'noted', facts: { clockAheadMs: answer.clockAheadMs } });
+    return answer;
   }
 
   readonly random = (): number => this.platform.random();

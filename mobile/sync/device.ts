@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { newId } from '../storage/newId';
 import { tokenStore } from '../storage/tokenStore';
 import { serverAddress } from './api/serverAddress';
+import type { Observable } from './observable';
 import type { Cancel, Platform } from './platform';
 
 /** The real phone or browser. */
@@ -20,29 +21,31 @@ export const device: Platform = {
   newId,
 };
 
-/** Calls back on return to the foreground, and when our server can be reached again. */
-export function onChanceToSync(wake: () => void): Cancel {
-  // Left to its defaults, NetInfo would probe a Google address.
+/** Calls back on return to the foreground, and when the network or our server can be reached again. */
+export function onChanceToSync(isCutOff: Observable<boolean>, wake: () => void): Cancel {
+  // Left to its defaults, NetInfo would probe a Google address. While calls get through, there is nothing to probe for.
   NetInfo.configure({
     reachabilityUrl: `${serverAddress()}/health`,
     reachabilityTest: async ({ status }) => status === 200,
-    reachabilityShouldRun: () => AppState.currentState !== 'background',
+    reachabilityShouldRun: () => isCutOff.get() && AppState.currentState !== 'background',
     useNativeReachability: false,
   });
-  let wasCutOff = false;
-  const stopNetInfo = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (isInternetReachable === null) return;
-    if (isInternetReachable && wasCutOff) wake();
-    wasCutOff = !isInternetReachable;
+  let was: Partial<NetInfoState> = {};
+  const stopNetInfo = NetInfo.addEventListener((is) => {
+    const hasNetworkAgain = is.isConnected && was.isConnected === false;
+    if (hasNetworkAgain || (is.isInternetReachable && !was.isInternetReachable)) wake();
+    was = is;
   });
+  const probe = (): void => void (isCutOff.get() && NetInfo.refresh());
+  const stopProbing = isCutOff.subscribe(probe);
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     wake();
-    // The probe paused in the background.
-    void NetInfo.refresh();
+    probe();
   });
   return () => {
     stopNetInfo();
+    stopProbing();
     foreground.remove();
   };
 }

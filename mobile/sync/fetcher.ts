@@ -1,34 +1,35 @@
-import type { Collection } from '@driver-health/core/collections';
-import {
-  monthOf,
-  monthsIn,
-  plusMonths,
-  rangeOfMonth,
-  type DateRange,
-  type Month,
-} from '@driver-health/core/time/dates';
-import { HELD_WHOLE, MONTHLY, type PageChange, type PageSets } from '../storage/pages';
+import { ALL, onwardFrom, PARTS_PER_CHECK } from '@driver-health/core/sync/protocol';
+import { monthOf, monthsIn, plusMonths, type DateRange, type Month } from '@driver-health/core/time/dates';
+import { HOUR_MS } from '@driver-health/core/time/instants';
+import { chunksOf } from '@driver-health/core/values';
+import { HELD_WHOLE, MONTHLY } from '../storage/pages';
 import { keptMonths } from '../storage/retention';
-import type { Api } from './api/api';
 import { Backoff } from './backoff';
-import { sortedMarks } from './views/contentViews';
 import type { Connection } from './connection';
 import type { LocalCopy } from './localCopy';
-import { standingOf } from './views/profileViews';
-import { monthStatus, storedRecords } from './views/recordViews';
-import { afterList, afterReplacing } from './pageUpdates';
 import { todayIn, type Cancel, type Platform } from './platform';
+import { Reconciler, type Parts } from './reconcile';
+import { standingOf } from './views/profileViews';
+import { monthStatus } from './views/recordViews';
 
 const WAITS = { firstMs: 5000, longestMs: 300_000 };
+/** Months that are neither around now nor on view seldom change. */
+const RECHECK_AFTER_MS = 24 * HOUR_MS;
+/** A new phone gets its history in pieces, so that writes can pass in between. */
+const MONTHS_PER_TURN = 4;
 
-type Revise = (pageSets: PageSets) => PageChange[];
+const partsFor = (names: readonly string[], parts: readonly string[]): Parts =>
+  Object.fromEntries(names.map((name) => [name, parts]));
 
-/** Keeps the pages up to date with the server. */
+/** Decides which lists are compared with the server's, and when. */
 export class Fetcher {
   private readonly backoff: Backoff;
+  private readonly reconciler: Reconciler;
   private readonly onView = new Set<{ months: Month[] }>();
-  /** Months fetched since the last refresh began. */
+  /** Months compared since the last refresh began. */
   private readonly fresh = new Set<Month>();
+  /** When each month was last compared, since the app started. */
+  private readonly checkedAt = new Map<Month, number>();
   private started = false;
   private queued: Promise<void> | null = null;
 
@@ -38,9 +39,15 @@ export class Fetcher {
     private readonly connection: Connection,
   ) {
     this.backoff = new Backoff(connection, WAITS, () => void this.refresh());
+    this.reconciler = new Reconciler(
+      copy,
+      connection,
+      () => todayIn(platform),
+      () => this.checkedAt.clear(),
+    );
   }
 
-  /** Fetches the profile, weights, custom foods, marks, and the months around now and on view. Never rejects. */
+  /** Compares the profile, the marks, the collections held whole, and the months from the last one on. Never rejects. */
   refresh(): Promise<void> {
     this.started = true;
     if (this.backoff.isHeld) return this.queued ?? Promise.resolve();
@@ -50,20 +57,26 @@ export class Fetcher {
         this.queued = null;
         await this.fetchAll();
         this.backoff.reset();
+        this.copy.dispatch({ type: 'noted', facts: { mismatch: null } });
       })
-      .then(() => void this.fillKeptMonths())
+      .then(() => void this.fetchInTurns(this.dueMonths()))
       .catch((error: unknown) => this.noteFailure(error));
     return this.queued;
+  }
+
+  /** A refresh of every month on the device. */
+  refreshAll(): Promise<void> {
+    this.checkedAt.clear();
+    return this.refresh();
   }
 
   /** Keeps a range's months loaded and fresh until it is cancelled. */
   watch(range: DateRange): Cancel {
     const view = { months: monthsIn(range) };
     this.onView.add(view);
-    const isMissing = view.months.some((month) => monthStatus(this.copy.state.get(), month) !== 'ready');
-    if (isMissing) void this.copy.readRest().catch(() => undefined);
+    if (!view.months.every(this.isReady)) void this.copy.readRest().catch(() => undefined);
     if (this.backoff.isHeld) this.copy.dispatch({ type: 'fetchMissed', parts: view.months });
-    else if (this.started) void this.fetchInTurn(view.months);
+    else if (this.started) void this.fetchInTurns(view.months, PARTS_PER_CHECK);
     return () => void this.onView.delete(view);
   }
 
@@ -71,76 +84,76 @@ export class Fetcher {
     return standingOf(this.copy.state.get()).role === 'driver';
   }
 
+  private get thisMonth(): Month {
+    return monthOf(todayIn(this.platform));
+  }
+
+  private readonly isReady = (month: Month): boolean => monthStatus(this.copy.state.get(), month) === 'ready';
+
   private monthsOnView(): Month[] {
     return [...this.onView].flatMap(({ months }) => months);
   }
 
+  /** Of the months that the device keeps, a roster's among them, those not compared lately. */
+  private dueMonths(): Month[] {
+    const rostered = Object.keys(this.copy.state.get().pageSets['time-blocks'] ?? {});
+    const { thisMonth } = this;
+    return [
+      ...keptMonths(thisMonth),
+      ...rostered.filter((month) => month > thisMonth && !this.isReady(month)),
+    ].filter((month) => Math.abs(this.platform.now() - (this.checkedAt.get(month) ?? 0)) > RECHECK_AFTER_MS);
+  }
+
   private async fetchAll(): Promise<void> {
     this.fresh.clear();
-    // The profile goes first: its role says whether there is a diary.
-    const profile = await this.connection.call((api) => api.profile());
-    await this.copy.revisePages((pageSets) => afterReplacing(pageSets, 'profile', [profile]));
-    await this.fetchAndStore((api) => [
-      api
-        .marks()
-        .then((marks) => (pageSets: PageSets) => afterReplacing(pageSets, 'marks', sortedMarks(marks))),
-      ...(this.hasDiary ? HELD_WHOLE.map((collection) => this.listed(api, collection)) : []),
-    ]);
-    const thisMonth = monthOf(todayIn(this.platform));
-    await this.fetchMonths([
-      plusMonths(thisMonth, -1),
-      thisMonth,
-      plusMonths(thisMonth, 1),
-      ...this.monthsOnView(),
-    ]);
+    await this.copy.readRest();
+    const account = partsFor(['profile', 'marks'], [ALL]);
+    // The profile's role says whether there is a diary.
+    if (!this.hasDiary) await this.reconciler.reconcile(account);
+    if (!this.hasDiary) return;
+
+    const around = [-1, 0, 1].map((offset) => plusMonths(this.thisMonth, offset));
+    const later = plusMonths(this.thisMonth, 2);
+    const wanted = [
+      ...new Set([...around, ...this.monthsOnView(), ...this.dueMonths().filter(this.isReady)]),
+    ];
+    const named = wanted.filter((month) => month < later || !this.isReady(month));
+    const [first, ...rest] = chunksOf(named, PARTS_PER_CHECK - 1);
+    await this.reconciler.reconcile({
+      ...account,
+      ...partsFor(HELD_WHOLE, [ALL]),
+      ...partsFor(MONTHLY, [...first!, onwardFrom(later)]),
+    });
+    this.noteChecked(first!);
+    for (const months of rest) await this.fetchMonths(months);
     await this.copy.dropOldMonths();
   }
 
-  /** Neighbouring months share a request. */
   private async fetchMonths(months: readonly Month[]): Promise<void> {
-    const due = this.hasDiary ? [...new Set(months)].filter((month) => !this.fresh.has(month)).sort() : [];
-    for (const first of due.filter((month) => !due.includes(plusMonths(month, -1)))) {
-      let last = first;
-      while (due.includes(plusMonths(last, 1))) last = plusMonths(last, 1);
-      const range = { from: rangeOfMonth(first).from, to: rangeOfMonth(last).to };
-      await this.fetchAndStore((api) => MONTHLY.map((collection) => this.listed(api, collection, range)));
-      monthsIn(range).forEach((month) => this.fresh.add(month));
-    }
+    const stale = this.hasDiary ? months.filter((month) => !this.fresh.has(month)) : [];
+    if (stale.length === 0) return;
+    await this.reconciler.reconcile(partsFor(MONTHLY, stale));
+    this.noteChecked(stale);
   }
 
-  private async listed(api: Api, collection: Collection, range?: DateRange): Promise<Revise> {
-    const records = await api.list(
-      collection,
-      range,
-      storedRecords(this.copy.state.get(), collection, range),
-    );
-    return (pageSets) => afterList(pageSets, collection, records, range);
-  }
-
-  private async fetchAndStore(requests: (api: Api) => Promise<Revise>[]): Promise<void> {
-    const revisions = await this.connection.call((api) => Promise.all(requests(api)));
-    await this.copy.revisePages((pageSets) => revisions.flatMap((revise) => revise(pageSets)));
-  }
-
-  private async fetchInTurn(months: readonly Month[]): Promise<boolean> {
+  private async fetchInTurns(months: readonly Month[], monthsPerTurn = MONTHS_PER_TURN): Promise<void> {
     try {
-      await this.connection.queue.run(() => this.fetchMonths(months));
-      return true;
+      for (const turn of chunksOf(months, monthsPerTurn))
+        await this.connection.queue.run(() => this.fetchMonths(turn));
     } catch (error) {
       this.noteFailure(error);
-      return false;
     }
   }
 
-  /** Brings a new phone the history, a month at a time so that writes can pass in between. */
-  private async fillKeptMonths(): Promise<void> {
-    for (const month of keptMonths(monthOf(todayIn(this.platform)))) {
-      if (monthStatus(this.copy.state.get(), month) !== 'ready' && !(await this.fetchInTurn([month]))) return;
+  private noteChecked(months: readonly Month[]): void {
+    for (const month of months) {
+      this.fresh.add(month);
+      this.checkedAt.set(month, this.platform.now());
     }
   }
 
   private noteFailure(error: unknown): void {
-    this.copy.dispatch({ type: 'fetchMissed', parts: this.monthsOnView() });
+    this.copy.dispatch({ type: 'fetchMissed', parts: [...HELD_WHOLE, ...this.monthsOnView()] });
     this.backoff.failed(error);
   }
 }

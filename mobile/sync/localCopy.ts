@@ -1,29 +1,35 @@
 import type { ApiErrorDetail } from '@driver-health/core/schemas/errors';
 import { monthOf, plusMonths, type Month } from '@driver-health/core/time/dates';
-import type { Account } from '../storage/account';
-import { encodeItem, nextOutboxKey, readOutbox } from '../storage/outboxStore';
+import { accountFrom, type Account } from '../storage/account';
+import { ACCOUNT_KEY } from '../storage/keys';
+import { OutboxStore } from '../storage/outboxStore';
 import {
   isMonthly,
   pageAddress,
   pageName,
+  WHOLE,
   type PageAddress,
   type PageChange,
   type PageSets,
 } from '../storage/pages';
 import { PageStore } from '../storage/pageStore';
-import { supersedes, type OutboxItem, type Write } from '../storage/writes';
+import { supersededItems, type NewItem, type OutboxItem } from '../storage/writes';
 import { deviceFull } from './api/failure';
 import { SerialQueue } from './serialQueue';
 import { Observable } from './observable';
+import { sameValue } from './sameValue';
 import { emptyState, nextState, type DiaryEvent, type DiaryState } from './state';
 import { todayIn, type Platform } from './platform';
 
 /** What Today shows: the months around now, and the latest weights however old they are. */
 function neededAtStart(addresses: readonly PageAddress[], thisMonth: Month): PageAddress[] {
-  const years = addresses.flatMap(({ pageSet, part }) => (pageSet === 'weights' ? [part] : [])).sort();
+  const years = addresses
+    .flatMap(({ pageSet, part }) => (pageSet === 'weights' && part !== WHOLE ? [part] : []))
+    .sort();
   return addresses.filter(({ pageSet, part }) => {
     if (isMonthly(pageSet)) return part >= plusMonths(thisMonth, -1) && part <= plusMonths(thisMonth, 1);
-    if (pageSet === 'weights') return years.slice(-2).includes(part);
+    if (pageSet === 'weights') return [WHOLE, ...years.slice(-2)].includes(part);
+    if (pageSet === 'deletions') return false;
     return pageSet !== 'content' || part === 'tip';
   });
 }
@@ -34,25 +40,39 @@ export class LocalCopy {
   private readonly queue = new SerialQueue();
   private closed = false;
 
+  private readonly pages: PageStore;
+  private readonly outbox: OutboxStore;
+  readonly state: Observable<DiaryState>;
+
   private constructor(
     private readonly platform: Platform,
-    private readonly pages: PageStore,
-    readonly state: Observable<DiaryState>,
-  ) {}
+    account: Account,
+    keys: readonly string[],
+  ) {
+    this.pages = new PageStore(platform.store, account.uid, keys, () => this.thisMonth());
+    this.outbox = new OutboxStore(platform.store, account.uid, (key, value) =>
+      this.pages.setMakingRoom(key, value),
+    );
+    this.state = new Observable<DiaryState>({
+      ...emptyState(account),
+      unread: this.pages.addresses().map(pageName),
+    });
+  }
 
   static async open(platform: Platform, account: Account): Promise<LocalCopy> {
-    const thisMonth = (): Month => monthOf(todayIn(platform));
     const keys = await platform.store.getAllKeys();
-    const pages = new PageStore(platform.store, account.uid, keys, thisMonth);
-    const outbox = await readOutbox(platform.store, account.uid, keys);
-    const unread = pages.addresses().map(pageName);
-    const copy = new LocalCopy(
-      platform,
-      pages,
-      new Observable({ ...emptyState(account), outbox, unread } as DiaryState),
-    );
-    await copy.read(neededAtStart(pages.addresses(), thisMonth()));
+    const copy = new LocalCopy(platform, account, keys);
+    const [outbox] = await Promise.all([
+      copy.outbox.read(keys),
+      copy.read(neededAtStart(copy.pages.addresses(), copy.thisMonth())),
+    ]);
+    copy.dispatch({ type: 'noted', facts: { outbox } });
     return copy;
+  }
+
+  /** The month by which pages age. A clock that is known to be fast ages none. */
+  thisMonth(): Month {
+    return monthOf(todayIn(this.platform, Math.max(0, this.state.get().clockAheadMs)));
   }
 
   dispatch(event: DiaryEvent): void {
@@ -78,35 +98,46 @@ export class LocalCopy {
     return this.exclusively(() => this.pages.dropOldMonths());
   }
 
-  /** Resolves once the write is on the device. It is made inside the queue, from the state of that moment. */
-  enqueue(makeWrite: (state: DiaryState) => Write): Promise<OutboxItem> {
+  /** Resolves once all the items are on the device; else none is. They are made from the state of that moment. */
+  enqueue(makeItems: (state: DiaryState) => readonly NewItem[]): Promise<OutboxItem[]> {
     return this.exclusively(async () => {
       const state = this.state.get();
-      const key = nextOutboxKey(state.account.uid, state.outbox.at(-1), this.platform.newId());
-      const item = { key, write: makeWrite(state) };
-      if (!(await this.pages.setMakingRoom(key, encodeItem(item)).catch(() => false))) throw deviceFull();
-      this.dispatch({ type: 'queued', item });
-      return item;
+      const added = await this.outbox.add(makeItems(state), state.outbox.at(-1), this.platform.newId());
+      if (!added) throw deviceFull();
+      if (added.length > 0) this.dispatch({ type: 'noted', facts: { outbox: [...state.outbox, ...added] } });
+      return added;
     });
   }
 
-  /** If the refusal cannot be stored, the write is simply sent and refused again after a restart. */
-  refuse(waiting: OutboxItem, refusal: ApiErrorDetail): Promise<void> {
+  /**
+   * Ends items, by key: with a refusal they move to "Not saved", and without one they are removed, after the refused
+   * ones that they stood in for, so that none of those resurfaces.
+   */
+  settle(endings: ReadonlyMap<string, ApiErrorDetail | undefined>): Promise<void> {
     return this.exclusively(async () => {
-      const item = { ...waiting, refusal };
-      await this.pages.setMakingRoom(item.key, encodeItem(item));
-      this.dispatch({ type: 'refused', item });
+      const marked = this.state.get().outbox.map((item) => {
+        const refusal = endings.get(item.key);
+        return refusal ? { ...item, refusal } : item;
+      });
+      const isDone = ({ key }: OutboxItem): boolean => endings.has(key) && !endings.get(key);
+      const superseded = supersededItems(marked, isDone);
+      const outbox = marked.filter((item) => !isDone(item) && !superseded.has(item));
+      await this.outbox.rewrite(
+        marked.filter((item) => endings.has(item.key) || superseded.has(item)),
+        outbox,
+      );
+      this.dispatch({ type: 'noted', facts: { outbox } });
     });
   }
 
-  /** Removes a write, after the refused ones that it stood in for, so that none of them resurfaces. */
-  finish({ key, write }: OutboxItem): Promise<void> {
+  /** Keeps the stored address and role right. */
+  noteAccount(news: Partial<Account>): Promise<void> {
     return this.exclusively(async () => {
-      const { outbox } = this.state.get();
-      const earlier = outbox.filter((item) => item.key < key && supersedes(write, item.write));
-      const keys = [...earlier.map((item) => item.key), key];
-      for (const each of keys) await this.platform.store.removeItem(each);
-      this.dispatch({ type: 'finished', keys });
+      const before = this.state.get().account;
+      const account = accountFrom({ ...before, ...news });
+      if (sameValue(account, before)) return;
+      await this.pages.setMakingRoom(ACCOUNT_KEY, JSON.stringify(account));
+      this.dispatch({ type: 'noted', facts: { account } });
     });
   }
 

@@ -1,53 +1,41 @@
+import { checksumOf } from '@driver-health/core/checksum';
 import type { Collection, Consents, RecordOf } from '@driver-health/core/collections';
+import type { DiaryRecord } from '@driver-health/core/records';
+import type { ProfileChange } from '@driver-health/core/schemas/profile';
+import { differingFields, editsOfChange, withEdit } from '@driver-health/core/sync/edits';
 import { epochOf } from '@driver-health/core/time/instants';
-import { isAbout, type RecordWrite } from '../storage/writes';
-import { DELETED_ELSEWHERE } from './deliver';
-import { refusedItemFor } from './views/outboxViews';
-import { displaces } from './pageUpdates';
+import { definedFields } from '@driver-health/core/values';
+import type { ProfileWrite } from '../storage/writes';
+import { todayIn, type Platform } from './platform';
 import type { DiaryState } from './state';
-import type { Platform } from './platform';
-import { allRecords, findRecord } from './views/recordViews';
+import { profileOf } from './views/profileViews';
 
 export type RecordInput<C extends Collection> = Omit<RecordOf[C], 'editedAt'> & Consents;
 
-/** Turns what a form saved into a write. */
-export function recordWrite<C extends Collection>(
-  state: DiaryState,
-  platform: Pick<Platform, 'now' | 'newId'>,
-  collection: C,
-  { replace, confirmOverlap, ...fields }: RecordInput<C>,
-): RecordWrite<C> {
-  const { id } = fields as unknown as RecordOf[C];
-  const versions = [
-    findRecord(state, collection, id),
-    ...state.outbox.map(({ write }) => (isAbout(write, collection, id) ? write.record : undefined)),
-  ].filter((version) => version !== undefined);
+type Stamping = Pick<Platform, 'now' | 'newId'>;
 
-  // Later than every version it follows, even if this device's clock is behind.
-  const editedMs = Math.max(platform.now(), ...versions.map(({ editedAt }) => epochOf(editedAt) + 1));
-  // A deleted id stays deleted, so an entry that the driver wants back is a new one.
-  const wasDeleted = refusedItemFor(state, collection, id)?.refusal.code === DELETED_ELSEWHERE.code;
-  const record = {
-    ...fields,
-    id: wasDeleted ? platform.newId() : id,
-    editedAt: new Date(editedMs).toISOString(),
-  } as unknown as RecordOf[C];
+export function newRecord<R extends DiaryRecord>({ edits: _edits, ...fields }: R, { now }: Stamping): R {
+  return { ...fields, editedAt: new Date(now()).toISOString() } as R;
+}
 
-  const replaced = replace
-    ? allRecords(state, collection).find((other) => other.id !== id && displaces(collection, record, other))
-    : undefined;
+/** The version that follows `base`, with a note of the fields that it changes. */
+export function editedRecord<R extends DiaryRecord>(base: R, fields: R, { now, newId }: Stamping): R {
+  const record = { ...base, ...fields };
+  const unique = newId();
+  // List sums tell versions apart by this time, so two edits of one version differ in it even on a slow clock.
+  const editedMs = Math.max(now(), epochOf(base.editedAt) + 1 + (checksumOf(unique) % 1000));
   return {
-    kind: 'save',
-    collection,
-    record,
-    isEdit: versions.length > 0 && !wasDeleted,
-    confirmOverlap,
-    replaces: replaced && { id: replaced.id, editedAt: replaced.editedAt },
-    ...(wasDeleted && { formerId: id }),
+    ...record,
+    editedAt: new Date(editedMs).toISOString(),
+    edits: withEdit(base, differingFields(base, record), unique),
   };
 }
 
-/** A save from a form without its `undefined` fields, which would not survive storage. */
-export function definedFields<T extends object>(change: T): T {
-  return Object.fromEntries(Object.entries(change).filter(([, value]) => value !== undefined)) as T;
+export function profileWrite(state: DiaryState, platform: Stamping, change: ProfileChange): ProfileWrite {
+  const today = todayIn(platform);
+  return {
+    kind: 'profile',
+    change: { changedOn: today, ...definedFields(change) },
+    edits: editsOfChange(profileOf(state, today), change, platform.newId()),
+  };
 }

@@ -1,11 +1,11 @@
 import { datesTouched, touchesRange, type Collection, type RecordOf } from '@driver-health/core/collections';
-import type { Weighing } from '@driver-health/core/records';
-import { monthsIn, type DateRange } from '@driver-health/core/time/dates';
+import { monthsIn, type DateRange, type Month } from '@driver-health/core/time/dates';
 import {
   BEGAN_HERE,
   isMonthly,
   PAGING,
   WHOLE,
+  type Deletion,
   type PageChange,
   type RowOf,
   type PageSet,
@@ -14,8 +14,10 @@ import {
 } from '../storage/pages';
 import { sameValue } from './sameValue';
 
-export function pageSetOf<S extends PageSetName>(pageSets: PageSets, name: S): PageSet<RowOf[S]> | undefined {
-  return pageSets[name] as PageSet<RowOf[S]> | undefined;
+const NO_PAGES: PageSet<never> = {};
+
+export function pageSetOf<S extends PageSetName>(pageSets: PageSets, name: S): PageSet<RowOf[S]> {
+  return (pageSets[name] ?? NO_PAGES) as PageSet<RowOf[S]>;
 }
 
 /** A block that crosses a month's edge is in both months. */
@@ -26,75 +28,73 @@ function partsOf<C extends Collection>(collection: C, record: RecordOf[C]): stri
   return dates.from === dates.to ? [dates.from.slice(0, 7)] : monthsIn(dates);
 }
 
-/** Whether a record leaves no room for another: its own earlier version, or a weight of the same date. */
-export function displaces<C extends Collection>(
-  collection: C,
-  record: RecordOf[C],
-  other: RecordOf[C],
-): boolean {
-  const sameDate = collection === 'weights' && (record as Weighing).date === (other as Weighing).date;
-  return sameDate || record.id === other.id;
-}
-
-interface Revision<C extends Collection> {
-  fresh: readonly RecordOf[C][];
-  isStale(row: RecordOf[C]): boolean;
-  /** The pages that `fresh` lists in full. */
-  listed?: readonly string[];
-}
-
-/** The pages that change when stale rows leave every page and fresh ones enter theirs. */
-function revise<C extends Collection>(
+/**
+ * The pages that change when records, by id, get the server's version or null for none. Other records leave too
+ * if they touch a range that the news covers in full.
+ */
+export function afterNews<C extends Collection>(
   pageSets: PageSets,
   collection: C,
-  { fresh, isStale, listed = [] }: Revision<C>,
+  news: ReadonlyMap<string, RecordOf[C] | null>,
+  covered: readonly Partial<DateRange>[] = [],
 ): PageChange[] {
-  const pageSet = (pageSetOf(pageSets, collection) ?? {}) as PageSet<RecordOf[C]>;
-  const arriving = new Map<string, RecordOf[C][]>(listed.map((part) => [part, []]));
-  for (const record of fresh) {
-    for (const part of partsOf(collection, record)) {
+  const pageSet = pageSetOf(pageSets, collection) as PageSet<RecordOf[C]>;
+  const isStale = (row: RecordOf[C]): boolean =>
+    news.has(row.id) || covered.some((range) => touchesRange(collection, row, range));
+  const arriving = new Map<string, RecordOf[C][]>();
+  for (const record of news.values()) {
+    for (const part of record ? partsOf(collection, record) : []) {
       if (!arriving.has(part)) arriving.set(part, []);
-      arriving.get(part)!.push(record);
+      arriving.get(part)!.push(record!);
     }
   }
 
-  const startsComplete = !isMonthly(collection) || pageSets[BEGAN_HERE.pageSet] !== undefined;
   // Arrivals come first: a kill part-way then leaves a moved record in two pages rather than in none.
   return [...new Set([...arriving.keys(), ...Object.keys(pageSet)])].flatMap((part) => {
     const before = pageSet[part];
     const staying = before?.rows.filter((row) => !isStale(row)) ?? [];
     if (!arriving.has(part) && staying.length === before?.rows.length) return [];
     const rows = [...staying, ...(arriving.get(part) ?? [])].sort((a, b) => (a.id < b.id ? -1 : 1));
-    const page = { complete: listed.includes(part) || (before?.complete ?? startsComplete), rows };
+    const page = { complete: before?.complete ?? pageSets[BEGAN_HERE.pageSet] !== undefined, rows };
     return sameValue(page, before) ? [] : [{ pageSet: collection, part, page }];
   });
 }
 
-/** After the server named its version of a record, or said that some are gone. */
-export function afterAnswer<C extends Collection>(
+/** Notes that these months, or all of a collection that is held whole, are known to be as on the server. */
+export function afterConfirming(
   pageSets: PageSets,
-  collection: C,
-  { stored, goneId }: { stored?: RecordOf[C]; goneId?: string },
+  collection: Collection,
+  months: readonly Month[],
 ): PageChange[] {
-  return revise(pageSets, collection, {
-    fresh: stored ? [stored] : [],
-    isStale: (row) => row.id === goneId || (stored !== undefined && displaces(collection, stored, row)),
-  });
+  const pageSet = pageSetOf(pageSets, collection);
+  const existing = Object.keys(pageSet);
+  const parts = isMonthly(collection) ? months : existing.length > 0 ? existing : [WHOLE];
+  return parts
+    .filter((part) => !pageSet[part]?.complete)
+    .map((part) => ({
+      pageSet: collection,
+      part,
+      page: { complete: true, rows: pageSet[part]?.rows ?? [] },
+    }));
 }
 
-/** After a list of whole months, or without a range, of the whole collection. */
-export function afterList<C extends Collection>(
+export function deletionsOf(pageSets: PageSets): Map<string, Deletion> {
+  const rows = Object.values(pageSetOf(pageSets, 'deletions')).flatMap((page) => page.rows);
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** `news` has deletions to note under this month, and null for those to forget. */
+export function afterDeletions(
   pageSets: PageSets,
-  collection: C,
-  fresh: readonly RecordOf[C][],
-  range?: DateRange,
+  news: ReadonlyMap<string, Deletion | null>,
+  month: Month,
 ): PageChange[] {
-  if (!range) return revise(pageSets, collection, { fresh, isStale: () => true });
-  const ids = new Set(fresh.map(({ id }) => id));
-  return revise(pageSets, collection, {
-    fresh,
-    isStale: (row) => ids.has(row.id) || touchesRange(collection, row, range),
-    listed: monthsIn(range),
+  const pageSet = pageSetOf(pageSets, 'deletions');
+  const noted = [...news.values()].filter((deletion) => deletion !== null);
+  return [...new Set([month, ...Object.keys(pageSet)])].flatMap((part) => {
+    const before = pageSet[part]?.rows ?? [];
+    const rows = [...before.filter(({ id }) => !news.has(id)), ...(part === month ? noted : [])];
+    return sameValue(rows, before) ? [] : afterReplacing(pageSets, 'deletions', rows, part);
   });
 }
 

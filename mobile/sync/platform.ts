@@ -1,6 +1,6 @@
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf, localInstant } from '@driver-health/core/time/instants';
-import type { TokenStore } from '../storage/account';
+import type { TokenStore } from '../storage/tokens';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { Api } from './api/api';
 
@@ -36,6 +36,7 @@ export interface Platform {
   newId(): string;
 }
 
-export function todayIn({ now }: Pick<Platform, 'now'>): PlainDate {
-  return dateOf(localInstant(now()));
+/** The date that the device shows, or the true one if its clock is known to be ahead. */
+export function todayIn({ now }: Pick<Platform, 'now'>, clockAheadMs = 0): PlainDate {
+  return dateOf(localInstant(now() - clockAheadMs));
 }

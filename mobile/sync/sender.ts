@@ -1,10 +1,12 @@
+import { WRITES_PER_BATCH } from '@driver-health/core/sync/protocol';
 import type { OutboxItem } from '../storage/writes';
 import { Backoff } from './backoff';
-import { deliver } from './deliver';
+import { batchLength, deliver } from './deliver';
 import { ApiFailure } from './api/failure';
 import type { Connection } from './connection';
 import type { LocalCopy } from './localCopy';
 import { Signal } from './observable';
+import { afterSending, deletionPages } from './outcomePages';
 import { nextToSend, refusedItems, stuckItem } from './views/outboxViews';
 
 const WAITS = { firstMs: 2000, longestMs: 60_000 };
@@ -16,7 +18,7 @@ const SERVER_ERRORS_UNTIL_STUCK = 5;
 
 export const SET_ASIDE = { code: 'server_error', message: 'The server failed each time this was sent.' };
 
-/** Replays the outbox in order, one write at a time. */
+/** Replays the outbox in order, a batch at a time. */
 export class Sender {
   /** A write that the driver just made has to wait. */
   readonly delayed = new Signal();
@@ -26,15 +28,19 @@ export class Sender {
   private readonly backoff: Backoff;
   private readonly untold = new Set<string>();
   private serverErrors = { key: '', count: 0 };
+  private batchLimit = WRITES_PER_BATCH;
   private sending: Promise<void> | null = null;
 
   constructor(
     private readonly copy: LocalCopy,
     private readonly connection: Connection,
+    /** An answer showed that the server has lost something. */
+    private readonly onLoss: () => void,
   ) {
     this.backoff = new Backoff(connection, WAITS, () => void this.send());
   }
 
+  /** Takes the last item of a change that was just made. */
   noteQueued({ key, write }: OutboxItem): void {
     if (write.kind !== 'mark') {
       this.untold.add(key);
@@ -55,7 +61,7 @@ export class Sender {
     await this.connection.queue.run(async () => {
       const item = stuckItem(this.copy.state.get());
       if (!item) return;
-      await (item.write.kind === 'mark' ? this.copy.finish(item) : this.copy.refuse(item, SET_ASIDE));
+      await this.copy.settle(new Map([[item.key, item.write.kind === 'mark' ? undefined : SET_ASIDE]]));
       this.backoff.reset();
     });
     void this.send();
@@ -74,28 +80,50 @@ export class Sender {
     }
   }
 
-  private async sendNext(): Promise<void> {
-    const item = nextToSend(this.copy.state.get());
-    if (!item) return;
-    const { revise, refusal } = await this.connection
-      .call((api) => deliver(api, item.write))
-      .catch((error: unknown) => {
-        if (error instanceof ApiFailure && error.status >= 500) this.countServerError(item.key);
-        throw error;
-      });
-    this.untold.delete(item.key);
-    // Pages first: a kill in between then replays the write, which is harmless.
-    await this.copy.revisePages(revise);
-    if (!refusal) return this.copy.finish(item);
-    await this.copy.refuse(item, refusal);
-    const isListed = refusedItems(this.copy.state.get()).some(({ key }) => key === item.key);
-    if (isListed) this.refused.emit(refusal.message);
+  private nextBatch(): OutboxItem[] {
+    const next = this.copy.state
+      .get()
+      .outbox.filter(({ refusal }) => !refusal)
+      .slice(0, this.batchLimit);
+    return next.slice(0, batchLength(next.map(({ write }) => write)));
   }
 
+  private async sendNext(): Promise<void> {
+    const { copy } = this;
+    const items = this.nextBatch();
+    if (items.length === 0) return;
+    const outcomes = await deliver(
+      this.connection,
+      items.map(({ write }) => write),
+    ).catch((error: unknown) => {
+      if (error instanceof ApiFailure && (error.status >= 500 || error.kind === 'refused'))
+        this.countServerError(items[0]!.key);
+      throw error;
+    });
+    this.batchLimit = Math.min(this.batchLimit * 2, WRITES_PER_BATCH);
+    items.forEach(({ key }) => this.untold.delete(key));
+    const endings = new Map(items.map(({ key }, index) => [key, outcomes[index]!.refusal]));
+    const release = copy.state.hold();
+    try {
+      // Pages first: a kill in between then replays the writes, which is harmless.
+      await copy.revisePages((pageSets) => [
+        ...deletionPages(pageSets, outcomes, copy.thisMonth()),
+        ...afterSending(pageSets, outcomes, this.onLoss),
+      ]);
+      await copy.settle(endings);
+    } finally {
+      release();
+    }
+    const listed = refusedItems(copy.state.get()).find(({ key }) => endings.has(key));
+    if (listed) this.refused.emit(listed.refusal.message);
+  }
+
+  /** Any write of a batch may be the cause, so they go singly until the server takes them again. */
   private countServerError(key: string): void {
     const count = this.serverErrors.key === key ? this.serverErrors.count + 1 : 1;
     this.serverErrors = { key, count };
-    if (count >= SERVER_ERRORS_UNTIL_STUCK) this.copy.dispatch({ type: 'stuck', key });
+    this.batchLimit = 1;
+    if (count >= SERVER_ERRORS_UNTIL_STUCK) this.copy.dispatch({ type: 'noted', facts: { stuckKey: key } });
   }
 
   private tellDelay(): void {

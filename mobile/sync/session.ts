@@ -1,35 +1,41 @@
-import { readAccount, readToken, writeAccount, writeToken, type Account } from '../storage/account';
-import { ACCOUNT_KEY, ALL_PAGES_PREFIX, outboxPrefix } from '../storage/keys';
-import { removeByPrefix } from '../storage/keyValueStore';
+import {
+  accountFrom,
+  hasPages,
+  readAccount,
+  switchAccount,
+  wipePages,
+  wipeUser,
+  type Account,
+} from '../storage/account';
+import { outboxPrefix } from '../storage/keys';
 import { BEGAN_HERE } from '../storage/pages';
-import type { Credentials, Grant, ResetDelivery } from './api/accountCalls';
-import type { Api } from './api/api';
-import { Diary } from './diary';
+import { changeTokens, readTokens } from '../storage/tokens';
+import { accountActions, type AccountActions } from './accountActions';
+import type { Grant } from './api/accountCalls';
 import { deviceFull } from './api/failure';
-import { SerialQueue } from './serialQueue';
-import { reachNetwork } from './connection';
+import { Diary } from './diary';
+import { passwordCheckOf } from './earlierDiary';
 import { LocalCopy } from './localCopy';
 import { Observable } from './observable';
 import { afterReplacing } from './pageUpdates';
 import type { Platform } from './platform';
+import { Revoker } from './revoker';
+import { SerialQueue } from './serialQueue';
+
+/**
+ * How a sign-in ends, which decides what the device keeps.
+ * - `signed_out`: the server revoked it. The waiting writes stay
+ * - `unknown`: the server has never heard of it, as after a restore. Everything stays, since it may be the last copy
+ * - `account_deleted` and `left`: nothing stays
+ * - `handed_over`: the driver signed out, and the waiting writes stay for them
+ */
+export type Ending = 'signed_out' | 'unknown' | 'account_deleted' | 'left' | 'handed_over';
 
 export type SessionState =
   | { status: 'starting' }
-  /** `endedFor` is the e-mail of a user whose sign-in the server ended. */
-  | { status: 'signedOut'; endedFor: string | null }
+  /** `endedFor` is the e-mail of a user who is expected to sign in again. */
+  | { status: 'signedOut'; ending: Ending; endedFor: string | null }
   | { status: 'signedIn'; diary: Diary };
-
-/** The calls that need the network. They reject with a message fit to show, and `field` where one is at fault. */
-export interface AccountActions {
-  register(credentials: Credentials): Promise<void>;
-  signIn(credentials: Credentials): Promise<void>;
-  requestReset(email: string): Promise<ResetDelivery>;
-  /** Sets the new password and signs in with it. */
-  confirmReset(confirmation: Credentials & { code: string }): Promise<void>;
-  /** Wipes this user from the device, waiting writes included. It works offline too. */
-  signOut(): Promise<void>;
-  deleteAccount(password: string): Promise<void>;
-}
 
 /** The first screen is drawn before any network code loads. */
 const WAKE_AFTER_MS = 300;
@@ -39,85 +45,74 @@ const FIRST_FETCH_MS = 5000;
 /** Who is signed in on this device, and what is wiped when that ends. */
 export class Session {
   readonly state = new Observable<SessionState>({ status: 'starting' });
+  /** Whether the open diary's last call went unanswered. */
+  readonly isCutOff = new Observable(false);
+  readonly actions: AccountActions;
   /** Starting, entering and leaving never overlap, so a late wipe cannot hit the next user. */
   private readonly queue = new SerialQueue();
+  private readonly revoker: Revoker;
   private diary: Diary | null = null;
 
-  constructor(private readonly platform: Platform) {}
+  constructor(private readonly platform: Platform) {
+    this.revoker = new Revoker(platform, this.queue);
+    this.actions = accountActions(platform, {
+      openDiary: () => this.diary,
+      enter: (...grant) => this.enter(...grant),
+      end: (diary, ending) => this.end(diary, ending),
+    });
+  }
 
-  /** Opens what is on the device, with no network call. */
+  /** Opens what is on the device, and waits for no network call. */
   start(): Promise<void> {
+    const { store, tokens } = this.platform;
     return this.queue.run(async () => {
       await this.closeDiary();
-      const account = await readAccount(this.platform.store).catch(() => null);
+      const account = await readAccount(store);
+      let ending: Ending = account ? 'signed_out' : 'left';
       try {
-        const token = account && (await readToken(this.platform.tokens, account.uid));
-        if (account && token) return this.show(await this.openDiary(account, token));
-        // The iOS keychain outlives an uninstall, and a kill can interrupt a wipe.
-        await this.wipeSignIn();
+        const { uid, token, toRevoke } = await readTokens(tokens);
+        if (toRevoke?.length) void this.revoker.revoke();
+        if (account && token && uid === account.uid) return this.show(await this.openDiary(account, token));
+        // The iOS keychain outlives an uninstall, and a kill can interrupt a sign-out.
+        await this.dropToken();
+        if (account && (await hasPages(store, account.uid))) ending = 'unknown';
       } catch {
         // Unreadable storage. Signing in again mends it or reports it, and the outbox is left as it is.
       }
-      this.state.set({ status: 'signedOut', endedFor: account?.email ?? null });
+      this.state.set({ status: 'signedOut', ending, endedFor: account?.email ?? null });
     });
   }
 
   /** Stops all work and leaves the device as it is. `start` takes it up again. */
   stop(): Promise<void> {
+    this.revoker.stop();
     return this.queue.run(() => this.closeDiary());
   }
 
   wake(): void {
     this.diary?.wake();
+    void this.revoker.revoke();
   }
 
-  readonly actions: AccountActions = {
-    register: async (credentials) => this.enter(await (await this.api()).register(credentials), true),
-    signIn: async (credentials) => this.enter(await (await this.api()).signIn(credentials), false),
-    requestReset: async (email) => (await this.api()).requestReset(email),
-    confirmReset: async ({ code, ...credentials }) => {
-      await (await this.api()).confirmReset({ ...credentials, code });
-      await this.actions.signIn(credentials);
-    },
-    signOut: async () => {
-      const { diary } = this;
-      if (!diary) return;
-      await this.leave(diary);
-      // Offline, the token cannot be revoked. Nobody holds it any more, and it runs out by itself.
-      void this.api(diary.connection.token)
-        .then((api) => api.signOut())
-        .catch(() => undefined);
-    },
-    deleteAccount: async (password) => {
-      const { diary } = this;
-      if (!diary) return;
-      await diary.connection.call((api) => api.deleteAccount(password));
-      await this.leave(diary);
-    },
-  };
-
-  private async api(token?: string): Promise<Api> {
-    return (await reachNetwork(this.platform)).api(token);
-  }
-
-  private enter({ token, profile }: Grant, isNewAccount: boolean): Promise<void> {
+  private enter({ token, profile }: Grant, password: string, isNewAccount: boolean): Promise<void> {
     return this.queue.run(async () => {
-      const { uid, email, role } = profile;
+      const account = accountFrom({ ...profile, passwordCheck: passwordCheckOf(password) });
       let diary: Diary;
       try {
         await this.closeDiary();
-        await this.wipeSignIn();
-        await writeAccount(this.platform.store, profile);
-        diary = await this.openDiary({ uid, email, role }, token);
+        await switchAccount(this.platform.store, account);
+        diary = await this.openDiary(account, token);
         await diary.copy.revisePages((pageSets) => [
-          ...afterReplacing(pageSets, 'profile', [profile]),
+          // A profile that was kept may know more than the server's. The first refresh compares the two.
+          ...(pageSets.profile ? [] : afterReplacing(pageSets, 'profile', [profile])),
           ...(isNewAccount ? afterReplacing(pageSets, BEGAN_HERE.pageSet, []) : []),
         ]);
-        await writeToken(this.platform.tokens, uid, token);
+        await changeTokens(this.platform.tokens, ({ toRevoke }) => ({ uid: account.uid, token, toRevoke }));
       } catch {
         await this.closeDiary();
         throw deviceFull();
       }
+      void this.revoker.revoke();
       if (!isNewAccount) {
         await new Promise<void>((resolve) => {
           const cancel = this.platform.after(FIRST_FETCH_MS, resolve);
@@ -130,7 +125,12 @@ export class Session {
 
   private async openDiary(account: Account, token: string): Promise<Diary> {
     const copy = await LocalCopy.open(this.platform, account);
-    const diary: Diary = new Diary(this.platform, copy, token, () => void this.expire(diary));
+    const diary: Diary = new Diary(this.platform, copy, token, (code) => {
+      const ending = code === 'signed_out' || code === 'account_deleted' ? code : 'unknown';
+      // If the wipe fails, the token stays, and the next start meets the same 401.
+      this.end(diary, ending).catch(() => undefined);
+    });
+    copy.state.subscribe(() => this.isCutOff.set(!copy.state.get().reachable));
     this.diary = diary;
     return diary;
   }
@@ -140,38 +140,39 @@ export class Session {
     diary.connection.after(WAKE_AFTER_MS, () => diary.wake());
   }
 
-  /** A 401. The outbox stays under the user's id, and is sent when that user signs in again. */
-  private expire(diary: Diary): Promise<void> {
+  private end(diary: Diary, ending: Ending): Promise<void> {
+    const { store } = this.platform;
     return this.queue.run(async () => {
       if (this.diary !== diary) return;
       await this.closeDiary();
-      // What cannot be wiped now is wiped at the next start or sign-in.
-      await this.wipeSignIn().catch(() => undefined);
-      this.state.set({ status: 'signedOut', endedFor: diary.copy.state.get().account.email });
-    });
-  }
-
-  private leave(diary: Diary): Promise<void> {
-    return this.queue.run(async () => {
-      await this.closeDiary();
+      const { uid, email } = diary.copy.state.get().account;
+      const isExpectedBack = ending === 'signed_out' || ending === 'unknown';
       try {
-        await removeByPrefix(this.platform.store, outboxPrefix(diary.copy.state.get().account.uid));
-        await this.platform.store.removeItem(ACCOUNT_KEY);
-        await this.wipeSignIn();
+        if (ending === 'signed_out') await wipePages(store, uid);
+        if (!isExpectedBack) {
+          await wipeUser(store, uid, ending === 'handed_over' ? outboxPrefix(uid) : undefined);
+          await switchAccount(store, null);
+        }
+        await this.dropToken(
+          ...(ending === 'left' || ending === 'handed_over' ? [diary.connection.token] : []),
+        );
+        void this.revoker.revoke();
       } finally {
-        this.state.set({ status: 'signedOut', endedFor: null });
+        this.state.set({ status: 'signedOut', ending, endedFor: isExpectedBack ? email : null });
       }
     });
   }
 
-  private async wipeSignIn(): Promise<void> {
-    await this.platform.tokens.clear();
-    await removeByPrefix(this.platform.store, ALL_PAGES_PREFIX);
+  private dropToken(...stillValid: string[]): Promise<void> {
+    return changeTokens(this.platform.tokens, ({ toRevoke = [] }) => ({
+      toRevoke: [...toRevoke, ...stillValid],
+    }));
   }
 
   private async closeDiary(): Promise<void> {
     const { diary } = this;
     this.diary = null;
     await diary?.close();
+    this.isCutOff.set(false);
   }
 }

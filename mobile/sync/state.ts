@@ -8,7 +8,7 @@ export interface DiaryState {
   pageSets: PageSets;
   /** Names of pages that are on the device but not yet in memory. */
   unread: readonly string[];
-  /** Months and content types whose fetch failed, so that screens stop waiting for them. */
+  /** Months, collections and content types whose fetch failed, so that screens stop waiting for them. */
   missed: readonly string[];
   /** Oldest first. */
   outbox: readonly OutboxItem[];
@@ -16,20 +16,32 @@ export interface DiaryState {
   reachable: boolean;
   /** The key of a write that the server keeps failing on. */
   stuckKey: string | null;
+  /** Why this app and the server do not fit, if they don't. */
+  mismatch: string | null;
+  /** How far the device's clock is ahead of the server's. Negative if behind, and 0 if near enough. */
+  clockAheadMs: number;
 }
+
+type Facts = Omit<DiaryState, 'pageSets' | 'unread' | 'missed'>;
 
 export type DiaryEvent =
   | { type: 'pagesRead'; found: readonly PageChange[]; lost: readonly PageAddress[]; monthsLost: boolean }
   | { type: 'pagesChanged'; changes: readonly PageChange[] }
   | { type: 'fetchMissed'; parts: readonly string[] }
-  | { type: 'queued'; item: OutboxItem }
-  | { type: 'refused'; item: OutboxItem }
-  | { type: 'finished'; keys: readonly string[] }
-  | { type: 'stuck'; key: string }
-  | { type: 'called'; reachable: boolean };
+  | { type: 'noted'; facts: Partial<Facts> };
 
 export function emptyState(account: Account): DiaryState {
-  return { account, pageSets: {}, unread: [], missed: [], outbox: [], reachable: true, stuckKey: null };
+  return {
+    account,
+    pageSets: {},
+    unread: [],
+    missed: [],
+    outbox: [],
+    reachable: true,
+    stuckKey: null,
+    mismatch: null,
+    clockAheadMs: 0,
+  };
 }
 
 function withPages(pageSets: PageSets, changes: readonly PageChange[]): PageSets {
@@ -59,18 +71,11 @@ export function nextState(state: DiaryState, event: DiaryEvent): DiaryState {
       const added = event.parts.filter((part) => !state.missed.includes(part));
       return added.length > 0 ? { ...state, missed: [...state.missed, ...added] } : state;
     }
-    case 'queued':
-      return { ...state, outbox: [...state.outbox, event.item] };
-    case 'refused':
-      return {
-        ...state,
-        outbox: state.outbox.map((item) => (item.key === event.item.key ? event.item : item)),
-      };
-    case 'finished':
-      return { ...state, outbox: state.outbox.filter(({ key }) => !event.keys.includes(key)) };
-    case 'stuck':
-      return event.key === state.stuckKey ? state : { ...state, stuckKey: event.key };
-    case 'called':
-      return event.reachable === state.reachable ? state : { ...state, reachable: event.reachable };
+    case 'noted': {
+      const isNews = Object.entries(event.facts).some(
+        ([name, value]) => state[name as keyof Facts] !== value,
+      );
+      return isNews ? { ...state, ...event.facts } : state;
+    }
   }
 }

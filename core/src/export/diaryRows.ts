@@ -1,6 +1,7 @@
 import { COLLECTIONS, type Collection, type RecordOf } from '../collections';
 import type { Profile } from '../records';
 import { diaryDayOf } from '../rules/diaryDay';
+import type { ProfileChange } from '../schemas/profile';
 import { epochOf, type Instant } from '../time/instants';
 import type { Row } from './columns';
 import { foodWordRow, mealRows, ownFoodRow, per100g, pinRow } from './foodRows';
@@ -13,12 +14,14 @@ export interface WholeDiary extends AllRecords {
   /** False when older months could not be fetched. */
   complete: boolean;
   profile: Profile;
+  /** What the server refused, and the driver has yet to decide on. */
+  notSaved?: AllRecords & { profile: ProfileChange };
 }
 
 const PARTIAL_NOTE: Row = {
   record: 'note',
   name: 'partial',
-  value: 'Made without a connection, so it holds only what was on the device.',
+  value: 'The server did not give all of the diary, so older months may be missing.',
 };
 
 function timed(time: Instant, { profile, 'time-blocks': timeBlocks }: WholeDiary): Row {
@@ -60,9 +63,24 @@ const ROWS: { [C in Collection]: (record: RecordOf[C], diary: WholeDiary) => Row
   }),
 };
 
-function rowsOf<C extends Collection>(collection: C, diary: WholeDiary): Row[] {
-  const records: AllRecords = diary;
+function rowsOf<C extends Collection>(collection: C, diary: WholeDiary, records: AllRecords = diary): Row[] {
   return records[collection].flatMap((record) => ROWS[collection](record, diary));
+}
+
+/** They get a kind of their own, so that sums over the diary's rows leave them out. */
+function notSavedRows(diary: WholeDiary): Row[] {
+  if (!diary.notSaved) return [];
+  const { changedOn, ...fields } = diary.notSaved.profile;
+  const rows: Row[] = [
+    ...Object.entries(fields).map(([name, value]) => ({
+      record: 'profile',
+      diary_day: changedOn,
+      name,
+      value: typeof value === 'string' ? value : JSON.stringify(value),
+    })),
+    ...COLLECTIONS.flatMap((collection) => rowsOf(collection, diary, diary.notSaved)),
+  ];
+  return rows.map((row) => ({ ...row, record: `not saved: ${row.record}` }));
 }
 
 /** Rows without a day come first. */
@@ -76,5 +94,6 @@ export function diaryRows(diary: WholeDiary): Row[] {
     ...(diary.complete ? [] : [PARTIAL_NOTE]),
     ...profileRows(diary.profile),
     ...COLLECTIONS.flatMap((collection) => rowsOf(collection, diary)).sort(byDayAndTime),
+    ...notSavedRows(diary),
   ];
 }

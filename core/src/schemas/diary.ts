@@ -61,7 +61,7 @@ const dayMark = z.object({
   counts: z.boolean('counts must be true or false.'),
 });
 
-/** Checks a write. A stored record passes its own schema unchanged, so the phone checks answers with it too. */
+/** Checks a write. A stored record passes its own schema unchanged, so a merged one is checked with it too. */
 export const WRITE_SCHEMAS: { [C in Collection]: z.ZodType<WriteOf<C>> } = {
   weights: weighing,
   'food-logs': foodLog,

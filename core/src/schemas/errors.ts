@@ -5,6 +5,8 @@ export const apiErrorSchema = z.object({
     code: z.string(),
     message: z.string(),
     field: z.string().optional(),
+    /** The fields that another device has changed meanwhile. */
+    fields: z.array(z.string()).optional(),
     conflict: z.unknown().optional(),
   }),
 });

@@ -7,13 +7,13 @@ import { refusal } from './fake/replies';
 
 export const PASSWORD = 'depot-to-terminus';
 
-/** `'POST /weights'` matches that call and those below its path; `'POST'` or `''` match more. */
+/** `'POST /sync'` matches that call and those below its path; `'POST'` or `''` match more. */
 type Calls = string;
 
 interface Fault {
   calls: Calls;
   times: number;
-  act(answer: () => ApiReply): ApiReply | Promise<ApiReply>;
+  act(answer: () => ApiReply, request: ApiRequest): ApiReply | Promise<ApiReply>;
 }
 
 const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
@@ -69,6 +69,21 @@ export class FakeApi extends FakeServer {
     this.answerWith(calls, refusal(status, code, message, more), times);
   }
 
+  /** Refuses single writes to a collection or the `profile`, while the rest of their batch goes through. */
+  refuseWrites(
+    to: string,
+    { code = 'invalid', message = 'The server said no.', times = Infinity, ...more } = {},
+  ) {
+    this.disturb('POST /sync/writes', Infinity, (_answer, request) => {
+      const results = request.body.writes.map((write) =>
+        (write.collection ?? write.kind) === to && times-- > 0
+          ? { refusal: { code, message, ...more } }
+          : this.answer({ ...request, body: { writes: [write] } }).body.results[0],
+      );
+      return overTheWire({ status: 200, body: { clockAheadMs: 0, results } });
+    });
+  }
+
   answerWith(calls: Calls, reply: ApiReply, times = Infinity) {
     this.disturb(calls, times, () => reply);
   }
@@ -96,7 +111,7 @@ export class FakeApi extends FakeServer {
     this.requests.push(request);
     const answer = () => overTheWire(this.answer(request));
     const fault = this.faultFor(`${request.method} ${request.path}`);
-    return fault ? fault.act(answer) : answer();
+    return fault ? fault.act(answer, request) : answer();
   };
 
   readonly openStream: Network['openStream'] = (token, listener) => {

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { listSum } from '@driver-health/core/listTag';
+import { profileSum } from '@driver-health/core/sync/protocol';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApi } from '@/sync/api/api';
+import { editedRecord } from '@/sync/newWrites';
 import { resetCodeFor } from '../../../server/src/accounts/administration';
 import { newEmail, PASSWORD } from '../../../server/test/support/client';
 import { FakeApi } from '../support/fakeApi';
@@ -39,7 +42,11 @@ const BACKENDS = {
   ...(process.env.TEST_DATABASE_URL && { PostgreSQL: async () => real(await postgresDatabase()) }),
 };
 
-const version = (record, second = 0) => ({ ...record, editedAt: `2025-03-12T12:00:0${second}.000Z` });
+const version = (record) => ({ ...record, editedAt: '2025-03-12T12:00:00.000Z' });
+const write = async (api, one) => (await api.write([one])).results[0];
+const save = (api, collection, record, consents = {}) =>
+  write(api, { kind: 'save', collection, record, ...consents });
+const remove = (api, collection, id, seen?) => write(api, { kind: 'remove', collection, id, seen });
 const refusedWith = (call, status, code, more = {}) =>
   expect(call).rejects.toMatchObject({ status, detail: { code, ...more } });
 
@@ -60,20 +67,17 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
     ['food-logs', meal('Soup'), meal('Tea')],
     ['foods', ownFood(), ownFood()],
   ])(
-    'a list of %s is sent again only if it differs from the one held',
+    'a check names the list of %s only if it differs from the one held',
     async ([collection, first, second]) => {
       const { api } = await enter();
-      const held = [await api.create(collection, version(first))];
-      expect(await api.list(collection, undefined, held)).toBe(held);
-
-      const edited = await api.update(collection, version(first, 1));
-      expect(await api.list(collection, undefined, held)).toEqual([edited]);
-      const added = await api.create(collection, version(second, 2));
-      const both = [added, edited];
-      expect(await api.list(collection, undefined, [edited])).toHaveLength(2);
-      expect(await api.list(collection, undefined, both)).toBe(both);
-      await api.remove(collection, first.id);
-      expect(await api.list(collection, undefined, both)).toEqual([added]);
+      const differs = async (held) =>
+        collection in (await api.check({ [collection]: { all: listSum(held) } })).changed;
+      const { stored } = await save(api, collection, version(first));
+      expect(await differs([stored])).toBe(false);
+      const both = [(await save(api, collection, version(second))).stored, stored];
+      expect([await differs([stored]), await differs(both)]).toEqual([true, false]);
+      await remove(api, collection, first.id);
+      expect(await differs(both)).toBe(true);
     },
   );
 
@@ -91,7 +95,7 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
 
     const second = await enter('signIn', email);
     await api.signOut();
-    await refusedWith(api.profile(), 401, 'not_signed_in');
+    await refusedWith(api.profile(), 401, 'signed_out');
     expect((await second.api.profile()).uid).toBe(profile.uid);
   });
 
@@ -104,23 +108,25 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
     });
     await nobody().confirmReset(confirmation);
     await refusedWith(nobody().confirmReset(confirmation), 400, 'wrong_code');
-    await refusedWith(api.profile(), 401, 'not_signed_in');
+    await refusedWith(api.profile(), 401, 'signed_out');
     expect((await nobody().signIn(confirmation)).profile.email).toBe(email);
   });
 
   test('deleting the account takes its records with it', async () => {
     const { api, email } = await enter();
-    await api.create('weights', version(weighing(80)));
+    await save(api, 'weights', version(weighing(80)));
     await refusedWith(api.deleteAccount('wrong'), 403, 'wrong_password', { field: 'password' });
     await api.deleteAccount(PASSWORD);
     await refusedWith(enter('signIn', email), 401, 'wrong_credentials');
     expect(await (await enter('register', email)).api.list('weights')).toEqual([]);
   });
 
-  test('a profile change touches only its fields, and is dated', async () => {
-    const { api } = await enter();
-    await api.changeProfile({ heightCm: 180, activityLevel: 'low', changedOn: '2025-03-01' });
-    expect(await api.changeProfile({ kcalTargetOverride: 2000, changedOn: '2025-03-05' })).toMatchObject({
+  test('a profile change touches only its fields, is dated, and shows in a check', async () => {
+    const { api, profile } = await enter();
+    const change = (fields) => write(api, { kind: 'profile', change: fields });
+    await change({ heightCm: 180, activityLevel: 'low', changedOn: '2025-03-01' });
+    const { stored } = await change({ kcalTargetOverride: 2000, changedOn: '2025-03-05' });
+    expect(stored).toMatchObject({
       heightCm: 180,
       dailyKcalTarget: 2000,
       history: [
@@ -128,7 +134,9 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
         { from: '2025-03-05', activityLevel: 'low', kcalTargetOverride: 2000 },
       ],
     });
-    await refusedWith(api.changeProfile({ heightCm: 18 }), 400, 'invalid', { field: 'heightCm' });
+    expect((await change({ heightCm: 18 })).refusal).toMatchObject({ code: 'invalid' });
+    const check = async (held) => (await api.check({ profile: { all: profileSum(held) } })).changed;
+    expect([await check(profile), await check(stored)]).toEqual([{ profile: ['all'] }, {}]);
   });
 
   test.each([
@@ -145,28 +153,31 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
   ])(
     '%s: replays are harmless, and a deleted id stays deleted',
     async (collection, fields, edit, mistake) => {
-      const [{ api, token }, stranger] = [await enter(), await enter()];
-      const [first, second] = [version(fields), version({ ...fields, ...edit }, 1)];
-      const post = () => backend.transport({ method: 'POST', path: `/${collection}`, body: first, token });
-      await refusedWith(api.create(collection, { ...first, ...mistake }), 400, 'invalid', {
+      const [{ api }, stranger] = [await enter(), await enter()];
+      const first = version(fields);
+      const second = editedRecord(first, edit, { now: Date.now, newId: randomUUID });
+      expect((await save(api, collection, { ...first, ...mistake })).refusal).toMatchObject({
+        code: 'invalid',
         field: Object.keys(mistake)[0],
       });
-      expect([(await post()).status, (await post()).status]).toEqual([201, 200]);
+      for (const [sent, stored] of [
+        [first, first],
+        [first, first],
+        [second, second],
+        [first, second],
+        [second, second],
+      ])
+        expect(await save(api, collection, sent)).toEqual({ stored });
 
-      expect(await api.update(collection, second)).toEqual(second);
-      expect(await api.update(collection, first)).toEqual(second);
-      expect(await api.update(collection, version(fields, 1))).toEqual(second);
-      expect(await api.create(collection, first)).toEqual(second);
-
-      await refusedWith(stranger.api.update(collection, version(fields, 2)), 404, 'not_found');
-      await stranger.api.remove(collection, fields.id);
-      await refusedWith(stranger.api.create(collection, first), 410, 'deleted');
+      await remove(stranger.api, collection, fields.id);
       expect([await api.list(collection), await stranger.api.list(collection)]).toEqual([[second], []]);
 
-      await api.remove(collection, fields.id);
-      await api.remove(collection, fields.id);
-      await refusedWith(api.create(collection, first), 410, 'deleted');
-      await refusedWith(api.update(collection, version(fields, 2)), 404, 'not_found');
+      expect(await remove(api, collection, fields.id, first)).toMatchObject({
+        stored: second,
+        refusal: { code: 'changed_elsewhere', fields: Object.keys(edit) },
+      });
+      expect(await remove(api, collection, fields.id, second)).toEqual({ stored: null });
+      expect(await save(api, collection, second)).toEqual({ stored: null });
       expect(await api.list(collection)).toEqual([]);
     },
   );
@@ -174,10 +185,15 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
   test('a date has one weight', async () => {
     const { api } = await enter();
     const [first, second] = [version(weighing(80)), version(weighing(79))];
-    await api.create('weights', first);
-    await refusedWith(api.create('weights', second), 409, 'date_taken', { conflict: first });
-    await api.create('weights', { ...second, replace: true });
-    await refusedWith(api.create('weights', first), 410, 'deleted');
+    await save(api, 'weights', first);
+    expect((await save(api, 'weights', second)).refusal).toMatchObject({
+      code: 'date_taken',
+      conflict: first,
+    });
+    expect(await save(api, 'weights', second, { replaces: first })).toEqual({
+      stored: second,
+      replaced: true,
+    });
     expect(await api.list('weights')).toEqual([second]);
   });
 
@@ -185,23 +201,27 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
     const { api } = await enter();
     const shift = version(block('work', '2025-02-28T22:00', '2025-03-01T06:00'));
     const nap = version(block('sleep', '2025-03-01T02:00', '2025-03-01T02:30'));
-    await api.create('time-blocks', shift);
-    const sameKind = { ...nap, kind: 'work', confirmOverlap: true };
-    await refusedWith(api.create('time-blocks', sameKind), 409, 'overlap_same_kind', { conflict: shift });
-    await refusedWith(api.create('time-blocks', nap), 409, 'overlap_needs_confirmation', { conflict: shift });
-    await api.create('time-blocks', { ...nap, confirmOverlap: true });
+    const refusalOf = async (record, confirmOverlap) =>
+      (await save(api, 'time-blocks', record, { confirmOverlap })).refusal;
+    await refusalOf(shift);
+    expect(await refusalOf({ ...nap, kind: 'work' }, true)).toMatchObject({
+      code: 'overlap_same_kind',
+      conflict: shift,
+    });
+    expect(await refusalOf(nap)).toMatchObject({ code: 'overlap_needs_confirmation', conflict: shift });
+    expect(await refusalOf(nap, true)).toBeUndefined();
     expect(await api.list('time-blocks', { from: '2025-02-01', to: '2025-02-28' })).toEqual([shift]);
     expect(await api.list('time-blocks', { from: '2025-03-01', to: '2025-03-31' })).toEqual([shift, nap]);
   });
 
   test('a log is listed by its own local date, with derived kcal, and a search finds own foods', async () => {
     const { api } = await enter();
-    await api.create('food-logs', version({ ...meal(), kcal: 1, eatenAt: '2025-03-01T00:30:00+01:00' }));
+    await save(api, 'food-logs', version({ ...meal(), kcal: 1, eatenAt: '2025-03-01T00:30:00+01:00' }));
     expect(await api.list('food-logs', { from: '2025-02-28', to: '2025-02-28' })).toEqual([]);
     expect(await api.list('food-logs', { from: '2025-03-01', to: '2025-03-01' })).toMatchObject([
       { kcal: 78 },
     ]);
-    await api.create('foods', version(ownFood('Depot stew')));
+    await save(api, 'foods', version(ownFood('Depot stew')));
     expect((await api.searchFoods('depot'))[0]).toMatchObject({ name: 'Depot stew', source: 'custom' });
   });
 
@@ -221,8 +241,9 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
     expect(await seenBy(driver)).toMatchObject([{ publishedAt: expect.any(String) }]);
 
     const [contentId, at] = [draft.id, '2025-03-12T12:00:00+01:00'];
-    await driver.mark({ contentId, readAt: at });
-    await driver.mark({ contentId, completedAt: at });
+    const mark = (change) => write(driver, { kind: 'mark', change });
+    await mark({ contentId, readAt: at });
+    await mark({ contentId, completedAt: at });
     expect([await driver.marks(), await editor.marks()]).toEqual([
       [{ contentId, readAt: at, completedAt: at }],
       [],
@@ -230,6 +251,6 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
 
     await editor.deleteContent(draft.id);
     await refusedWith(editor.saveContent(draft, false), 404, 'not_found');
-    await refusedWith(driver.mark({ contentId, readAt: at }), 404, 'not_found');
+    expect((await mark({ contentId, readAt: at })).refusal.code).toBe('not_found');
   });
 });

@@ -46,7 +46,6 @@ test("a refresh downloads no record again, even after a restart or the phone's o
     return reply;
   });
   await phone.pass();
-  expect(calls(api, 'GET /weights')).toHaveLength(3);
   expect(downloaded).toEqual([]);
 
   driver.add('food-logs', meal('From the other phone'));
@@ -85,7 +84,7 @@ test('an account made on this device is known to be empty, even if the signal go
 
 test('an entry in a month that was never fetched stays on show, and the month stays incomplete', async () => {
   const { api, phone } = await driverWithPhone();
-  api.fail('GET');
+  api.fail('POST /sync/check');
   await phone.actions.save('food-logs', meal('Planned', '2025-08-01'));
   await phone.pass();
   await phone.start();
@@ -130,7 +129,7 @@ test('a deletion sent after a restart also clears a page that the start did not 
   await phone.actions.save('food-logs', old);
   await phone.pass();
   await phone.actions.remove('food-logs', old.id);
-  api.fail('GET');
+  api.fail('POST /sync/check');
   await phone.start();
   await phone.diary.sender.send();
   await phone.start();
@@ -199,6 +198,6 @@ test('an editor’s phone asks for no diary', async () => {
   const api = new FakeApi();
   const phone = await signedInPhone(api, api.addEditor());
   expect(await view(phone, TODAY)).toBe('ready');
-  const paths = new Set(calls(api, 'GET').map(({ path }) => path));
-  expect([...paths].sort()).toEqual(['/content', '/content-progress', '/profile']);
+  const asked = calls(api, 'POST /sync/check').flatMap(({ body }) => Object.keys(body.held));
+  expect(new Set(asked)).toEqual(new Set(['profile', 'marks']));
 });

@@ -8,7 +8,7 @@ const kgs = (weighings) => weighings.map(({ kg }) => kg);
 async function withRefusedMeal() {
   const setting = await driverWithPhone();
   const refused = meal('Refused');
-  setting.api.refuse('POST', { message: 'Too much.', times: 1 });
+  setting.api.refuseWrites('food-logs', { message: 'Too much.', times: 1 });
   const reasons = heard(setting.phone.diary.sender.refused);
   await setting.phone.actions.save('food-logs', refused);
   return { ...setting, refused, reasons };
@@ -121,17 +121,20 @@ test('the block that caused a refusal appears on this device, and consent travel
 
 test('after five server errors a write may be set aside, and later sent again', async () => {
   const { api, driver, phone } = await driverWithPhone();
-  api.refuse('POST /food-logs', { status: 500 });
+  api.disturb('POST /sync/writes', Infinity, (answer, { body }) =>
+    body.writes.some(({ collection }) => collection === 'food-logs') ? { status: 500, body: '' } : answer(),
+  );
+  await phone.actions.save('weights', weighing(81, '2025-03-02'));
   await phone.actions.save('food-logs', meal('Stuck'));
   await phone.pass(5000);
   expect(phone.outbox.stuck).toBeUndefined();
   await phone.actions.save('weights', weighing(79));
   await phone.pass(60_000);
-  expect(kgs(driver.records('weights'))).toEqual([80]);
+  expect(kgs(driver.records('weights'))).toEqual([80, 81]);
 
   await phone.actions.setStuckAside();
   await phone.pass();
-  expect(kgs(driver.records('weights'))).toEqual([80, 79]);
+  expect(kgs(driver.records('weights'))).toEqual([80, 81, 79]);
 
   api.heal();
   await phone.actions.sendAgain(phone.outbox.refused[0]);
@@ -142,7 +145,7 @@ test('after five server errors a write may be set aside, and later sent again', 
 
 test('a refused profile change stays listed until its fields are saved again', async () => {
   const { api, phone } = await driverWithPhone();
-  api.refuse('PUT /profile', { times: 1 });
+  api.refuseWrites('profile', { times: 1 });
   await phone.actions.changeProfile({ birthDate: '2020-01-01' });
   await phone.actions.changeProfile({ newsletterPush: true });
   await phone.pass();

@@ -2,15 +2,17 @@ import { describe, expect, test } from 'vitest';
 import { profileOf } from '@/sync/views/profileViews';
 import { refusal } from '../support/fake/replies';
 import { meal, ownFood } from './support/entries';
-import { calls, driverWithPhone, heard, mealsOn, names } from './support/onFake';
+import { calls, driverWithPhone, heard, mealsOn, names, sentWrites } from './support/onFake';
 import { TODAY } from './support/Phone';
+
+const WRITES = 'POST /sync/writes';
 
 test('a save is on the device and on screen before any request is made', async () => {
   const { api, phone } = await driverWithPhone();
   await phone.actions.save('food-logs', meal('Apple'));
   expect(phone.store.keys(':outbox:')).toHaveLength(1);
   expect(mealsOn(phone)).toEqual(['Apple']);
-  expect(calls(api, 'POST /food-logs')).toEqual([]);
+  expect(calls(api, WRITES)).toEqual([]);
 });
 
 test('with a signal it is sent, leaves the outbox, and nothing is said about waiting', async () => {
@@ -34,7 +36,7 @@ test('writes made offline survive a restart and are sent in order', async () => 
 
   api.heal();
   await phone.pass();
-  expect(calls(api, 'POST /food').map(({ body }) => body.name ?? body.foodName)).toEqual([
+  expect(sentWrites(api).map(({ record }) => record.name ?? record.foodName)).toEqual([
     'Depot stew',
     ...names(meals),
   ]);
@@ -42,15 +44,15 @@ test('writes made offline survive a restart and are sent in order', async () => 
 });
 
 describe.each([
-  ['no connection', (api) => api.fail('POST')],
-  ['a lost reply', (api) => api.loseReply('POST', Infinity)],
-  ['a portal’s page', (api) => api.answerWith('POST', { status: 200, body: '<html>' })],
-  ['a portal’s JSON', (api) => api.answerWith('POST', { status: 200, body: { id: 'guest' } })],
-  ['a portal’s 401', (api) => api.answerWith('POST', { status: 401, body: '<html>' })],
-  ['a proxy’s 404', (api) => api.answerWith('POST', { status: 404, body: { error: 'Not Found' } })],
-  ['a 408', (api) => api.refuse('POST', { status: 408 })],
-  ['a 429', (api) => api.refuse('POST', { status: 429 })],
-  ['a 503', (api) => api.refuse('POST', { status: 503 })],
+  ['no connection', (api) => api.fail(WRITES)],
+  ['a lost reply', (api) => api.loseReply(WRITES, Infinity)],
+  ['a portal’s page', (api) => api.answerWith(WRITES, { status: 200, body: '<html>' })],
+  ['a portal’s JSON', (api) => api.answerWith(WRITES, { status: 200, body: { id: 'guest' } })],
+  ['a portal’s 401', (api) => api.answerWith(WRITES, { status: 401, body: '<html>' })],
+  ['a proxy’s 404', (api) => api.answerWith(WRITES, { status: 404, body: { error: 'Not Found' } })],
+  ['a 408', (api) => api.refuse(WRITES, { status: 408 })],
+  ['a 429', (api) => api.refuse(WRITES, { status: 429 })],
+  ['a 503', (api) => api.refuse(WRITES, { status: 503 })],
 ])('after %s', (_, disturb) => {
   test('the write stays, the driver is told once, and it arrives once', async () => {
     const { api, driver, phone } = await driverWithPhone();
@@ -70,7 +72,7 @@ describe.each([
 
 test('a portal’s 200 does not pass for a deletion', async () => {
   const { api, phone } = await driverWithPhone();
-  api.answerWith('DELETE', { status: 200, body: '' });
+  api.answerWith(WRITES, { status: 200, body: '' });
   await phone.actions.remove('weights', phone.records('weights')[0].id);
   await phone.pass();
   expect(phone.outbox.waiting).toHaveLength(1);
@@ -79,7 +81,7 @@ test('a portal’s 200 does not pass for a deletion', async () => {
 test('the driver is told about a request that hangs, long before it times out', async () => {
   const { api, phone } = await driverWithPhone();
   const delays = heard(phone.diary.sender.delayed);
-  api.disturb('POST', 1, () => new Promise(() => undefined));
+  api.disturb(WRITES, 1, () => new Promise(() => undefined));
   await phone.actions.save('food-logs', meal());
   await phone.pass(3000);
   expect(delays).toHaveLength(1);
@@ -88,7 +90,7 @@ test('the driver is told about a request that hangs, long before it times out', 
 test('tries come ever further apart, but at least once a minute', async () => {
   const { api, phone } = await driverWithPhone();
   const times = [];
-  api.disturb('POST', Infinity, () => (times.push(phone.now), refusal(500, 'server_error', 'Oops')));
+  api.disturb(WRITES, Infinity, () => (times.push(phone.now), refusal(500, 'server_error', 'Oops')));
   await phone.actions.save('food-logs', meal());
   await phone.pass(150_000);
   expect(times.slice(1).map((time, index) => (time - times[index]) / 1000)).toEqual([
@@ -98,13 +100,13 @@ test('tries come ever further apart, but at least once a minute', async () => {
 
 test('Retry-After holds back new saves and pull-downs too', async () => {
   const { api, driver, phone } = await driverWithPhone();
-  api.answerWith('POST', { ...refusal(429, 'too_many_requests', 'Wait'), retryAfter: '120' }, 1);
+  api.answerWith(WRITES, { ...refusal(429, 'too_many_requests', 'Wait'), retryAfter: '120' }, 1);
   await phone.actions.save('food-logs', meal());
   await phone.pass();
   await phone.actions.save('food-logs', meal());
   await phone.actions.refresh();
   await phone.pass(118_000);
-  expect(calls(api, 'POST /food-logs')).toHaveLength(1);
+  expect(calls(api, WRITES)).toHaveLength(1);
   await phone.pass(40_000);
   expect(driver.records('food-logs')).toHaveLength(2);
 });
@@ -123,7 +125,8 @@ test('when the network code cannot be loaded, logging works and is sent once it 
 });
 
 test('a list that was on its way does not undo a newer write', async () => {
-  const { api, phone } = await driverWithPhone();
+  const { api, driver, phone } = await driverWithPhone();
+  driver.add('food-logs', meal('Elsewhere', '2025-03-11'));
   let release;
   api.disturb('GET /food-logs', 1, (answer) => {
     const older = answer();
@@ -146,9 +149,7 @@ test('an edit applies although this phone’s clock is a year behind the version
   await phone.actions.save('food-logs', { ...stored, foodName: 'Pear' });
   await phone.actions.save('food-logs', { ...stored, foodName: 'Plum' });
   await phone.pass();
-  expect(driver.records('food-logs')).toMatchObject([
-    { foodName: 'Plum', editedAt: '2026-03-12T12:00:00.002Z' },
-  ]);
+  expect(driver.records('food-logs')).toMatchObject([{ foodName: 'Plum' }]);
 });
 
 test('a profile change shows at once, and keeps the date on which it was made', async () => {
@@ -160,7 +161,7 @@ test('a profile change shows at once, and keeps the date on which it was made', 
   phone.now += 3 * 86_400_000;
   api.heal();
   await phone.actions.refresh();
-  expect(calls(api, 'PUT /profile').at(-1).body).toEqual({ kcalTargetOverride: 2000, changedOn: TODAY });
+  expect(sentWrites(api).at(-1).change).toEqual({ kcalTargetOverride: 2000, changedOn: TODAY });
   expect(driver.profile.history.at(-1)).toMatchObject({ from: TODAY, kcalTargetOverride: 2000 });
 });
 

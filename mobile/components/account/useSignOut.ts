@@ -4,23 +4,26 @@ import { useSession } from '@/context/SessionContext';
 import { useToaster } from '@/context/ToasterContext';
 import { countText } from '@/utils/format';
 
-/** Signs out and wipes the device. It asks first if that would lose writes that the server does not have. */
+/** Signs out and wipes the device. It asks first about writes that the server does not have. */
 export function useSignOut(): () => Promise<void> {
   const { signOut } = useSession();
   const { waiting, notSaved } = useSyncSummary();
-  const { confirm } = useDialog();
+  const { choose } = useDialog();
   const { showFailure } = useToaster();
   const unsent = waiting + notSaved;
   return async () => {
-    const agreed =
+    const them = unsent === 1 ? 'it' : 'them';
+    const choice =
       unsent === 0 ||
-      (await confirm({
-        title: `Lose ${countText(unsent, 'change')}?`,
-        message: `Signing out wipes this device, and the server does not have ${unsent === 1 ? 'it' : 'them'} yet.`,
-        confirmLabel: 'Sign out anyway',
+      (await choose({
+        title: `${countText(unsent, 'change')} not sent yet`,
+        message: `This device can keep ${them}, hidden from the next driver, until you sign in here again.`,
+        choices: [
+          { key: 'keep', label: 'Keep and sign out' },
+          { key: 'discard', label: 'Discard and sign out', destructive: true },
+        ],
         cancelLabel: 'Stay signed in',
-        destructive: true,
       }));
-    if (agreed) await signOut().catch(showFailure);
+    if (choice) await signOut({ keepUnsent: choice === 'keep' }).catch(showFailure);
   };
 }

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyNote, Spinner } from '@/components/ui/Notice';
 import { useDiaryActions } from '@/context/DiaryContext';
+import type { LoadStatus } from '@/sync/views/recordViews';
 
 const DAYS_TEXT = 'These days load when you have signal. You can still add entries.';
 
@@ -11,7 +12,7 @@ export function RangeGap({
   status,
   text = DAYS_TEXT,
 }: {
-  status: 'loading' | 'absent';
+  status: Exclude<LoadStatus, 'ready'>;
   text?: string;
 }): ReactNode {
   const { refresh } = useDiaryActions();

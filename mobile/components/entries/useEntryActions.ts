@@ -5,8 +5,10 @@ import type { Step } from '@/sync/steps';
 import { confirmByTouch } from '@/utils/haptics';
 
 interface Outcome {
-  /** What the toast says. */
-  text: string;
+  /** What the toast says. Without it there is none. */
+  text?: string;
+  /** Further steps that the toast's Undo takes. */
+  alsoUndo?: readonly Step[];
   /** Keeps the screen open. Tabs must set it. */
   stay?: boolean;
 }
@@ -22,11 +24,6 @@ export function useEntryActions(): EntryActions {
   const { show, showFailure } = useToaster();
   const { finish, isFinished } = useSheetExit();
 
-  function undoInOnePass(undo: () => Promise<void>): Promise<void> {
-    const release = holdUpdates();
-    return undo().finally(release).catch(showFailure);
-  }
-
   async function commit(steps: readonly Step[], outcome: Outcome): Promise<boolean> {
     // The second tap of a double tap can land while the sheet slides away.
     if (isFinished()) return false;
@@ -36,7 +33,8 @@ export function useEntryActions(): EntryActions {
       (undo) => {
         release();
         confirmByTouch();
-        show({ text: outcome.text, action: { label: 'Undo', onPress: () => undoInOnePass(undo) } });
+        const onPress = (): Promise<void> => undo(outcome.alsoUndo).catch(showFailure);
+        if (outcome.text) show({ text: outcome.text, action: { label: 'Undo', onPress } });
         if (!outcome.stay) finish();
         return true;
       },

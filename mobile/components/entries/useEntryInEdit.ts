@@ -2,6 +2,7 @@ import type { RecordOf } from '@driver-health/core/collections';
 import { plusDays } from '@driver-health/core/time/dates';
 import { useLocalSearchParams } from 'expo-router';
 import { useDiaryRange, useRefusedRecord } from '@/context/DiaryContext';
+import type { LoadStatus } from '@/sync/views/recordViews';
 import { useDateParam } from './useDateParam';
 import { useDiaryToday } from './useDiaryToday';
 import { useFirstSeen } from './useFirstSeen';
@@ -9,7 +10,7 @@ import { useFirstSeen } from './useFirstSeen';
 interface EntryInEdit<T> {
   /** Whether the route names an entry at all. */
   wanted: boolean;
-  status: 'ready' | 'loading' | 'absent';
+  status: LoadStatus;
   /** What the form starts from: the version that the server refused, if there is one. */
   entry: T | undefined;
 }

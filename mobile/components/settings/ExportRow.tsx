@@ -1,37 +1,45 @@
 import { diaryCsv } from '@driver-health/core/export/diaryCsv';
 import { dateOf } from '@driver-health/core/time/instants';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { useDiaryActions } from '@/context/DiaryContext';
 import { useDialog } from '@/context/DialogContext';
 import { useToaster } from '@/context/ToasterContext';
+import { handOverCsv } from '@/services/csvFile';
 import { thisMinute } from '@/utils/useNow';
-import { handOverCsv } from '../../services/csvFile';
 
 export function ExportRow(): ReactNode {
   const { wholeDiary } = useDiaryActions();
   const { confirm } = useDialog();
   const { show } = useToaster();
-  const [busy, setBusy] = useState(false);
+  const [running, setRunning] = useState<AbortController | null>(null);
+  // Cancelling gives the export up, and so does signing out: the file must not reach the next driver.
+  useEffect(() => () => running?.abort(), [running]);
 
-  const mayBePartial = (): Promise<boolean> =>
+  const mayBePartial = ({ message }: Error): Promise<boolean> =>
     confirm({
       title: 'This export will be partial',
-      message:
-        'The server cannot be reached, so the file holds only what is on this device. Older months may be missing.',
+      message: `${message} The file would hold what is on this device, so older months may be missing.`,
       confirmLabel: 'Export what is here',
     });
 
-  async function exportDiary(): Promise<void> {
+  async function exportDiary(signal: AbortSignal): Promise<void> {
     const diary = await wholeDiary();
-    if (diary.complete || (await mayBePartial())) await handOverCsv(diaryCsv(diary, dateOf(thisMinute())));
+    if (signal.aborted || (diary.failure && !(await mayBePartial(diary.failure)))) return;
+    await handOverCsv(diaryCsv(diary, dateOf(thisMinute())));
   }
 
-  function press(): Promise<void> {
-    setBusy(true);
-    return exportDiary()
-      .catch((error: Error) => show({ tone: 'error', text: `Your diary was not exported. ${error.message}` }))
-      .finally(() => setBusy(false));
+  function start(): void {
+    if (running) return;
+    const run = new AbortController();
+    setRunning(run);
+    exportDiary(run.signal)
+      .catch((error: Error) => {
+        if (!run.signal.aborted)
+          show({ tone: 'error', text: `Your diary was not exported. ${error.message}` });
+      })
+      .finally(() => setRunning((current) => (current === run ? null : current)));
   }
 
   return (
@@ -39,8 +47,13 @@ export function ExportRow(): ReactNode {
       divided
       icon="share-outline"
       title="Export my data"
-      detail={busy ? 'Collecting your diary…' : 'Your profile and whole diary as a CSV file'}
-      onPress={press}
+      detail={running ? 'Collecting your diary…' : 'Your profile and whole diary as a CSV file'}
+      onPress={start}
+      trailing={
+        running ? (
+          <Button kind="link" label="Cancel" spoken="Cancel the export" onPress={() => setRunning(null)} />
+        ) : undefined
+      }
     />
   );
 }

@@ -2,22 +2,29 @@ import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Banner, EmptyNote } from '@/components/ui/Notice';
+import { EmptyNote } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useDiaryActions, useOutbox, useSyncSummary } from '@/context/DiaryContext';
+import { useDialog } from '@/context/DialogContext';
+import { useDiaryActions, useMisdatedRecords, useOutbox, useSyncSummary } from '@/context/DiaryContext';
 import { useToaster } from '@/context/ToasterContext';
 import { describeWrite } from './describeWrite';
+import { MisdatedCard } from './MisdatedCard';
 import { ProblemCard } from './ProblemCard';
 import { RefusedCard } from './RefusedCard';
+import { SyncBanners } from './SyncBanners';
+import { useAnswering } from './useAnswering';
 
 /** A month's backlog is hundreds of writes; the first few say enough. */
-const WAITING_SHOWN = 20;
+const MOST_SHOWN = 20;
 
 /** Everything that the server does not have: what it refused, and what waits for a signal. */
 export function NotSavedScreen(): ReactNode {
   const { waiting, refused, stuck } = useOutbox();
-  const { reachable } = useSyncSummary();
-  const { refresh, setStuckAside } = useDiaryActions();
+  const summary = useSyncSummary();
+  const { today, records: misdated } = useMisdatedRecords();
+  const answer = useAnswering();
+  const { confirm } = useDialog();
+  const { refresh, discard, setStuckAside } = useDiaryActions();
   const { showFailure } = useToaster();
   const [syncing, setSyncing] = useState(false);
 
@@ -26,40 +33,51 @@ export function NotSavedScreen(): ReactNode {
     await refresh();
     setSyncing(false);
   };
+  const discardAll = async (): Promise<void> => {
+    if (
+      await confirm({
+        title: `Discard ${refused.length} changes?`,
+        confirmLabel: 'Discard',
+        destructive: true,
+      })
+    )
+      await answer(refused, () => discard(...refused), `${refused.length} changes discarded`);
+  };
   const footer =
-    waiting.length > 0 || !reachable ? (
+    waiting.length > 0 || !summary.reachable || summary.mismatch ? (
       <Button kind="tinted" icon="sync-outline" label="Sync now" busy={syncing} onPress={syncNow} />
     ) : undefined;
   return (
     <Sheet title={refused.length > 0 ? 'Not saved' : 'Sync'} footer={footer}>
-      {refused.map((entry) => (
-        <RefusedCard key={entry.key} entry={entry} />
+      {refused.slice(0, MOST_SHOWN).map((item) => (
+        <RefusedCard key={item.key} item={item} answer={answer} />
       ))}
+      {refused.length > MOST_SHOWN && (
+        <Button kind="partner" label={`Discard all ${refused.length}`} onPress={discardAll} />
+      )}
       {stuck && (
         <ProblemCard
-          write={stuck.write}
+          summary={describeWrite(stuck.write)}
           reason="The server keeps failing on this change, and later ones wait behind it."
         >
           <Button kind="partner" label="Set it aside" onPress={() => setStuckAside().catch(showFailure)} />
         </ProblemCard>
       )}
-      {!reachable && (
-        <Banner
-          icon="cloud-offline-outline"
-          text="The server cannot be reached. Keep logging: it is all stored on this device and sent by itself."
-        />
-      )}
+      <SyncBanners {...summary} />
+      {misdated.slice(0, MOST_SHOWN).map((each) => (
+        <MisdatedCard key={each.record.id} {...each} today={today} answer={answer} />
+      ))}
       {waiting.length > 0 && (
         <Card flush eyebrow="Waiting to sync">
-          {waiting.slice(0, WAITING_SHOWN).map(({ key, write }, index) => (
+          {waiting.slice(0, MOST_SHOWN).map(({ key, write }, index) => (
             <Row key={key} divided={index > 0} {...describeWrite(write)} />
           ))}
-          {waiting.length > WAITING_SHOWN && (
-            <Row divided titleTone="quiet" title={`and ${waiting.length - WAITING_SHOWN} more`} />
+          {waiting.length > MOST_SHOWN && (
+            <Row divided titleTone="quiet" title={`and ${waiting.length - MOST_SHOWN} more`} />
           )}
         </Card>
       )}
-      {waiting.length + refused.length === 0 && !stuck && (
+      {waiting.length + refused.length + misdated.length === 0 && !stuck && (
         <EmptyNote
           icon="cloud-done-outline"
           title="Everything is saved"

@@ -5,20 +5,19 @@ import { Column } from '@/components/ui/Layout';
 import { Banner } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SPACE } from '@/constants/metrics';
-import type { Write } from '@/storage/writes';
-import { describeWrite } from './describeWrite';
+import type { WriteSummary } from './describeWrite';
 
 interface ProblemCardProps {
-  write: Write;
+  summary: WriteSummary;
   reason: string;
   /** What the driver can do about it. */
   children: ReactNode;
 }
 
-export function ProblemCard({ write, reason, children }: ProblemCardProps): ReactNode {
+export function ProblemCard({ summary, reason, children }: ProblemCardProps): ReactNode {
   return (
     <Card flush style={styles.card}>
-      <Row {...describeWrite(write)} />
+      <Row {...summary} />
       <Column style={styles.body}>
         <Banner tone="caution" text={reason} />
         {children}

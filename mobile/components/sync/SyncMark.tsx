@@ -6,7 +6,7 @@ import { Touch } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
-import { useSyncSummary } from '@/context/DiaryContext';
+import { useMisdatedRecords, useSyncSummary } from '@/context/DiaryContext';
 import type { SyncSummary } from '@/sync/views/outboxViews';
 
 /** With a signal a write is gone in less, so the mark does not flicker at every save. */
@@ -18,9 +18,13 @@ interface Mark {
   needsDriver?: boolean;
 }
 
-function markFor({ waiting, notSaved, reachable, isStuck }: SyncSummary, isSlow: boolean): Mark | null {
+function markFor(summary: SyncSummary, hasMisdated: boolean, isSlow: boolean): Mark | null {
+  const { waiting, notSaved, reachable, isStuck, mismatch, clockAheadMs } = summary;
   if (notSaved > 0) return { text: `${notSaved} not saved`, icon: 'alert-circle-outline', needsDriver: true };
   if (isStuck) return { text: 'Sync stuck', icon: 'alert-circle-outline', needsDriver: true };
+  if (mismatch) return { text: 'Update needed', icon: 'alert-circle-outline', needsDriver: true };
+  if (clockAheadMs !== 0) return { text: 'Wrong clock', icon: 'time-outline', needsDriver: true };
+  if (hasMisdated) return { text: 'Check dates', icon: 'time-outline', needsDriver: true };
   if (!reachable)
     return { text: waiting > 0 ? `${waiting} waiting` : 'Offline', icon: 'cloud-offline-outline' };
   return waiting > 0 && isSlow ? { text: `${waiting} waiting`, icon: 'cloud-upload-outline' } : null;
@@ -39,12 +43,16 @@ function useHasLasted(condition: boolean, ms: number): boolean {
   return lasted;
 }
 
-/** The capsule in a tab's header. It shows only while something waits, was refused, or there is no signal. */
+/** The capsule in a tab's header. It shows only while something waits or is amiss. */
 export function SyncMark(): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const summary = useSyncSummary();
-  const mark = markFor(summary, useHasLasted(summary.waiting > 0, QUIET_MS));
+  const mark = markFor(
+    summary,
+    useMisdatedRecords().records.length > 0,
+    useHasLasted(summary.waiting > 0, QUIET_MS),
+  );
   if (!mark) return null;
   const tone = mark.needsDriver ? 'error' : 'quiet';
   return (

@@ -50,7 +50,10 @@ const PRESENTATIONS: { [C in Collection]: Presentation<RecordOf[C]> } = {
     route: '/own-food',
     summary: ({ name }) => ({ icon: 'nutrition-outline', title: name, detail: 'Custom food' }),
   },
-  meals: { summary: ({ name }) => ({ icon: 'restaurant-outline', title: name, detail: 'Saved meal' }) },
+  meals: {
+    route: '/saved-meal',
+    summary: ({ name }) => ({ icon: 'restaurant-outline', title: name, detail: 'Saved meal' }),
+  },
   pins: {
     summary: ({ helping }) => ({ icon: 'pin-outline', title: helping?.foodName ?? 'A meal', detail: 'Pin' }),
   },
@@ -75,7 +78,7 @@ const PRESENTATIONS: { [C in Collection]: Presentation<RecordOf[C]> } = {
   },
 };
 
-function recordSummary<C extends Collection>(collection: C, record: RecordOf[C]): WriteSummary {
+export function describeRecord<C extends Collection>(collection: C, record: RecordOf[C]): WriteSummary {
   const summary = PRESENTATIONS[collection].summary(record);
   const dates = datesTouched(collection, record);
   return { ...summary, detail: [dates && dateText(dates.from), summary.detail].filter(Boolean).join(' · ') };
@@ -84,9 +87,9 @@ function recordSummary<C extends Collection>(collection: C, record: RecordOf[C])
 export function describeWrite(write: Write): WriteSummary {
   switch (write.kind) {
     case 'save':
-      return recordSummary(write.collection, write.record);
+      return describeRecord(write.collection, write.record);
     case 'remove': {
-      const removed = write.record && recordSummary(write.collection, write.record);
+      const removed = write.record && describeRecord(write.collection, write.record);
       return {
         icon: 'trash-outline',
         title: `Delete: ${removed?.title ?? 'an entry'}`,

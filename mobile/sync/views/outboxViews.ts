@@ -1,7 +1,9 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
-import { isAbout, supersedes, type OutboxItem } from '../../storage/writes';
+import { isAboutRecord, subjectOf, supersededItems, type OutboxItem } from '../../storage/writes';
 import type { DiaryState } from '../state';
+import { Overlay } from './overlay';
+import { storedRecords } from './recordViews';
 
 export type RefusedItem = Required<OutboxItem>;
 
@@ -11,6 +13,8 @@ export interface SyncSummary {
   notSaved: number;
   reachable: boolean;
   isStuck: boolean;
+  mismatch: string | null;
+  clockAheadMs: number;
 }
 
 export interface OutboxView {
@@ -28,13 +32,19 @@ export function waitingEntries({ outbox }: DiaryState): OutboxItem[] {
   return outbox.filter(({ write, refusal }) => !refusal && write.kind !== 'mark');
 }
 
+const refusedByOutbox = new WeakMap<DiaryState['outbox'], RefusedItem[]>();
+
 /** The "Not saved" list. A refused write leaves it once a later one takes its place. */
 export function refusedItems({ outbox }: DiaryState): RefusedItem[] {
-  return outbox.filter(
-    (item, index): item is RefusedItem =>
-      item.refusal !== undefined &&
-      !outbox.slice(index + 1).some(({ write }) => supersedes(write, item.write)),
-  );
+  if (!refusedByOutbox.has(outbox)) {
+    const refused = outbox.filter((item): item is RefusedItem => item.refusal !== undefined);
+    const superseded = supersededItems(refused.length > 0 ? outbox : []);
+    refusedByOutbox.set(
+      outbox,
+      refused.filter((item) => !superseded.has(item)),
+    );
+  }
+  return refusedByOutbox.get(outbox)!;
 }
 
 export function stuckItem(state: DiaryState): OutboxItem | undefined {
@@ -42,21 +52,21 @@ export function stuckItem(state: DiaryState): OutboxItem | undefined {
   return next?.key === state.stuckKey ? next : undefined;
 }
 
-export function refusedItemFor(
-  state: DiaryState,
-  collection: Collection,
-  id: string,
-): RefusedItem | undefined {
-  return refusedItems(state).find(({ write }) => isAbout(write, collection, id));
-}
-
 export function refusedRecord<C extends Collection>(
   state: DiaryState,
   collection: C,
   id: string,
 ): RecordOf[C] | undefined {
-  const write = refusedItemFor(state, collection, id)?.write;
-  return write?.kind === 'save' ? (write.record as RecordOf[C]) : undefined;
+  return refusedItems(state)
+    .flatMap(({ write }) => (write.kind === 'save' && write.collection === collection ? [write.record] : []))
+    .find((record) => record.id === id) as RecordOf[C] | undefined;
+}
+
+/** The record on show that a refused write lost to: its other version, or the weight that has its date. */
+export function rivalRecord(state: DiaryState, { write, refusal }: RefusedItem): object | undefined {
+  if (!isAboutRecord(write)) return undefined;
+  const shown = new Overlay(write.collection, storedRecords(state, write.collection), state.outbox);
+  return refusal.code === 'date_taken' ? shown.rivalOf(write.record!) : shown.get(subjectOf(write));
 }
 
 export function refusedProfileChange(state: DiaryState): ProfileChange {
@@ -75,6 +85,8 @@ export function syncSummary(state: DiaryState): SyncSummary {
     waiting: waitingEntries(state).length,
     notSaved: refusedItems(state).length,
     reachable: state.reachable,
+    mismatch: state.mismatch,
+    clockAheadMs: state.clockAheadMs,
     isStuck: stuckItem(state) !== undefined,
   };
 }

@@ -7,15 +7,20 @@ import { WHOLE } from '../../storage/pages';
 import { allRecords } from './recordViews';
 import type { DiaryState } from '../state';
 
-function storedProfile({ pageSets }: DiaryState): Profile | undefined {
-  return pageSets.profile?.[WHOLE]?.rows[0];
+/** The server's profile as last seen. A field that is newer than the page has its default. */
+export function storedProfile({ pageSets }: Pick<DiaryState, 'pageSets'>): Profile | undefined {
+  const stored = pageSets.profile?.[WHOLE]?.rows[0];
+  return stored && { ...BLANK_PROFILE, ...stored };
 }
 
 function withWaitingChanges({ outbox }: DiaryState, profile: Profile): Profile {
   return outbox.reduce(
     (before, { write, refusal }) =>
       write.kind === 'profile' && !refusal
-        ? withProfileChange(before, write.change, write.change.changedOn)
+        ? {
+            ...withProfileChange(before, write.change, write.change.changedOn),
+            edits: { ...before.edits, ...write.edits },
+          }
         : before,
     profile,
   );
@@ -31,14 +36,17 @@ export function standingOf(state: DiaryState): { role: Role; needsOnboarding: bo
 
 /** Blank while a damaged profile page waits to be fetched again. */
 export function profileOf(state: DiaryState, today: PlainDate): Profile {
+  const { uid, email, role } = state.account;
   const profile = withWaitingChanges(
     state,
     storedProfile(state) ?? {
       ...BLANK_PROFILE,
-      ...state.account,
+      uid,
+      email,
+      role,
       dailyKcalTarget: null,
       createdAt: `${today}T00:00:00Z`,
     },
   );
-  return { ...profile, dailyKcalTarget: targetOn(profile, allRecords(state, 'weights'), today) };
+  return { ...profile, email, dailyKcalTarget: targetOn(profile, allRecords(state, 'weights'), today) };
 }

@@ -1,6 +1,6 @@
 import { orderOf, touchesRange, type Collection, type RecordOf } from '@driver-health/core/collections';
 import type { Activity, FoodLog, TimeBlock } from '@driver-health/core/records';
-import { monthsIn, type DateRange, type Month } from '@driver-health/core/time/dates';
+import { monthOf, monthsIn, type DateRange, type Month } from '@driver-health/core/time/dates';
 import { epochOf } from '@driver-health/core/time/instants';
 import {
   BEGAN_HERE,
@@ -9,10 +9,12 @@ import {
   type MonthlyCollection,
   type Page,
   type PageSet,
+  type WholeCollection,
 } from '../../storage/pages';
-import type { OutboxItem, RecordWrite } from '../../storage/writes';
-import { displaces, pageSetOf } from '../pageUpdates';
+import type { OutboxItem } from '../../storage/writes';
+import { pageSetOf } from '../pageUpdates';
 import type { DiaryState } from '../state';
+import { Overlay, waitingWrites } from './overlay';
 
 /** `absent`: not on this device, and it could not be fetched. */
 export type LoadStatus = 'ready' | 'loading' | 'absent';
@@ -48,35 +50,17 @@ function distinct<Row extends RecordOf[Collection]>(rows: readonly Row[]): Row[]
   return [...byId.values()];
 }
 
-/** Lays the waiting writes over the server's records. Returns the same array if none concerns them. */
-function overlaid<C extends Collection>(
-  collection: C,
-  records: readonly RecordOf[C][],
-  outbox: readonly OutboxItem[],
-): readonly RecordOf[C][] {
-  let result = records;
-  for (const { write, refusal } of outbox) {
-    if (refusal || !('collection' in write) || write.collection !== collection) continue;
-    if (write.kind === 'remove') {
-      result = result.filter(({ id }) => id !== write.id);
-    } else {
-      const { record } = write as RecordWrite<C>;
-      result = [...result.filter((other) => !displaces(collection, record, other)), record];
-    }
-  }
-  return result;
-}
-
-/** A list straight from the server, as the driver should see it. */
+/** Records of the server's as the driver should see them: under the waiting writes, and in order. */
 export function withOutbox<C extends Collection>(
-  { outbox }: DiaryState,
   collection: C,
-  records: readonly RecordOf[C][],
-): readonly RecordOf[C][] {
-  return sorted(collection, overlaid(collection, records, outbox));
+  stored: readonly RecordOf[C][],
+  outbox: readonly OutboxItem[],
+  isWanted: (record: RecordOf[C]) => boolean = () => true,
+): RecordOf[C][] {
+  const records = outbox.length > 0 ? new Overlay(collection, stored, outbox).records : stored;
+  return sorted(collection, records.filter(isWanted));
 }
 
-const NO_PAGES: PageSet<never> = {};
 const sortedPageSets = new WeakMap<PageSet, readonly object[]>();
 const viewsByState = new WeakMap<DiaryState, { [C in Collection]?: readonly RecordOf[C][] }>();
 
@@ -88,35 +72,26 @@ export function allRecords<C extends Collection>(state: DiaryState, collection: 
 }
 
 function wholePageSet<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
-  const pageSet = (pageSetOf(state.pageSets, collection) ?? NO_PAGES) as PageSet<RecordOf[C]>;
+  const pageSet = pageSetOf(state.pageSets, collection) as PageSet<RecordOf[C]>;
   if (!sortedPageSets.has(pageSet)) {
     sortedPageSets.set(pageSet, sorted(collection, storedRecords(state, collection)));
   }
   const stored = sortedPageSets.get(pageSet) as readonly RecordOf[C][];
-  const records = overlaid(collection, stored, state.outbox);
-  return records === stored ? stored : sorted(collection, records);
-}
-
-/** The version of a record that the driver sees. */
-export function findRecord<C extends Collection>(
-  state: DiaryState,
-  collection: C,
-  id: string,
-): RecordOf[C] | undefined {
-  const pages = Object.values(pageSetOf(state.pageSets, collection) ?? NO_PAGES) as Page<RecordOf[C]>[];
-  const stored = distinct(pages.flatMap(({ rows }) => rows.filter((row) => row.id === id)));
-  return overlaid(collection, stored, state.outbox).find((record) => record.id === id);
+  return waitingWrites(collection, state.outbox).length > 0
+    ? withOutbox(collection, stored, state.outbox)
+    : stored;
 }
 
 /** The server's records as last seen, without the waiting writes. Only monthly collections take a range. */
 export function storedRecords<C extends Collection>(
-  state: DiaryState,
+  { pageSets }: Pick<DiaryState, 'pageSets'>,
   collection: C,
   range?: DateRange,
 ): RecordOf[C][] {
-  const pageSet = (pageSetOf(state.pageSets, collection) ?? NO_PAGES) as PageSet<RecordOf[C]>;
-  if (!range) return distinct(Object.values(pageSet).flatMap(({ rows }) => rows));
-  const rows = monthsIn(range).flatMap((month) => pageSet[month]?.rows ?? []);
+  const pages = Object.entries(pageSetOf(pageSets, collection) as PageSet<RecordOf[C]>);
+  if (!range) return distinct(pages.flatMap(([, { rows }]) => rows));
+  const [first, last] = [monthOf(range.from), monthOf(range.to)];
+  const rows = pages.flatMap(([month, page]) => (month >= first && month <= last ? page.rows : []));
   return distinct(rows.filter((record) => touchesRange(collection, record, range)));
 }
 
@@ -125,11 +100,16 @@ export function recordsIn<C extends MonthlyCollection>(
   collection: C,
   range: DateRange,
 ): RecordOf[C][] {
-  const records = overlaid(collection, storedRecords(state, collection, range), state.outbox);
-  return sorted(
-    collection,
-    records.filter((record) => touchesRange(collection, record, range)),
+  return withOutbox(collection, storedRecords(state, collection, range), state.outbox, (record) =>
+    touchesRange(collection, record, range),
   );
+}
+
+/** Whether the device has a collection that it holds whole. */
+export function collectionStatus({ pageSets, missed }: DiaryState, collection: WholeCollection): LoadStatus {
+  const pages: Page[] = Object.values(pageSetOf(pageSets, collection));
+  if (pageSets[BEGAN_HERE.pageSet] || pages.some(({ complete }) => complete)) return 'ready';
+  return missed.includes(collection) ? 'absent' : 'loading';
 }
 
 export function monthStatus({ pageSets, unread, missed, account }: DiaryState, month: Month): LoadStatus {

@@ -56,6 +56,25 @@ export async function readRecords<C extends Collection>(
   return (await listRecords(db, scope, range)).map((json) => JSON.parse(json));
 }
 
+/** Of a collection without dates, the records that were edited last. */
+export async function latestRecords<C extends Collection>(
+  db: Db,
+  { uid, collection }: Scope<C>,
+  most: number,
+): Promise<Stored<C>[]> {
+  const rows = await db
+    .selectFrom('diary')
+    .select('record')
+    .where('uid', '=', uid)
+    .where('collection', '=', collection as Collection)
+    .where('record', 'is not', null)
+    .orderBy('first_date', 'desc')
+    .orderBy('sort_at', 'desc')
+    .limit(most)
+    .execute();
+  return rows.map(({ record }) => JSON.parse(record!));
+}
+
 /** The record as JSON text; null if it was deleted, and undefined if the id is unknown. */
 export async function findRecord(
   db: Db,

@@ -6,8 +6,9 @@ import { z } from 'zod';
 import { idParams, noContent } from '../http/api';
 import { invalid } from '../http/apiError';
 import { sendJson } from '../http/json';
-import { sendList, unchanged } from './lists';
-import { deleteRecord, listRecords, type Scope } from './queries';
+import { addSyncRoutes } from '../sync/routes';
+import { sendRecords, unchanged } from './lists';
+import { deleteRecord, findRecord, type Scope } from './queries';
 import { rangeQuery, recordSchema } from './schemas';
 import { createRecord, editRecord } from './writes';
 
@@ -34,7 +35,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
           response: { 200: z.array(record), 304: unchanged },
         },
       },
-      async (request, reply) => sendList(reply, await listRecords(db, scopeOf(request), request.query)),
+      (request, reply) => sendRecords(reply, scopeOf(request), request.query),
     );
   }
 
@@ -51,6 +52,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
     async (request, reply) => {
       const write = request.body as WriteOf<C>;
       if (!write.id) throw invalid('A new entry needs an id, which is a UUID.', 'id');
+      app.diaryCap.admit(request.session.uid, write);
       const { created, json } = await createRecord(db, scopeOf(request), { ...write, id: write.id });
       return sendJson(reply.code(created ? 201 : 200), json);
     },
@@ -69,6 +71,7 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
     },
     async (request, reply) => {
       const write = { ...(request.body as WriteOf<C>), id: request.params.id };
+      app.diaryCap.admit(request.session.uid, write);
       return sendJson(reply, await editRecord(db, scopeOf(request), write));
     },
   );
@@ -77,7 +80,9 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
     `/${collection}/:id`,
     { config, schema: { summary: 'Delete for good', params: idParams, response: { 204: noContent } } },
     async (request, reply) => {
-      await deleteRecord(db, scopeOf(request), request.params.id);
+      const [scope, { id }] = [scopeOf(request), request.params];
+      if ((await findRecord(db, scope, id)) === undefined) app.diaryCap.admit(scope.uid);
+      await deleteRecord(db, scope, id);
       return reply.code(204).send();
     },
   );
@@ -85,4 +90,5 @@ function addCollectionRoutes<C extends Collection>(app: FastifyInstance, collect
 
 export function addDiaryRoutes(app: FastifyInstance): void {
   for (const collection of COLLECTIONS) addCollectionRoutes(app, collection);
+  addSyncRoutes(app.withTypeProvider());
 }

@@ -1,7 +1,8 @@
 import type { Collection } from '@driver-health/core/collections';
-import { WRITE_SCHEMAS } from '@driver-health/core/schemas/diary';
 import { instant, plainDate, recordId } from '@driver-health/core/schemas/fields';
+import { storedSchema } from '@driver-health/core/schemas/stored';
 import { z } from 'zod';
+import { invalid } from '../http/apiError';
 
 export const rangeQuery = z
   .object({ from: plainDate.optional(), to: plainDate.optional() })
@@ -10,22 +11,20 @@ export const rangeQuery = z
     error: 'The range ends before it starts.',
   });
 
-const ANSWER_FIELDS: { [C in Collection]?: z.ZodRawShape } = {
+const STAMPS: { [C in Collection]?: z.ZodRawShape } = {
   weights: { createdAt: instant },
-  'food-logs': { kcal: z.int() },
-  foods: { source: z.literal('custom'), providerId: z.null(), ownerUid: recordId },
+  foods: { ownerUid: recordId },
 };
 
-/** A stored record: the fields of its write, without the consents, and what the server adds. */
+/** A stored record, with what only the server keeps. */
 export function recordSchema(collection: Collection): z.ZodObject {
-  const write = WRITE_SCHEMAS[collection];
-  const { shape } = (write instanceof z.ZodPipe ? write.in : write) as z.ZodObject;
-  const { replace: _replace, confirmOverlap: _confirmOverlap, ...fields } = shape;
-  return z.object({
-    ...fields,
-    id: recordId,
-    uid: recordId,
-    editedAt: instant,
-    ...ANSWER_FIELDS[collection],
-  });
+  return storedSchema(collection).extend({ uid: recordId, ...STAMPS[collection] });
+}
+
+/** Checks a part of a body, and refuses it as a route would a whole one. */
+export function checked<T>(schema: z.ZodType<T>, input: unknown): T {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const { message, path } = result.error.issues[0]!;
+  throw invalid(message, path.join('.') || undefined);
 }

@@ -1,5 +1,6 @@
 import { datesTouched, type Collection, type Consents } from '@driver-health/core/collections';
 import type { WriteOf } from '@driver-health/core/schemas/diary';
+import { differingFields, withEdit } from '@driver-health/core/sync/edits';
 import { plusDays } from '@driver-health/core/time/dates';
 import { epochOf } from '@driver-health/core/time/instants';
 import { withUserLocked } from '../accounts/users';
@@ -28,15 +29,18 @@ export function recordFrom<C extends Collection>(
     fields.editedAt ??
     new Date(Math.max(Date.now(), stored ? epochOf(stored.editedAt) + 1 : 0)).toISOString();
   const base = stored ?? COLLECTION_RULES[collection].stamps?.(uid);
-  return { ...base, ...fields, editedAt, uid } as unknown as Stored<C>;
+  const edits = stored && {
+    edits: withEdit(stored, differingFields(fields, stored, Object.keys(fields)), editedAt),
+  };
+  return { ...base, ...fields, ...edits, editedAt, uid } as unknown as Stored<C>;
 }
 
 /** Refuses a record that clashes with another, or deletes the one that it was allowed to replace. */
-async function makeRoom<C extends Collection>(
+export async function makeRoom<C extends Collection>(
   db: Db,
   scope: Scope<C>,
   record: Stored<C>,
-  consents: Consents,
+  consentsAbout: (others: Stored<C>[]) => Consents,
 ): Promise<void> {
   const { neighbours } = COLLECTION_RULES[scope.collection];
   const dates = datesTouched(scope.collection, record);
@@ -47,7 +51,7 @@ async function makeRoom<C extends Collection>(
     to: plusDays(dates.to, neighbours.withinDays),
   };
   const others = (await readRecords(db, scope, range)).filter(({ id }) => id !== record.id);
-  const clash = neighbours.clash(record, consents, others);
+  const clash = neighbours.clash(record, consentsAbout(others), others);
   if (!clash) return;
   if ('refusal' in clash) throw new ApiError(409, clash.refusal);
   await deleteRecord(db, scope, clash.replaces);
@@ -74,7 +78,7 @@ export function createRecord<C extends Collection>(
   return withUserLocked(db, scope.uid, async (transaction) => {
     const known = await findRecord(transaction, scope, row.id);
     if (known !== undefined) return repeated(known);
-    await makeRoom(transaction, scope, record, write);
+    await makeRoom(transaction, scope, record, () => write);
     return insert(transaction);
   });
 }
@@ -88,7 +92,7 @@ export function editRecord<C extends Collection>(db: Db, scope: Scope<C>, write:
     if (write.editedAt && epochOf(write.editedAt) <= epochOf(stored.editedAt)) return json;
 
     const record = recordFrom(scope, write, stored);
-    await makeRoom(transaction, scope, record, write);
+    await makeRoom(transaction, scope, record, () => write);
     const row = rowOf(scope.collection, record);
     if (!(await updateRow(transaction, row))) throw notFound(GONE);
     return row.record;

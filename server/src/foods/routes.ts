@@ -6,12 +6,14 @@ import type { Food } from '@driver-health/core/records';
 import { textWithin } from '@driver-health/core/schemas/fields';
 import { LruMap } from 'toad-cache';
 import { z } from 'zod';
-import { sendList, unchanged } from '../diary/lists';
-import { listRecords, readRecords } from '../diary/queries';
+import { sendRecords, unchanged } from '../diary/lists';
+import { latestRecords } from '../diary/queries';
 import { rangeQuery, recordSchema } from '../diary/schemas';
 import type { Api } from '../http/api';
 import { jsonArray, sendJson } from '../http/json';
 
+/** The search indexes them for each request, so a huge list would hold other drivers up. */
+const OWN_FOODS_SEARCHED = 2000;
 const QUERIES_KEPT = 5000;
 const searchFoods = createFoodSearch([...EVERYDAY_FOODS, ...REFERENCE_FOODS], new LruMap(QUERIES_KEPT));
 
@@ -48,8 +50,8 @@ export function addFoodRoutes(app: Api): void {
     },
     async ({ session, query: { q } }, reply) => {
       const scope = { uid: session.uid, collection: 'foods' } as const;
-      if (q === undefined) return sendList(reply, await listRecords(app.database.db, scope));
-      const own = await readRecords(app.database.db, scope);
+      if (q === undefined) return sendRecords(reply, scope);
+      const own = await latestRecords(app.database.db, scope, OWN_FOODS_SEARCHED);
       const found = searchFoods(q, own.length > 0 ? { own, recent: [] } : undefined);
       return sendJson(reply, jsonArray(found.map(jsonOf)));
     },

@@ -1,7 +1,8 @@
 import { profileChangeSchema, profileSchema } from '@driver-health/core/schemas/profile';
 import { getUser } from '../accounts/users';
 import type { Api } from '../http/api';
-import { changeProfile, profileOf } from './profiles';
+import { changeProfile } from './changes';
+import { profileOf } from './profiles';
 
 export function addProfileRoutes(app: Api): void {
   const { db } = app.database;

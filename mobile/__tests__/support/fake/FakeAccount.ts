@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@driver-health/core/choices';
-import { touchesRange, type Collection } from '@driver-health/core/collections';
+import { orderOf, touchesRange, type Collection } from '@driver-health/core/collections';
 import type { ContentMark } from '@driver-health/core/records';
 import { blockConflict } from '@driver-health/core/shifts/blocks';
-import { BLANK_PROFILE, withProfileChange } from '@driver-health/core/rules/profile';
+import { BLANK_PROFILE } from '@driver-health/core/rules/profile';
 import { targetOn } from '@driver-health/core/rules/target';
 import { WRITE_SCHEMAS } from '@driver-health/core/schemas/diary';
 import { profileChangeSchema } from '@driver-health/core/schemas/profile';
-import { dateOf, epochOf, localInstant } from '@driver-health/core/time/instants';
-import { Refused, reply, valid } from './replies';
+import { editsOfChange, isAhead, newsIn } from '@driver-health/core/sync/edits';
+import { clashOver, mergeRecords } from '@driver-health/core/sync/merge';
+import { mergeProfileChange, mergeProfiles } from '@driver-health/core/sync/profileMerge';
+import { dateOf, localInstant } from '@driver-health/core/time/instants';
+import { editedRecord } from '@/sync/newWrites';
+import { Refused, valid } from './replies';
 
 export const today = () => dateOf(localInstant(Date.now()));
-
-const startOf = (record) =>
-  Date.parse(record.date ?? record.eatenAt ?? record.doneAt ?? record.start ?? record.editedAt);
 
 /** One user's data on the fake server. */
 export class FakeAccount {
@@ -24,7 +25,7 @@ export class FakeAccount {
   private readonly collections = new Map<Collection, Map<string, object | null>>();
 
   constructor(
-    readonly email: string,
+    public email: string,
     public password: string,
     public role: Role,
   ) {}
@@ -40,21 +41,29 @@ export class FakeAccount {
     };
   }
 
+  /** Changes the profile as another device would. */
   changeProfile(change: object) {
-    this.fields = withProfileChange(this.fields, valid(profileChangeSchema, change), today());
-    return this.profile;
+    return this.take({ kind: 'profile', change: valid(profileChangeSchema, change) }).stored;
   }
 
   /** What the server holds, oldest first. */
   records(collection: Collection, range = {}) {
     return [...this.byId(collection).values()]
       .filter((record) => record && touchesRange(collection, record, range))
-      .sort((a, b) => startOf(a) - startOf(b));
+      .sort((a, b) => orderOf(collection, a) - orderOf(collection, b) || 0);
   }
 
   /** Stores a record as another device would, and gives it back. */
   add(collection: Collection, record: object) {
-    return this.create(collection, { id: randomUUID(), ...record }).body;
+    const stamped = { id: randomUUID(), editedAt: new Date().toISOString(), ...record };
+    return this.store(collection, valid(WRITE_SCHEMAS[collection], stamped));
+  }
+
+  /** Edits a record as another device would. */
+  update(collection: Collection, id: string, fields: object) {
+    const platform = { now: Date.now, newId: randomUUID };
+    const record = editedRecord(this.byId(collection).get(id), { ...fields, id }, platform);
+    return this.take({ kind: 'save', collection, record, confirmOverlap: true }).stored;
   }
 
   /** Stores years of valid records at once, without the checks against each other. */
@@ -63,24 +72,41 @@ export class FakeAccount {
     for (const record of records) this.byId(collection).set(record.id, { ...record, editedAt });
   }
 
-  create(collection: Collection, body: unknown) {
-    const write = valid(WRITE_SCHEMAS[collection], body);
-    if (!write.id) throw new Refused(400, 'invalid', 'A new entry needs an id.', { field: 'id' });
-    const known = this.byId(collection).get(write.id);
-    if (known === null) throw new Refused(410, 'deleted', 'This entry has been deleted.');
-    return known ? reply(200, known) : reply(201, this.store(collection, write));
-  }
-
-  update(collection: Collection, id: string, body: unknown) {
-    const write = { ...valid(WRITE_SCHEMAS[collection], body), id };
-    const known = this.byId(collection).get(id);
-    if (!known) throw new Refused(404, 'not_found', 'This entry has been deleted.');
-    const isOutdated = write.editedAt && epochOf(write.editedAt) <= epochOf(known.editedAt);
-    return reply(200, isOutdated ? known : this.store(collection, write));
+  /** One write of a batch, by the rules in core. */
+  take(write) {
+    if (write.kind === 'profile' || write.kind === 'whole-profile') return this.takeProfile(write);
+    if (this.role === 'editor') throw new Refused(403, 'forbidden', 'An editor account has no diary.');
+    const { collection, record, seen, replaces, confirmOverlap } = write;
+    const records = this.byId(collection);
+    const known = records.get(write.id ?? record.id);
+    if (write.kind === 'remove') {
+      const refusal = known && seen ? clashOver(newsIn(known, seen)) : undefined;
+      if (!refusal) this.remove(collection, write.id);
+      return { stored: records.get(write.id), refusal };
+    }
+    if (known === null) return { stored: null };
+    const sent = { ...valid(WRITE_SCHEMAS[collection], record), edits: record.edits ?? undefined };
+    const { merged, refusal } = known ? mergeRecords(collection, sent, known) : { merged: sent };
+    const other = records.get(replaces?.id);
+    const replace = other && other.date === merged.date && !isAhead(other, replaces);
+    if (merged !== known) this.store(collection, { ...merged, replace, confirmOverlap });
+    return { stored: merged, refusal, replaced: replaces && records.get(replaces.id) === null };
   }
 
   remove(collection: Collection, id: string) {
     this.byId(collection).set(id, null);
+  }
+
+  private takeProfile({
+    profile,
+    change,
+    edits = change && editsOfChange(this.fields, change, randomUUID()),
+  }) {
+    const { merged, refusal } = profile
+      ? mergeProfiles(profile, this.fields, today())
+      : mergeProfileChange(this.fields, { change, edits }, today());
+    this.fields = { ...this.fields, ...merged };
+    return { stored: this.profile, refusal };
   }
 
   private byId(collection: Collection) {
@@ -105,10 +131,7 @@ export class FakeAccount {
       const clash = blockConflict({ ...fields, confirmOverlap }, others);
       if (clash) throw new Refused(409, clash.code, clash.message, clash);
     }
-    const before = records.get(fields.id);
-    const editedMs = Math.max(Date.now(), before ? epochOf(before.editedAt) + 1 : 0);
-    const record = { ...fields, editedAt: fields.editedAt ?? new Date(editedMs).toISOString() };
-    records.set(record.id, record);
-    return record;
+    records.set(fields.id, fields);
+    return fields;
   }
 }

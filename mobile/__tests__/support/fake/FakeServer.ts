@@ -1,21 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@driver-health/core/choices';
 import { COLLECTIONS } from '@driver-health/core/collections';
-import { listTag } from '@driver-health/core/listTag';
 import type { Food } from '@driver-health/core/records';
 import * as accountSchemas from '@driver-health/core/schemas/accounts';
-import { markChangeSchema } from '@driver-health/core/schemas/content';
 import type { ApiReply, ApiRequest } from '@/sync/api/exchange';
 import { FakeAccount } from './FakeAccount';
 import { FakeContent } from './FakeContent';
+import { answerBatch, answerCheck } from './fakeSync';
 import { NOT_FOUND, Refused, refusal, reply, valid } from './replies';
 
-/** The HTTP contract, in memory. The contract suite holds it to the real server's behaviour. */
+const WRONG_PASSWORD = refusal(403, 'wrong_password', 'The password is wrong.', { field: 'password' });
+const EMAIL_TAKEN = refusal(409, 'email_taken', 'There is already an account with this e-mail address.', {
+  field: 'email',
+});
+
+/** The calls that the app makes, in memory. The contract suite holds it to the real server's behaviour. */
 export class FakeServer extends FakeContent {
   readonly accounts = new Map<string, FakeAccount>();
   /** What a food search finds beyond the user's own foods. */
   foodTable: Food[] = [];
   resetDelivery: 'email' | 'administrator' = 'administrator';
+  /** When set, registering needs it. */
+  joinCode?: string;
+  private readonly endedTokens = new Map<string, string>();
   protected readonly tokens = new Map<string, FakeAccount>();
   private readonly resetCodes = new Map<string, string>();
 
@@ -32,8 +39,14 @@ export class FakeServer extends FakeContent {
   }
 
   /** The account's next call gets a 401. */
-  endSignIns(account: FakeAccount) {
-    for (const [token, holder] of this.tokens) if (holder === account) this.tokens.delete(token);
+  endSignIns(account: FakeAccount, code = 'signed_out') {
+    for (const [token, holder] of this.tokens) if (holder === account) this.endSignIn(token, code);
+  }
+
+  /** With `not_signed_in`, it is as if the database had been lost. */
+  deleteAccount(account: FakeAccount, code = 'account_deleted') {
+    this.endSignIns(account, code);
+    this.accounts.delete(account.email);
   }
 
   answer(request: ApiRequest): ApiReply {
@@ -41,7 +54,8 @@ export class FakeServer extends FakeContent {
       const account = this.tokens.get(request.token);
       const open = this.answerOpenly(request);
       if (open) return open;
-      if (!account) return refusal(401, 'not_signed_in', 'Please sign in again.');
+      if (!account)
+        return refusal(401, this.endedTokens.get(request.token) ?? 'not_signed_in', 'Please sign in again.');
       return (
         this.answerAccount(request, account) ??
         this.answerContent(request, account) ??
@@ -51,6 +65,11 @@ export class FakeServer extends FakeContent {
       if (error instanceof Refused) return error.reply;
       throw error;
     }
+  }
+
+  private endSignIn(token: string, code: string) {
+    this.tokens.delete(token);
+    this.endedTokens.set(token, code);
   }
 
   private grant(status: number, account: FakeAccount) {
@@ -63,10 +82,10 @@ export class FakeServer extends FakeContent {
     switch (path) {
       case '/auth/register': {
         const { email, password } = valid(accountSchemas.registrationSchema, body);
+        if (this.joinCode && body.joinCode !== this.joinCode)
+          return refusal(403, 'join_code', 'Enter your company’s join code.', { field: 'joinCode' });
         if (!this.accounts.has(email)) return this.grant(201, this.addAccount(email, password, 'driver'));
-        return refusal(409, 'email_taken', 'There is already an account with this e-mail address.', {
-          field: 'email',
-        });
+        return EMAIL_TAKEN;
       }
       case '/auth/login': {
         const { email, password } = valid(accountSchemas.signInSchema, body);
@@ -93,49 +112,53 @@ export class FakeServer extends FakeContent {
   private answerAccount({ method, path, body, token }: ApiRequest, account: FakeAccount) {
     switch (`${method} ${path}`) {
       case 'POST /auth/logout':
-        this.tokens.delete(token);
+        this.endSignIn(token, 'signed_out');
         return reply(204);
-      case 'DELETE /account':
-        if (valid(accountSchemas.accountDeletionSchema, body).password !== account.password) {
-          return refusal(403, 'wrong_password', 'The password is wrong.', { field: 'password' });
-        }
-        this.endSignIns(account);
+      case 'PUT /account': {
+        if (body.password !== account.password) return WRONG_PASSWORD;
+        const { email = account.email, newPassword } = body;
+        if ((this.accounts.get(email) ?? account) !== account) return EMAIL_TAKEN;
+        if (newPassword) this.endSignIns(account);
+        this.tokens.set(token, account);
         this.accounts.delete(account.email);
+        this.accounts.set(email, Object.assign(account, { email, password: newPassword ?? body.password }));
+        return reply(200, account.profile);
+      }
+      case 'DELETE /account':
+        if (body.password !== account.password) return WRONG_PASSWORD;
+        this.deleteAccount(account);
         return reply(204);
       case 'GET /profile':
         return reply(200, account.profile);
-      case 'PUT /profile':
-        return reply(200, account.changeProfile(body));
       case 'GET /content-progress':
         return reply(200, [...account.marks.values()]);
-      case 'PUT /content-progress': {
-        const change = valid(markChangeSchema, body);
-        if (!this.content.has(change.contentId)) return NOT_FOUND;
-        const mark = { readAt: null, completedAt: null, ...account.marks.get(change.contentId), ...change };
-        account.marks.set(mark.contentId, mark);
-        return reply(200, mark);
-      }
+      case 'POST /sync/check':
+        return reply(200, answerCheck(account, body));
+      case 'POST /sync/writes':
+        return reply(
+          200,
+          answerBatch(account, body, (change) => this.mark(account, change)),
+        );
     }
   }
 
-  private answerDiary({ method, path, query = {}, body, ifNoneMatch }: ApiRequest, account: FakeAccount) {
-    const [, collection, id] = path.split('/');
-    if (!COLLECTIONS.includes(collection)) return NOT_FOUND;
+  private mark(account: FakeAccount, change) {
+    if (!this.content.has(change.contentId))
+      throw new Refused(404, 'not_found', 'This item no longer exists.');
+    const mark = { readAt: null, completedAt: null, ...account.marks.get(change.contentId), ...change };
+    account.marks.set(mark.contentId, mark);
+    return mark;
+  }
+
+  private answerDiary({ method, path, query = {} }: ApiRequest, account: FakeAccount) {
+    const collection = path.slice(1);
+    if (method !== 'GET' || !COLLECTIONS.includes(collection)) return NOT_FOUND;
     if (account.role === 'editor') return refusal(403, 'forbidden', 'An editor account has no diary.');
-    if (method === 'GET' && query.q) {
-      const foods = [...account.records('foods'), ...this.foodTable];
-      return reply(
-        200,
-        foods.filter(({ name }) => name.toLowerCase().includes(query.q.toLowerCase())),
-      );
-    }
-    if (method === 'GET') {
-      const records = account.records(collection, query);
-      return ifNoneMatch === listTag(records) ? reply(304) : reply(200, records);
-    }
-    if (method === 'POST') return account.create(collection, body);
-    if (method === 'PUT') return account.update(collection, id, body);
-    account.remove(collection, id);
-    return reply(204);
+    if (!query.q) return reply(200, account.records(collection, query));
+    const foods = [...account.records('foods'), ...this.foodTable];
+    return reply(
+      200,
+      foods.filter(({ name }) => name.toLowerCase().includes(query.q.toLowerCase())),
+    );
   }
 }

@@ -44,10 +44,6 @@ export class MemoryStore implements KeyValueStore {
     return [...this.values.keys()];
   }
 
-  multiGet(keys: readonly string[]) {
-    return Promise.all(keys.map(async (key) => [key, await this.getItem(key)] as const));
-  }
-
   async multiRemove(keys: readonly string[]) {
     keys.forEach((key) => this.values.delete(key));
   }

@@ -60,7 +60,7 @@ export class Phone {
   /** Kills the app if it runs, and starts it. */
   async start() {
     this.kill();
-    this.session = new Session(this.surroundings(this.timers));
+    this.session = new Session(this.platform(this.timers));
     void this.session.start();
     await drain();
     return this;
@@ -86,7 +86,7 @@ export class Phone {
   }
 
   /** One run of the app. After its kill, whatever it still asks for never happens. */
-  private surroundings(timers: Phone['timers']): Platform {
+  private platform(timers: Phone['timers']): Platform {
     const whileAlive =
       (act) =>
       (...args) =>
@@ -108,7 +108,6 @@ export class Phone {
       store: {
         getItem: whileAlive((key) => store.getItem(key)),
         getAllKeys: whileAlive(() => store.getAllKeys()),
-        multiGet: whileAlive((keys) => store.multiGet(keys)),
         setItem: writing((key, value) => store.setItem(key, value)),
         removeItem,
         async multiRemove(keys) {

@@ -26,3 +26,5 @@ export const names = (foodLogs) => foodLogs.map(({ foodName }) => foodName);
 export const mealsOn = (phone: Phone, date = TODAY) => names(phone.range(date).foodLogs);
 export const calls = (api: FakeApi, start: string) =>
   api.requests.filter(({ method, path }) => `${method} ${path}`.startsWith(start));
+export const sentWrites = (api: FakeApi) =>
+  calls(api, 'POST /sync/writes').flatMap(({ body }) => body.writes);

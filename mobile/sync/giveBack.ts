@@ -1,0 +1,85 @@
+import { touchesRange, type Collection, type RecordOf } from '@driver-health/core/collections';
+import type { Profile } from '@driver-health/core/records';
+import type { ProfileChange } from '@driver-health/core/schemas/profile';
+import { isAhead } from '@driver-health/core/sync/edits';
+import type { PlainDate } from '@driver-health/core/time/dates';
+import { pickFields } from '@driver-health/core/values';
+import type { RecordWrite, Removal, Write } from '../storage/writes';
+import type { Connection } from './connection';
+import { deliver, type Outcome } from './deliver';
+import type { LocalCopy } from './localCopy';
+import type { FetchedList } from './outcomePages';
+import { deletionsOf } from './pageUpdates';
+import type { DiaryState } from './state';
+import { storedRecords } from './views/recordViews';
+
+export function offerOf<C extends Collection>(collection: C, record: RecordOf[C]): RecordWrite {
+  return { kind: 'save', collection, record, isEdit: false, confirmOverlap: true, givenBack: true };
+}
+
+/**
+ * What this device knows and the lists lack. A missing record may be lost, moved or deleted; the server remembers
+ * deleted ids, so offering it again tells which. Deletions go first, since they make room.
+ */
+export function missingFrom<C extends Collection>(
+  state: DiaryState,
+  collection: C,
+  lists: readonly FetchedList<C>[],
+): Write[] {
+  const listed = new Map(
+    lists.flatMap(({ records }) => records.map((record) => [record.id, record] as const)),
+  );
+  const removals = [...deletionsOf(state.pageSets).values()].flatMap(({ id, edits }): Removal[] => {
+    const record = listed.get(id);
+    return record ? [{ kind: 'remove', collection, id, record: { ...record, edits }, givenBack: true }] : [];
+  });
+  const missing = storedRecords(state, collection).filter((held) => {
+    const stored = listed.get(held.id);
+    return stored
+      ? isAhead(held, stored)
+      : lists.some(({ range = {} }) => touchesRange(collection, held, range));
+  });
+  return [...removals, ...missing.map((record) => offerOf(collection, record))];
+}
+
+/** Sends what the server may have lost. Whatever it refuses is put under "Not saved". */
+export async function giveBack(
+  copy: LocalCopy,
+  connection: Connection,
+  writes: readonly Write[],
+): Promise<Outcome[]> {
+  const outcomes = await deliver(connection, writes);
+  // What stood in one record's way may have been moved by a later one.
+  const blocked = outcomes.filter(({ refusal }) => refusal?.conflict);
+  const mayPassNow = blocked.length > 0 && blocked.length < outcomes.length;
+  const settled = mayPassNow ? outcomes.filter(({ refusal }) => !refusal?.conflict) : outcomes;
+  await copy.enqueue(() => settled.flatMap(({ write, refusal }) => (refusal ? [{ write, refusal }] : [])));
+  if (!mayPassNow) return settled;
+  return [
+    ...settled,
+    ...(await giveBack(
+      copy,
+      connection,
+      blocked.map(({ write }) => write),
+    )),
+  ];
+}
+
+/** Gives the profile as the server has it afterwards. Fields that were changed there meanwhile become a question. */
+export async function giveProfileBack(
+  copy: LocalCopy,
+  connection: Connection,
+  profile: Profile,
+  today: PlainDate,
+): Promise<Profile> {
+  const { results } = await connection.callWithClock((api, sentAt) =>
+    api.write([{ kind: 'whole-profile', profile }], sentAt),
+  );
+  const { stored, refusal } = results[0]!;
+  if (!stored) throw new Error(refusal?.message);
+  if (refusal?.fields) {
+    const change = { ...(pickFields(profile, refusal.fields) as ProfileChange), changedOn: today };
+    await copy.enqueue(() => [{ write: { kind: 'profile', change, givenBack: true }, refusal }]);
+  }
+  return stored as Profile;
+}

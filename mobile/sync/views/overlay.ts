@@ -1,0 +1,61 @@
+import type { Collection, RecordOf } from '@driver-health/core/collections';
+import type { Weighing } from '@driver-health/core/records';
+import { isAboutRecord, type OutboxItem, type RecordWrite, type Removal } from '../../storage/writes';
+
+export function waitingWrites(
+  collection: Collection,
+  outbox: readonly OutboxItem[],
+): (RecordWrite | Removal)[] {
+  return outbox
+    .filter(({ refusal }) => !refusal)
+    .map(({ write }) => write)
+    .filter(isAboutRecord)
+    .filter((write) => write.collection === collection);
+}
+
+/** The server's records with the waiting writes laid over them. Each write costs the same, however many there are. */
+export class Overlay<C extends Collection> {
+  /** Null for a record that a write takes away. */
+  private readonly byId = new Map<string, RecordOf[C] | null>();
+  private readonly weighingByDate = new Map<string, RecordOf[C]>();
+
+  constructor(
+    private readonly collection: C,
+    stored: readonly RecordOf[C][],
+    outbox: readonly OutboxItem[],
+  ) {
+    for (const record of stored) this.put(record);
+    for (const write of waitingWrites(collection, outbox)) this.take(write);
+  }
+
+  get records(): RecordOf[C][] {
+    return [...this.byId.values()].filter((record) => record !== null);
+  }
+
+  get(id: string): RecordOf[C] | undefined {
+    return this.byId.get(id) ?? undefined;
+  }
+
+  isRemoved(id: string): boolean {
+    return this.byId.get(id) === null;
+  }
+
+  /** The other record that leaves no room for this one: a weight of the same date. */
+  rivalOf(record: RecordOf[C]): RecordOf[C] | undefined {
+    const other = this.weighingByDate.get((record as Weighing).date);
+    return other && other.id !== record.id && this.get(other.id) === other ? other : undefined;
+  }
+
+  take(write: RecordWrite | Removal): void {
+    if (write.kind === 'remove') return void this.byId.set(write.id, null);
+    const record = write.record as RecordOf[C];
+    const rival = this.rivalOf(record);
+    if (rival) this.byId.delete(rival.id);
+    this.put(record);
+  }
+
+  private put(record: RecordOf[C]): void {
+    this.byId.set(record.id, record);
+    if (this.collection === 'weights') this.weighingByDate.set((record as Weighing).date, record);
+  }
+}
