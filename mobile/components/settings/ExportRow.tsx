@@ -1,6 +1,6 @@
-import { diaryCsv } from '@driver-health/core/export/diaryCsv';
 import { dateOf } from '@driver-health/core/time/instants';
 import { useEffect, useState, type ReactNode } from 'react';
+import { lazyFiles } from '@/components/import/lazyFiles';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { useDiaryActions } from '@/context/DiaryContext';
@@ -25,8 +25,10 @@ export function ExportRow(): ReactNode {
     });
 
   async function exportDiary(signal: AbortSignal): Promise<void> {
-    const diary = await wholeDiary();
-    if (signal.aborted || (diary.failure && !(await mayBePartial(diary.failure)))) return;
+    const [diary, { diaryCsv }] = await Promise.all([wholeDiary(), lazyFiles.load()]);
+    if (signal.aborted) return;
+    setRunning(null);
+    if (diary.failure && !(await mayBePartial(diary.failure))) return;
     await handOverCsv(diaryCsv(diary, dateOf(thisMinute())));
   }
 
@@ -36,8 +38,7 @@ export function ExportRow(): ReactNode {
     setRunning(run);
     exportDiary(run.signal)
       .catch((error: Error) => {
-        if (!run.signal.aborted)
-          show({ tone: 'error', text: `Your diary was not exported. ${error.message}` });
+        show({ tone: 'error', text: `Your diary was not exported. ${error.message}` });
       })
       .finally(() => setRunning((current) => (current === run ? null : current)));
   }
