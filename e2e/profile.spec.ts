@@ -22,6 +22,7 @@ test('the target follows the typing, and shows its arithmetic', async ({ page, d
   await expect(page.getByText('1730 × 1.5 = 2595, so 2600 kcal')).toBeVisible();
   await tap(page, 'Female', 'radio');
   await expect(page.getByText('Target 2350 kcal')).toBeVisible();
+  await expect(page.getByText(/also changes the target of past days/)).toBeVisible();
   await fillIn(page, { Weight: '80,9' });
   await expect(page.getByText('BMI 25.0, over')).toBeVisible();
   await expectUsableScreen(page);
@@ -58,4 +59,25 @@ test('with every weight deleted, Today asks for one', async ({ page, newDriver }
   await signIn(page, driver);
   await expect(control(page, /^Add your weight/)).toBeVisible();
   await expect(page.getByText(/BMI \d|kcal left/)).toHaveCount(0);
+});
+
+test('onboarding offers a goal, refuses one that is too low, and shows what it does to the target', async ({
+  page,
+  server,
+}) => {
+  const driver = await register(server);
+  await signIn(page, driver);
+  await fillIn(page, { Height: '180', Weight: '80', 'Birth date': '1.1.85', 'Goal weight (optional)': '55' });
+  for (const choice of ['Male', 'Bus', /^Medium/]) await tap(page, choice, 'radio');
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText(/the lowest goal is 59.8 kg/);
+
+  await fillIn(page, { 'Goal weight (optional)': '74,5 kg' });
+  await expect(page.getByText('2595 − 550 = 2045, so 2050 kcal')).toBeVisible();
+  await expectUsableScreen(page);
+  await tap(page, 'Save');
+  await expect(control(page, /^Weight 80.0 kg, 5.5 kg to go, BMI 24.7, normal/)).toBeVisible();
+  await expect
+    .poll(async () => (await driver.api.get('/profile')).weightGoal)
+    .toEqual({ kg: 74.5, kgPerWeek: 0.5 });
 });

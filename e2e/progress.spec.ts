@@ -1,4 +1,5 @@
 import { addBlock, fillTimes, openProgress, pickDate, save } from './blockSteps';
+import { kcalOnly, logFood } from './support/diary';
 import { expect, expectUsableScreen, signIn, test } from './support/fixtures';
 import { tap } from './support/screen';
 
@@ -54,10 +55,57 @@ test('Energy charts and judges the days with food, over 7 or 30 days', async ({ 
   }
   await signIn(page, driver);
   await openProgress(page, 'Energy');
-  await expect(page.getByTestId('Assessment')).toContainText(/Balanced.*over 3 days/);
+  await expect(page.getByTestId('Assessment')).toContainText(/Balanced.*from 3 days/);
   await expect(page.getByRole('img', { name: /over 7 days/ })).toContainText('2000');
   await expectUsableScreen(page);
 
   await tap(page, '30 days', 'radio');
-  await expect(page.getByTestId('Assessment')).toContainText(/Surplus.*over 4 days/);
+  await expect(page.getByTestId('Assessment')).toContainText(/Surplus.*from 4 days/);
+});
+
+test('a bar, a row and "Fill in" open their day, and a day left out stays out on another phone', async ({
+  page,
+  newDriver,
+  openPhone,
+}) => {
+  const driver = await newDriver();
+  const kcalOn = { '06': 3100, '07': 3100, '08': 3100, '09': 3100, '10': 20 };
+  for (const [day, kcal] of Object.entries(kcalOn))
+    await logFood(driver, `2025-03-${day}T12:00`, kcalOnly('Canteen', kcal));
+  await signIn(page, driver);
+  const ways = {
+    '07': () => page.getByTestId('columns').locator('> *').nth(1).click(),
+    '08': () => tap(page, /^Sat 8 Mar/),
+    '10': () => tap(page, 'Fill in: Mon 10 Mar'),
+  };
+  for (const [day, open] of Object.entries(ways)) {
+    await openProgress(page, 'Energy');
+    await open();
+    await expect(page.getByLabel(/^Date: /)).toHaveValue(`2025-03-${day}`);
+  }
+
+  await openProgress(page, 'Energy');
+  await expect(page.getByTestId('Assessment')).toContainText(/Surplus.*from 4 days/);
+  await expect(page.getByTestId('Most kcal')).toContainText(/Canteen5 times.*12420 kcal/);
+  await expectUsableScreen(page);
+  await tap(page, 'Count Sun 9 Mar', 'checkbox');
+  await expect.poll(() => driver.api.get('/day-marks')).toHaveLength(1);
+  const other = await openPhone();
+  await signIn(other, driver);
+  await openProgress(other, 'Energy');
+  await expect(other.getByTestId('Assessment')).toContainText('from 3 days');
+});
+
+test('Rhythm names short sleep before earlies', async ({ page, newDriver }) => {
+  const driver = await newDriver();
+  for (const day of [3, 4, 5]) {
+    await addBlock(driver, 'sleep', `0${day - 1}T22:30`, `0${day}T03:30`);
+    await addBlock(driver, 'work', `0${day}T04:30`, `0${day}T12:30`);
+    await addBlock(driver, 'sleep', `0${day + 3}T00:00`, `0${day + 3}T08:18`);
+  }
+  await signIn(page, driver);
+  await openProgress(page, 'Rhythm');
+  await expect(page.getByText('You sleep 5.0 h before earlies and 8.3 h otherwise.')).toBeVisible();
+  await expect(page.getByText('Low sleep: under 6 hours before earlies.')).toBeVisible();
+  await expectUsableScreen(page);
 });

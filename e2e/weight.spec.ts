@@ -106,3 +106,36 @@ test('a chart whose code fails to download leaves the screen usable, and follows
   await page.unroute('**/plots-*.js');
   await expect(page.getByTestId('weighings')).toHaveAttribute('d', /^M[\d.]+ [\d.]+h0\.01$/);
 });
+
+test('Weight tells how a goal is going, says when it is reached, and lets it be removed', async ({
+  page,
+  newDriver,
+}) => {
+  const driver = await newDriver({ weighedOn: '2025-02-05', weightGoal: { kg: 77.5, kgPerWeek: 0.5 } });
+  const kgOn = {
+    '2022-06-01': 90,
+    '2025-02-12': 79.5,
+    '2025-02-19': 79,
+    '2025-02-26': 78.5,
+    [LAST_WEEK]: 78,
+  };
+  for (const [date, kg] of Object.entries(kgOn)) await driver.api.add('/weights', { date, kg });
+  await signIn(page, driver);
+  await openProgress(page, 'Weight');
+  const goal = page.getByTestId('Goal');
+  await expect(goal).toContainText(
+    /Down 0\.5 kg a week.*On track\. Estimate: .* Mar 2025.*0\.5 kg to go.*2020 kcal/,
+  );
+  await tap(page, 'All', 'radio');
+  await expect(page.getByLabel('Change: −12.0 kg')).toBeVisible();
+  await expectUsableScreen(page);
+
+  await tap(page, 'Add weight');
+  await field(page, 'Weight').fill('76,5');
+  await save(page);
+  await expect(goal).toContainText(/reached your goal on 12 Mar 2025.*2540 kcal keeps your weight/);
+  await tap(page, /^Goal 77.5 kg/);
+  await tap(page, 'Remove goal');
+  await save(page);
+  await expect(goal).toContainText('Set a goal');
+});

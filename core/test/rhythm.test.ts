@@ -1,5 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { energyDays } from '../src/rules/energyPeriod';
 import { rhythmOf } from '../src/rules/rhythm';
+import { rhythmPeriod } from '../src/rules/rhythmDays';
+import { dateOf } from '../src/time/instants';
 import { at, diaryOf, meal, sleep, work } from './blockSamples';
 
 // The period runs from Monday 8 to Sunday 21 February.
@@ -7,7 +10,14 @@ const NOW = at('02-21 20:00');
 const THREE_DAYS = ['02-17', '02-18', '02-19'];
 const lunches = THREE_DAYS.map((day) => meal(`${day} 12:00`, 500));
 
-const rhythm = (parts) => rhythmOf(diaryOf(parts), NOW);
+const rhythm = (parts, now = NOW) => {
+  const diary = diaryOf({ dayMarks: [], ...parts });
+  return rhythmOf(
+    diary,
+    energyDays(rhythmPeriod(now), diary, () => 2600, dateOf(now)),
+    now,
+  );
+};
 const withBlocks = (...blocks) => rhythm({ foodLogs: lunches, timeBlocks: blocks.flat(2) });
 const eachDay = (text) => THREE_DAYS.map((day) => sleep(day, text));
 
@@ -52,6 +62,24 @@ describe('average sleep', () => {
     expect(average).toEqual({ hours: 8, days: 1, low: false });
   });
 
+  test.each([
+    ['a lone nap', sleep('02-20', '14:00-14:20')],
+    ["a nap in tonight's break", sleep('02-21', '01:00-03:00')],
+  ])('%s is left out, and that is said', (_, nap) => {
+    expect(withBlocks(eachDay('23:00-06:30'), nap)).toMatchObject({
+      sleep: { hours: 7.5, days: 3, low: false },
+      napDays: 1,
+    });
+  });
+
+  test('a real night of 2 hours counts', () => {
+    expect(withBlocks(eachDay('23:00-06:00'), sleep('02-20', '02:00-04:00')).sleep).toEqual({
+      hours: 5.8,
+      days: 4,
+      low: true,
+    });
+  });
+
   test('no sleep is not zero hours', () => {
     expect(withBlocks().sleep).toBeNull();
   });
@@ -62,7 +90,8 @@ describe('sleep after a night shift', () => {
     ['15:00-23:59', 0],
     ['15:00-00:00', 1],
     ['22:00-06:00', 1],
-    ['22:00-06:01', 0],
+    ['22:20-07:03', 1],
+    ['04:08-09:39', 0],
   ])('%s makes %i night shifts', (text, shifts) => {
     expect(withBlocks(work('02-10', text)).afterNights.shifts).toBe(shifts);
   });
@@ -75,7 +104,7 @@ describe('sleep after a night shift', () => {
       sleep('02-12', '02:00-02:20'),
       sleep('02-12', '09:00-15:00'),
     );
-    expect(afterNights).toEqual({ shifts: 2, withSleep: 2, latest: 180, mean: 120 });
+    expect(afterNights).toEqual({ shifts: 2, withSleep: 2, latest: 180, mean: 120, awaited: false });
   });
 
   test.each([
@@ -83,7 +112,15 @@ describe('sleep after a night shift', () => {
     ['more than 24 hours later', [sleep('02-12', '06:01-12:00')]],
   ])('a sleep %s is no sleep logged', (_, later) => {
     const { afterNights } = withBlocks(work('02-10', '22:00-06:00'), later);
-    expect(afterNights).toEqual({ shifts: 1, withSleep: 0, latest: null, mean: null });
+    expect(afterNights).toEqual({ shifts: 1, withSleep: 0, latest: null, mean: null, awaited: false });
+  });
+
+  test('five minutes after sign-off, the sleep is awaited and not missing', () => {
+    const { afterNights } = rhythm(
+      { foodLogs: lunches, timeBlocks: work('02-20', '22:00-06:00') },
+      at('02-21 06:05'),
+    );
+    expect(afterNights).toMatchObject({ shifts: 0, awaited: true });
   });
 
   test("tonight's shift is not missing its sleep yet", () => {
@@ -133,7 +170,8 @@ test.each([
   ['06:00-16:00', 0],
   ['06:00-16:01', 1],
   ['06:00-12:00 12:00-17:00', 1],
-  ['06:00-12:00 12:30-17:30', 0],
+  ['06:00-12:00 12:30-16:30', 0],
+  ['06:00-12:00 12:30-17:30', 1],
 ])('%s makes %i long shifts', (text, count) => {
   expect(withBlocks(work('02-10', text)).longShifts.count).toBe(count);
 });
@@ -186,5 +224,80 @@ test('active minutes are averaged over the work days and the days off that have 
       { doneAt: at('02-19 10:00'), minutes: 45 },
     ],
   });
-  expect(activity).toEqual({ workDays: { days: 2, meanMinutes: 10 }, daysOff: { days: 1, meanMinutes: 45 } });
+  expect(activity).toEqual({
+    workDays: { days: 2, meanMinutes: 10 },
+    daysOff: { days: 1, meanMinutes: 45 },
+    weeklyMinutes: 152,
+  });
+});
+
+const february = (first, count) => Array.from({ length: count }, (_, index) => `02-${first + index}`);
+
+test('ten split duties are ten duties', () => {
+  const duties = february(10, 10).map((day) => work(day, '06:00-09:30 14:00-18:00'));
+  expect(withBlocks(duties).longShifts).toEqual({ count: 0, duties: 10 });
+});
+
+test.each([
+  ['00:20', 0],
+  ['20:59', 0],
+  ['21:00', 1],
+])('at %s, a duty of 10:00–21:00 after a late one makes %i long shifts and short rests', (clock, count) => {
+  const timeBlocks = [...work('02-20', '16:00-23:50'), ...work('02-21', '10:00-21:00')];
+  const { longShifts, shortGaps } = rhythm({ foodLogs: lunches, timeBlocks }, at(`02-21 ${clock}`));
+  expect([longShifts.count, Number(shortGaps.rest !== null)]).toEqual([count, count]);
+});
+
+describe('kinds of day', () => {
+  const earlies = february(10, 3).flatMap((day) => [sleep(day, '22:30-03:30'), work(day, '04:30-12:30')]);
+  const daysOff = february(17, 4).map((day) => sleep(day, '23:00-07:18'));
+
+  test('short sleep before earlies is named and warned of, although the mean is fine', () => {
+    const { sleep: mean, kinds } = withBlocks(earlies, daysOff, sleep('02-10', '14:00-15:00'));
+    expect(mean.low).toBe(false);
+    expect(kinds.contrast).toEqual({ kind: 'early', measure: 'sleep', own: 5, otherwise: 8.3 });
+    expect(kinds.shortOfSleep).toEqual(['early']);
+  });
+
+  test('two days of a kind are in the table, but make no sentence', () => {
+    const { kinds } = withBlocks(earlies.slice(2), daysOff);
+    expect(kinds).toMatchObject({
+      contrast: null,
+      shortOfSleep: [],
+      rows: [
+        { kind: 'early', days: 2 },
+        { kind: 'off', days: 4 },
+      ],
+    });
+  });
+
+  test('a night gets the sleep after it, which the day off does not get too', () => {
+    const { kinds } = withBlocks(
+      sleep('02-10', '23:00-08:00'),
+      work('02-10', '22:20-07:03'),
+      sleep('02-11', '08:00-12:00'),
+      daysOff,
+    );
+    expect(kinds.rows.map(({ kind, sleep: { hours } }) => [kind, hours])).toEqual([
+      ['night', 4],
+      ['off', 8.3],
+    ]);
+  });
+
+  test('kcal are those of complete days, and can be the largest difference', () => {
+    const eating = (days, kcal) => days.map((day) => meal(`${day} 12:00`, kcal));
+    const { kinds } = rhythm({
+      timeBlocks: february(10, 4).flatMap((day) => work(day, '14:00-22:00')),
+      foodLogs: [
+        ...eating(february(10, 3), 3200),
+        ...eating(['02-13'], 20),
+        ...eating(february(14, 3), 2400),
+      ],
+    });
+    expect(kinds.contrast).toEqual({ kind: 'late', measure: 'kcal', own: 3200, otherwise: 2400 });
+  });
+
+  test('without a duty there is nothing to compare', () => {
+    expect(withBlocks(daysOff).kinds).toBeNull();
+  });
 });

@@ -8,7 +8,7 @@ const steadily = (kg, kgPerWeek, days) =>
 
 describe('the weekly rate', () => {
   test('is right from its first day', () => {
-    expect(weightRateOn(steadily(104, -0.5, 14), day(14))).toMatchObject({ kgPerWeek: -0.5, weighings: 15 });
+    expect(weightRateOn(steadily(104, -0.5, 14), day(14))).toMatchObject({ kgPerWeek: -0.5, from: day(0) });
   });
 
   test.each([

@@ -1,6 +1,7 @@
 import type { ProfileFields, TargetSettings } from '../records';
 import type { ProfileChange } from '../schemas/profile';
 import { plusDays, type PlainDate } from '../time/dates';
+import { definedFields } from '../values';
 import { settingsOn } from './target';
 import { isSameGoal } from './weightGoal';
 
@@ -76,7 +77,7 @@ export function withProfileChange<P extends ProfileFields & { history: TargetSet
   const latest = history.at(-1);
   return {
     ...profile,
-    ...Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)),
+    ...definedFields(fields),
     activityLevel: latest?.activityLevel ?? null,
     kcalTargetOverride: latest?.kcalTargetOverride ?? null,
     weightGoal: latest?.weightGoal ?? null,

@@ -1,79 +1,40 @@
 import { meanOf, roundHalfUp, sumOf } from '../numbers';
-import type { Activity, FoodLog, TimeBlock } from '../records';
-import { isInRange, periodEnding, type DateRange, type PlainDate } from '../time/dates';
-import { clockOf, dateOf, epochOf, minutesFromTo, type Instant } from '../time/instants';
+import type { FoodLog, TimeBlock } from '../records';
 import { spanMinutes, type Span } from '../shifts/blocks';
-import { totalMinutes } from '../shifts/blockWeek';
+import { dutiesOf, gapBetween } from '../shifts/duties';
+import { strainsOf } from '../shifts/strain';
+import { clockOf, dateOf, type Instant } from '../time/instants';
 import { totalKcal, type DayEntries } from './dayTotals';
-import { diaryDayOf, type DayRules } from './diaryDay';
-import { blocksOfKind, dayOfSpan, dutiesOf, gapBetween, isBreakInDuty, shiftsOf } from '../shifts/duties';
-
-export const RHYTHM = {
-  days: 14,
-  lowSleepHours: 6,
-  nightShiftEndsBy: '06:00',
-  sleepAfterNightHours: 24,
-  nightEatingFrom: '22:00',
-  nightEatingUntil: '05:00',
-  nightEatingPercent: 25,
-  longShiftHours: 10,
-  shortRestHours: 11,
-} as const;
-
-/** Rhythm and Energy say nothing from fewer days. */
-export const MIN_ANALYSIS_DAYS = 3;
+import type { DayRules } from './diaryDay';
+import { MIN_ANALYSIS_DAYS, type EnergyDay } from './energyPeriod';
+import { isOver, RHYTHM, rhythmDays, rhythmPeriod, type RhythmDay } from './rhythmDays';
+import { compareKinds, type KindComparison } from './rhythmKinds';
+import {
+  meanSleep,
+  minutesSlept,
+  sleepAfterNights,
+  type MeanSleep,
+  type SleepAfterNights,
+} from './rhythmSleep';
 
 export interface Rhythm {
   /** The mean per date with sleep. Missing days do not count as zero. */
-  sleep: { hours: number; days: number; low: boolean } | null;
-  /** Minutes from sign-off to sleep; null where no sleep followed. */
-  afterNights: { shifts: number; withSleep: number; latest: number | null; mean: number | null };
+  sleep: MeanSleep | null;
+  /** The dates left out of that mean for having only naps. */
+  napDays: number;
+  afterNights: SleepAfterNights;
   nightEating: { percent: number; nightKcal: number; kcal: number; high: boolean } | null;
-  longShifts: { count: number; shifts: number };
-  /** The latest gaps under 11 hours. */
+  longShifts: { count: number; duties: number };
+  /** The latest rest under 11 hours, and the latest break within a duty. */
   shortGaps: { rest: Span | null; splitBreak: Span | null };
   /** Null when no activity is logged. */
-  activity: { workDays: ActiveDays; daysOff: ActiveDays } | null;
+  activity: { workDays: ActiveDays; daysOff: ActiveDays; weeklyMinutes: number } | null;
+  kinds: KindComparison | null;
 }
 
 export interface ActiveDays {
   days: number;
   meanMinutes: number | null;
-}
-
-function averageSleep(sleeps: readonly TimeBlock[]): Rhythm['sleep'] {
-  const days = new Set(sleeps.map((sleep) => dateOf(sleep.end))).size;
-  if (days === 0) return null;
-  const exact = totalMinutes(sleeps) / 60 / days;
-  const low = exact < RHYTHM.lowSleepHours;
-  // A warning never stands beside a figure that was rounded onto the limit.
-  return { hours: roundHalfUp(low ? Math.min(exact, RHYTHM.lowSleepHours - 0.1) : exact, 1), days, low };
-}
-
-function sleepAfterNights(
-  blocks: readonly TimeBlock[],
-  period: DateRange,
-  now: Instant,
-): Rhythm['afterNights'] {
-  const sleeps = blocksOfKind(blocks, 'sleep');
-  const gaps = dutiesOf(blocks).flatMap(({ start, end }, index, duties) => {
-    const isNight = clockOf(end) <= RHYTHM.nightShiftEndsBy;
-    if (!isNight || !isInRange(dateOf(start), period)) return [];
-    const sleep = sleeps.find((candidate) => epochOf(candidate.end) > epochOf(end));
-    const gap = sleep ? Math.max(0, minutesFromTo(end, sleep.start)) : Infinity;
-    const next = duties[index + 1];
-    if (gap <= RHYTHM.sleepAfterNightHours * 60 && (!next || gap < minutesFromTo(end, next.start)))
-      return [gap];
-    // A shift that is not over cannot be missing its sleep yet.
-    return epochOf(end) <= epochOf(now) ? [null] : [];
-  });
-  const known = gaps.filter((gap) => gap !== null);
-  return {
-    shifts: gaps.length,
-    withSleep: known.length,
-    latest: gaps.at(-1) ?? null,
-    mean: meanOf(known, Number),
-  };
 }
 
 function nightEatingShare(logs: readonly FoodLog[]): Rhythm['nightEating'] {
@@ -87,69 +48,60 @@ function nightEatingShare(logs: readonly FoodLog[]): Rhythm['nightEating'] {
   return { percent, nightKcal, kcal, high };
 }
 
-function latestShortGaps(shifts: readonly Span[], period: DateRange): Rhythm['shortGaps'] {
-  const gaps: Rhythm['shortGaps'] = { rest: null, splitBreak: null };
-  shifts.forEach((shift, index) => {
-    const before = shifts[index - 1];
-    if (!before || !isInRange(dateOf(shift.start), period)) return;
-    const gap = gapBetween(before, shift);
-    if (spanMinutes(gap) >= RHYTHM.shortRestHours * 60) return;
-    gaps[isBreakInDuty(before, shift) ? 'splitBreak' : 'rest'] = gap;
-  });
-  return gaps;
+function strainOfWork(blocks: readonly TimeBlock[], now: Instant): Pick<Rhythm, 'longShifts' | 'shortGaps'> {
+  const { from } = rhythmPeriod(now);
+  const worked = dutiesOf(blocks).filter((duty) => isOver(duty, now));
+  const duties = strainsOf(worked)
+    .map((strain, index) => ({ ...worked[index]!, ...strain, before: worked[index - 1] }))
+    .filter(({ start }) => dateOf(start) >= from);
+  const unrested = duties.findLast(({ shortRest }) => shortRest !== null);
+  const breaks = duties.flatMap(({ parts }) =>
+    parts.slice(1).map((part, index) => gapBetween(parts[index]!, part)),
+  );
+  return {
+    longShifts: { count: duties.filter(({ longWork }) => longWork !== null).length, duties: duties.length },
+    shortGaps: {
+      rest: unrested ? gapBetween(unrested.before!, unrested) : null,
+      splitBreak: breaks.findLast((gap) => spanMinutes(gap) > 0) ?? null,
+    },
+  };
 }
 
-function activeOn(days: readonly PlainDate[], activities: readonly Activity[], rules: DayRules): ActiveDays {
-  const minutesOn = (day: PlainDate): number =>
-    sumOf(activities, ({ doneAt, minutes }) => (diaryDayOf(doneAt, rules) === day ? minutes : 0));
-  return { days: days.length, meanMinutes: meanOf(days, minutesOn) };
+function activeOn(days: readonly RhythmDay[]): ActiveDays {
+  return {
+    days: days.length,
+    meanMinutes: meanOf(days, (day) => sumOf(day.activities, ({ minutes }) => minutes)),
+  };
 }
 
-export function rhythmPeriod(now: Instant): DateRange {
-  return periodEnding(dateOf(now), RHYTHM.days);
+function activityOf(days: readonly RhythmDay[], now: Instant): Rhythm['activity'] {
+  // Today is not a day without exercise yet.
+  const told = days.filter(({ date, activities }) => date < dateOf(now) || activities.length > 0);
+  const { meanMinutes } = activeOn(told);
+  if (!meanMinutes) return null;
+  return {
+    workDays: activeOn(told.filter(({ duty }) => duty)),
+    daysOff: activeOn(told.filter(({ duty }) => !duty)),
+    weeklyMinutes: roundHalfUp(meanMinutes * 7),
+  };
 }
 
 /** Feedback on the last 14 days, or null with too few days of data. Give it the blocks around them too. */
-export function rhythmOf(diary: DayEntries & DayRules, now: Instant): Rhythm | null {
-  const period = rhythmPeriod(now);
-  const inPeriod = (day: PlainDate): boolean => isInRange(day, period);
-  const foodLogs = diary.foodLogs.filter((log) => inPeriod(diaryDayOf(log.eatenAt, diary)));
-  const activities = diary.activities.filter((activity) => inPeriod(diaryDayOf(activity.doneAt, diary)));
-  const sleeps = blocksOfKind(diary.timeBlocks, 'sleep').filter((sleep) =>
-    inPeriod(dayOfSpan('sleep', sleep)),
-  );
-  const workDays = new Set(
-    dutiesOf(diary.timeBlocks)
-      .map((duty) => dayOfSpan('work', duty))
-      .filter(inPeriod),
-  );
-
-  const daysWithData = new Set([
-    ...foodLogs.map((log) => diaryDayOf(log.eatenAt, diary)),
-    ...activities.map((activity) => diaryDayOf(activity.doneAt, diary)),
-    ...sleeps.map((sleep) => dayOfSpan('sleep', sleep)),
-    ...workDays,
-  ]);
-  if (daysWithData.size < MIN_ANALYSIS_DAYS) return null;
-
-  const allShifts = shiftsOf(diary.timeBlocks);
-  const shifts = allShifts.filter((shift) => inPeriod(dayOfSpan('work', shift)));
-  const daysOff = [...daysWithData].filter((day) => !workDays.has(day));
+export function rhythmOf(
+  diary: DayEntries & DayRules,
+  energy: readonly EnergyDay[],
+  now: Instant,
+): Rhythm | null {
+  const days = rhythmDays(diary, now);
+  if (days.length < MIN_ANALYSIS_DAYS) return null;
+  const slept = days.filter(({ sleeps }) => sleeps.length > 0).map(({ sleeps }) => minutesSlept(sleeps, now));
   return {
-    sleep: averageSleep(sleeps),
-    afterNights: sleepAfterNights(diary.timeBlocks, period, now),
-    nightEating: nightEatingShare(foodLogs),
-    longShifts: {
-      count: shifts.filter((shift) => spanMinutes(shift) > RHYTHM.longShiftHours * 60).length,
-      shifts: shifts.length,
-    },
-    shortGaps: latestShortGaps(allShifts, period),
-    activity:
-      activities.length === 0
-        ? null
-        : {
-            workDays: activeOn([...workDays], activities, diary),
-            daysOff: activeOn(daysOff, activities, diary),
-          },
+    sleep: meanSleep(slept.filter((minutes) => minutes !== null)),
+    napDays: slept.filter((minutes) => minutes === null).length,
+    afterNights: sleepAfterNights(diary.timeBlocks, now),
+    nightEating: nightEatingShare(days.flatMap(({ foodLogs }) => foodLogs)),
+    ...strainOfWork(diary.timeBlocks, now),
+    activity: activityOf(days, now),
+    kinds: compareKinds(days, diary.timeBlocks, energy, now),
   };
 }

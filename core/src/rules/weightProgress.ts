@@ -14,7 +14,9 @@ export type GoalStanding = 'reached' | 'untold' | 'away' | 'steady' | 'slower' |
 
 export interface GoalOutlook extends GoalInForce {
   standing: GoalStanding;
+  /** From the latest weighing, and from the trend; 0 once it is there. */
   kgToGo: number;
+  trendKgToGo: number;
   /** Only while the trend moves towards the goal. */
   expectedOn: PlainDate | null;
 }
@@ -77,9 +79,11 @@ export function weightProgressOn(
   const progress = { latest, trendKg, bmi, rate, target, welcome };
   if (!goal) return { ...progress, goal: null };
 
-  // Just after a quick change, the trend can still lie on the far side of a new goal.
-  const gaps = [trendKg, latest.kg].map((kg) => kgChange(kg, goal.kg) * goal.direction);
-  const kgToGo = gaps.find((gap) => gap > 0) ?? 0;
-  const expectedOn = expectedDate(goal, kgToGo, rate, date);
-  return { ...progress, goal: { ...goal, kgToGo, expectedOn, standing: standingOf(goal, target, rate) } };
+  const gapFrom = (kg: number): number => Math.max(0, kgChange(kg, goal.kg) * goal.direction);
+  const [kgToGo, trendKgToGo] = [gapFrom(latest.kg), gapFrom(trendKg)];
+  const expectedOn = expectedDate(goal, trendKgToGo || kgToGo, rate, date);
+  return {
+    ...progress,
+    goal: { ...goal, kgToGo, trendKgToGo, expectedOn, standing: standingOf(goal, target, rate) },
+  };
 }

@@ -13,7 +13,6 @@ export const RATE = {
 /** From the first weighing that it rests on to the last. */
 export interface WeightRate extends DateRange {
   kgPerWeek: number;
-  weighings: number;
 }
 
 /** Least squares. The fading trend starts late, so its own change would understate the first weeks by a third. */
@@ -36,7 +35,7 @@ export function weightRateOn(weighings: readonly DatedKg[], date: PlainDate): We
   );
   const from = used[0]!.date;
   if (daysFromTo(from, to) < RATE.leastDays || daysFromTo(to, date) > RATE.staleAfterDays) return null;
-  return { from, to, kgPerWeek: roundHalfUp(kgPerDay(used) * 7, 2), weighings: used.length };
+  return { from, to, kgPerWeek: roundHalfUp(kgPerDay(used) * 7, 2) };
 }
 
 export function isSteady(kgPerWeek: number): boolean {

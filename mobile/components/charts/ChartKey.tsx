@@ -17,9 +17,14 @@ export function ChartKey({ entries }: { entries: readonly KeyEntry[] }): ReactNo
       {entries.map(({ label, color, mark }) => (
         <Inline key={label} gap="xs">
           <View
-            style={[marks[mark], mark === 'dashes' ? { borderColor: color } : { backgroundColor: color }]}
+            style={[
+              marks[mark],
+              mark === 'dashes' || mark === 'hollow' ? { borderColor: color } : { backgroundColor: color },
+            ]}
           />
-          <Txt variant="caption">{label}</Txt>
+          <Txt variant="caption" maxScale={1.4}>
+            {label}
+          </Txt>
         </Inline>
       ))}
     </Inline>
@@ -28,6 +33,7 @@ export function ChartKey({ entries }: { entries: readonly KeyEntry[] }): ReactNo
 
 const marks = StyleSheet.create({
   bar: { width: 12, height: 12, borderRadius: 3 },
+  hollow: { width: 12, height: 12, borderRadius: 3, borderWidth: 1.2 },
   pill: { width: 16, height: 8, borderRadius: 4 },
   dot: { width: 7, height: 7, borderRadius: 4 },
   line: { width: 16, height: 3, borderRadius: 2 },

@@ -1,43 +1,66 @@
-import { roundHalfUp } from '@driver-health/core/numbers';
 import type { EnergyVerdict } from '@driver-health/core/rules/dayTotals';
+import { weightDissent, type WeightDissent } from '@driver-health/core/rules/energyAgainstWeight';
 import type { EnergyAssessment } from '@driver-health/core/rules/energyPeriod';
+import { isSteady } from '@driver-health/core/rules/weightRate';
+import type { PlainDate } from '@driver-health/core/time/dates';
 import type { ReactNode } from 'react';
 import { Figures } from '@/components/ui/Figures';
-import { FindingCard } from './FindingCard';
+import { rateText } from '@/components/weight/weightText';
+import type { Tone } from '@/constants/palette';
+import { useProfile, useWeighings } from '@/context/DiaryContext';
+import { kcalText } from '@/utils/format';
+import { FindingCard, type Finding } from './FindingCard';
 
-const VERDICTS: Record<EnergyVerdict, { name: string; place: string; advice: string }> = {
-  balanced: {
-    name: 'Balanced',
-    place: 'within 10 % of',
-    advice: 'What you eat matches what you need: keep it up.',
-  },
+const VERDICTS: Record<EnergyVerdict, { figure: string; tone: Tone; advice: string }> = {
+  balanced: { figure: 'Balanced', tone: 'accent', advice: 'On average, you kept to your target.' },
   surplus: {
-    name: 'Surplus',
-    place: 'more than 10 % above',
-    advice: 'A smaller snack or a walk in your break is an easy place to start.',
+    figure: 'Surplus',
+    tone: 'caution',
+    advice: 'Less of one of the foods below is an easy place to start.',
   },
   deficit: {
-    name: 'Deficit',
-    place: 'more than 10 % below',
-    advice: 'Check that every meal and drink is logged, and do not skip meals on long duties.',
+    figure: 'Deficit',
+    tone: 'ink',
+    advice: 'If every meal and drink is logged, eat more: do not skip meals on long duties.',
   },
 };
 
-export function EnergyAssessmentCard({ assessment }: { assessment: EnergyAssessment }): ReactNode {
+function dissentText({ kgPerWeek, intendedKgPerWeek, weeks, heavier }: WeightDissent): string {
+  const cause = heavier
+    ? 'Some food may be missing from the diary, or the target is too high for you.'
+    : 'You may be logging more than you eat, or the target is too low for you.';
+  const intended = isSteady(intendedKgPerWeek) ? '' : `, not ${rateText(intendedKgPerWeek).toLowerCase()}`;
+  return `Your weight disagrees: ${rateText(kgPerWeek).toLowerCase()} over ${weeks} weeks${intended}. ${cause}`;
+}
+
+function findingOf(assessment: EnergyAssessment, dissent: WeightDissent | null): Finding {
   const { verdict, intake, expenditure, target, days, soFar } = assessment;
-  const { name, place, advice } = VERDICTS[verdict];
-  const finding = {
-    title: soFar ? 'So far' : 'Assessment',
-    figure: name,
-    basis:
-      `Intake minus expenditure was ${place} your target, on average over ${days} days with food logged. ` +
-      (soFar ? 'That includes today, which is not over.' : 'Today counts once it is over.'),
-    advice: soFar ? undefined : advice,
+  const { figure } = VERDICTS[verdict];
+  const excess = intake - expenditure - target;
+  const place =
+    excess === 0 ? 'Right on' : `${kcalText(Math.abs(excess))} a day ${excess > 0 ? 'over' : 'under'}`;
+  const basis = `${place} your target, from ${days} days.`;
+  if (soFar) return { title: 'So far', figure, basis: `${basis} That includes today, which is not over.` };
+  return {
+    title: 'Assessment',
+    basis,
+    ...(dissent ? { figure, warning: dissentText(dissent) } : VERDICTS[verdict]),
   };
+}
+
+export function EnergyAssessmentCard({
+  assessment,
+  date,
+}: {
+  assessment: EnergyAssessment;
+  date: PlainDate;
+}): ReactNode {
+  const { verdict, intake, expenditure, target } = assessment;
+  const dissent = weightDissent(verdict, useProfile(), useWeighings(), date);
   const means = Object.entries({ Intake: intake, Expenditure: expenditure, Target: target });
   return (
-    <FindingCard finding={finding}>
-      <Figures washed figures={means.map(([label, kcal]) => ({ label, value: String(roundHalfUp(kcal)) }))} />
+    <FindingCard finding={findingOf(assessment, dissent)}>
+      <Figures figures={means.map(([label, kcal]) => ({ label, value: String(kcal) }))} />
     </FindingCard>
   );
 }

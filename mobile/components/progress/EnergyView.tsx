@@ -1,10 +1,9 @@
-import { assessEnergy, energyDays, type EnergyDay } from '@driver-health/core/rules/energyPeriod';
-import { targetOn } from '@driver-health/core/rules/target';
-import { periodEnding, plusDays, type PlainDate } from '@driver-health/core/time/dates';
+import { assessEnergy, type EnergyDay } from '@driver-health/core/rules/energyPeriod';
+import { energySources } from '@driver-health/core/rules/energySources';
+import { periodEnding } from '@driver-health/core/time/dates';
+import { dateOf } from '@driver-health/core/time/instants';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ChartFrame } from '@/components/charts/ChartFrame';
-import { ChartKey } from '@/components/charts/ChartKey';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import { RangeGap } from '@/components/entries/RangeGap';
 import { useDiaryToday } from '@/components/entries/useDiaryToday';
@@ -12,57 +11,47 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyNote } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { usePalette } from '@/context/AppearanceContext';
-import { useDiaryRange, useProfile, useWeighings } from '@/context/DiaryContext';
-import { dayText, kcalText } from '@/utils/format';
+import { countText, kcalText } from '@/utils/format';
 import { EnergyAssessmentCard } from './EnergyAssessmentCard';
+import { EnergyChart } from './EnergyChart';
+import { DayByDay, IncompleteDays } from './EnergyDayLists';
 import { TooFewDays } from './TooFewDays';
+import { useDayActions } from './useDayActions';
+import { useEnergyDays } from './useEnergyDays';
 
 const PERIODS = [7, 30];
 
 export function EnergyView(): ReactNode {
-  const palette = usePalette();
-  const profile = useProfile();
-  const weighings = useWeighings();
-  const { today } = useDiaryToday();
+  const { now, today } = useDiaryToday();
   const [length, setLength] = useState(7);
   const period = periodEnding(today, length);
-  // A night shift kept on one day takes in entries of the date after it.
-  const { status, ...diary } = useDiaryRange({ ...period, to: plusDays(today, 1) });
-  const days = energyDays(period, { ...diary, nightShiftAsOneDay: profile.nightShiftAsOneDay }, (date) =>
-    targetOn(profile, weighings, date),
-  );
-  const logged = status === 'ready' ? days.filter((day) => day.intake !== null || day.expenditure > 0) : [];
-  const assessment = assessEnergy(days, today);
+  const { status, days } = useEnergyDays(period, today);
+  const actions = useDayActions(today);
+  const logged =
+    status === 'ready' ? days.filter((day) => day.intake !== null || day.expenditure > 0).reverse() : [];
+  const assessment = assessEnergy(days);
 
-  function verdict(): ReactNode {
-    if (status !== 'ready') return <RangeGap status={status} />;
-    if (assessment) return <EnergyAssessmentCard assessment={assessment} />;
-    if (days.every((day) => day.target === null)) return <NoTarget />;
-    return <TooFewDays text={`Any of the last ${length} days with food logged counts.`} />;
-  }
+  const noVerdict = days.every((day) => day.target === null) ? (
+    <NoTarget />
+  ) : (
+    <TooFewDays text={`Any of the last ${length} days with its meals logged counts.`} />
+  );
   return (
     <>
-      <Card eyebrow="Energy, kcal a day">
+      <Card>
         <PeriodChoice periods={PERIODS} value={length} onChange={setLength} />
-        {logged.length > 0 && (
-          <>
-            <ChartFrame
-              spoken={`Intake, expenditure and target over ${length} days. The list below gives the figures.`}
-              draw={({ EnergyPlot }, size) => <EnergyPlot {...size} period={period} days={days} />}
-            />
-            <ChartKey
-              entries={[
-                { label: 'Intake', color: palette.accent, mark: 'bar' },
-                { label: 'Expenditure', color: palette.quiet, mark: 'bar' },
-                { label: 'Target', color: palette.ink, mark: 'dashes' },
-              ]}
-            />
-          </>
-        )}
+        {logged.length > 0 && <EnergyChart period={period} days={days} onOpen={actions.open} />}
+        {status === 'ready' && !assessment && noVerdict}
       </Card>
-      {verdict()}
-      {logged.length > 0 && <DayList days={logged} today={today} />}
+      {status !== 'ready' && <RangeGap status={status} />}
+      {logged.length > 0 && (
+        <>
+          {assessment && <EnergyAssessmentCard assessment={assessment} date={dateOf(now)} />}
+          <IncompleteDays days={logged} today={today} actions={actions} />
+          <MostKcal days={logged} />
+          <DayByDay days={logged} today={today} actions={actions} />
+        </>
+      )}
     </>
   );
 }
@@ -70,29 +59,25 @@ export function EnergyView(): ReactNode {
 function NoTarget(): ReactNode {
   const router = useRouter();
   return (
-    <Card>
-      <EmptyNote
-        icon="scale-outline"
-        title="Your target needs a weight"
-        text="Add one to see the assessment."
-      >
-        <Button kind="tinted" label="Add weight" onPress={() => router.push('/add-weight')} />
-      </EmptyNote>
-    </Card>
+    <EmptyNote icon="scale-outline" title="Your target needs a weight" text="Add one to see the assessment.">
+      <Button kind="tinted" label="Add weight" onPress={() => router.push('/add-weight')} />
+    </EmptyNote>
   );
 }
 
-function DayList({ days, today }: { days: readonly EnergyDay[]; today: PlainDate }): ReactNode {
+function MostKcal({ days }: { days: readonly EnergyDay[] }): ReactNode {
+  const sources = energySources(days.flatMap(({ foodLogs }) => foodLogs));
+  if (sources.length === 0) return null;
   return (
-    <Card flush eyebrow="Day by day">
-      {[...days].reverse().map(({ date, intake, expenditure, target }) => (
+    <Card flush eyebrow="Most kcal came from" testID="Most kcal">
+      {sources.map(({ name, kcal, times, percent }) => (
         <Row
-          key={date}
+          key={name}
           divided
-          title={dayText(date, today)}
-          detail={`Expenditure ${expenditure}${target === null ? '' : ` · target ${target}`}`}
-          value={intake === null ? 'No food' : kcalText(intake)}
-          valueTone={intake === null ? 'quiet' : 'ink'}
+          title={name}
+          detail={`${countText(times, 'time')} · ${percent} % of intake`}
+          value={kcalText(kcal)}
+          valueTone="ink"
         />
       ))}
     </Card>

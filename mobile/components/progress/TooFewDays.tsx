@@ -1,17 +1,14 @@
-import { MIN_ANALYSIS_DAYS } from '@driver-health/core/rules/rhythm';
+import { MIN_ANALYSIS_DAYS } from '@driver-health/core/rules/energyPeriod';
 import type { ReactNode } from 'react';
-import { Card } from '@/components/ui/Card';
 import { EmptyNote } from '@/components/ui/Notice';
 
 /** `text` says what counts as a logged day. */
 export function TooFewDays({ text }: { text: string }): ReactNode {
   return (
-    <Card>
-      <EmptyNote
-        icon="stats-chart-outline"
-        title={`Log at least ${MIN_ANALYSIS_DAYS} days to see analysis`}
-        text={text}
-      />
-    </Card>
+    <EmptyNote
+      icon="stats-chart-outline"
+      title={`Log at least ${MIN_ANALYSIS_DAYS} days to see analysis`}
+      text={text}
+    />
   );
 }

@@ -1,11 +1,11 @@
 import { dateOf } from '@driver-health/core/time/instants';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { WeighingRow } from '@/components/weight/WeighingRow';
-import { WeightTrendCard } from '@/components/weight/WeightTrendCard';
+import { WeightButtons } from '@/components/weight/WeightButtons';
+import { WeightOverview } from '@/components/weight/WeightOverview';
 import { useWeighings } from '@/context/DiaryContext';
 import { useNow } from '@/utils/useNow';
 
@@ -18,8 +18,8 @@ export function WeightView(): ReactNode {
   const newestFirst = weighings.slice(-LATEST_ROWS - 1).reverse();
   return (
     <>
-      <WeightTrendCard today={today} />
-      <Button icon="add" label="Add weight" onPress={() => router.push('/add-weight')} />
+      <WeightOverview today={today} />
+      <WeightButtons />
       {weighings.length > 0 && (
         <Card flush eyebrow="Latest entries">
           {newestFirst.slice(0, LATEST_ROWS).map((weighing, index) => (

@@ -1,121 +1,117 @@
+import type { ActiveDays, Rhythm } from '@driver-health/core/rules/rhythm';
+import { RHYTHM } from '@driver-health/core/rules/rhythmDays';
 import { spanMinutes } from '@driver-health/core/shifts/blocks';
-import { RHYTHM, type ActiveDays, type Rhythm } from '@driver-health/core/rules/rhythm';
+import { LONG_DUTY_HOURS, SHORT_REST_HOURS } from '@driver-health/core/shifts/strain';
 import { datedSpanText } from '@/components/shifts/blockLooks';
 import { countText, durationText, kcalText, oneDecimal } from '@/utils/format';
 import type { Finding } from './FindingCard';
 
 // These are health hints. None may read as a legal finding, or say whether someone is fit to drive.
 
-function sleepFinding({ sleep }: Rhythm): Finding {
-  const title = 'Average sleep';
-  if (!sleep) return { title, figure: 'No sleep logged', basis: 'Log a sleep to see your average.' };
+/** A finding, or a few words on why there is none. */
+type Outcome = Finding | string | null;
+
+function sleepFinding({ sleep, napDays }: Rhythm): Outcome {
+  if (!sleep) return napDays > 0 ? 'only naps logged' : 'no sleep logged';
+  const naps = napDays > 0 ? ` Left out: ${countText(napDays, 'day')} with only naps.` : '';
   return {
-    title,
+    title: 'Average sleep',
     figure: `${oneDecimal(sleep.hours)} h`,
-    basis: `Per 24 hours, naps included, from ${countText(sleep.days, 'day')}.`,
-    warning: sleep.low ? `Low sleep: under ${RHYTHM.lowSleepHours} hours on average.` : undefined,
-    advice: sleep.low
-      ? 'Most adults need 7 to 8 hours, so make room for a longer sleep or a nap before your shift.'
-      : 'Most adults need 7 to 8 hours, on work days too.',
+    basis: `Per 24 hours, from ${countText(sleep.days, 'day')}.${naps}`,
+    ...(sleep.low && { warning: `Low sleep: under ${RHYTHM.lowSleepHours} hours on average.` }),
+    ...(sleep.hours < RHYTHM.enoughSleepHours && {
+      advice: 'Most adults need 7 to 8 hours, so make room for a longer sleep where you can.',
+    }),
   };
 }
 
-function afterNightsFinding({ afterNights: { shifts, withSleep, latest, mean } }: Rhythm): Finding {
-  const title = 'Sleep after a night shift';
-  if (shifts === 0) {
-    return {
-      title,
-      figure: 'No night shifts',
-      basis: `None ended between 00:00 and ${RHYTHM.nightShiftEndsBy}.`,
-    };
-  }
+function afterNightsFinding({ afterNights: { shifts, withSleep, latest, mean, awaited } }: Rhythm): Outcome {
+  if (shifts === 0) return awaited ? 'the sleep after your night shift is still to come' : 'no night shifts';
   const average =
     mean === null
       ? ''
       : ` On average ${durationText(mean)}, from ${withSleep} of ${countText(shifts, 'night shift')}.`;
+  const night = awaited ? 'your night shift before last' : 'your latest night shift';
   return {
-    title,
-    figure: latest === null ? 'No sleep logged' : durationText(latest),
-    basis: `${latest === null ? 'After your latest night shift.' : 'From the end of your latest night shift to sleep.'}${average}`,
-    advice: 'Have your last coffee at least 6 hours before you sleep; earlier is better.',
+    title: 'Sleep after a night shift',
+    figure: latest === null ? '–' : durationText(latest),
+    basis:
+      (latest === null ? `No sleep logged after ${night}.` : `From the end of ${night} to sleep.`) + average,
+    ...((mean ?? 0) > RHYTHM.lateToBedHours * 60 && {
+      advice: 'To get to sleep sooner, have your last coffee at least 6 hours before bed.',
+    }),
   };
 }
 
-function nightEatingFinding({ nightEating }: Rhythm): Finding {
-  const title = 'Night eating';
-  const hours = `between ${RHYTHM.nightEatingFrom} and ${RHYTHM.nightEatingUntil}`;
-  if (!nightEating)
-    return { title, figure: 'No meals logged', basis: `Log meals to see the share eaten ${hours}.` };
+function nightEatingFinding({ nightEating }: Rhythm): Outcome {
+  if (!nightEating) return 'no meals logged';
   const { percent, nightKcal, kcal, high } = nightEating;
+  if (percent === 0) return 'no night eating';
   return {
-    title,
+    title: 'Night eating',
     figure: `${percent} %`,
-    basis: `${nightKcal} of ${kcalText(kcal)} were eaten ${hours}.`,
-    warning: high ? `More than ${RHYTHM.nightEatingPercent} % of your energy comes at night.` : undefined,
-    advice:
-      'Eat your main meal before a night shift, and keep to light food such as soup, fruit or yoghurt during it.',
+    basis: `${nightKcal} of ${kcalText(kcal)}, between ${RHYTHM.nightEatingFrom} and ${RHYTHM.nightEatingUntil}.`,
+    ...(high && {
+      warning: `More than ${RHYTHM.nightEatingPercent} % of your energy comes at night.`,
+      advice: 'Eat your main meal earlier, and keep to light food such as soup, fruit or yoghurt at night.',
+    }),
   };
 }
 
-function longShiftsFinding({ longShifts: { count, shifts } }: Rhythm): Finding {
-  const title = 'Long shifts';
-  if (shifts === 0)
-    return { title, figure: 'No shifts logged', basis: 'Log your shifts to see the long ones.' };
+function longShiftsFinding({ longShifts: { count, duties } }: Rhythm): Outcome {
+  if (count === 0) return `no long shift out of ${duties}`;
   return {
-    title,
-    figure: count === 0 ? 'None' : countText(count, 'shift'),
-    basis: `Longer than ${RHYTHM.longShiftHours} hours without a gap, out of ${shifts}.`,
-    advice:
-      'Tiredness builds late in a long shift: if you are sleepy after one, rest before you travel home.',
+    title: 'Long shifts',
+    figure: `${count} out of ${duties}`,
+    basis: `Duties with over ${LONG_DUTY_HOURS} hours of work.`,
+    advice: 'If you are sleepy after one, rest before you travel home.',
   };
 }
 
-function shortRestFinding({ shortGaps: { rest, splitBreak }, longShifts }: Rhythm): Finding {
-  const title = 'Short rest';
-  if (!rest && longShifts.shifts === 0) {
-    return { title, figure: 'No shifts logged', basis: 'Log your shifts to see the rest between them.' };
-  }
-  const limit = `under ${RHYTHM.shortRestHours} hours between duties`;
-  const restText = rest ? `Your latest rest ${limit}: ${datedSpanText(rest)}.` : `No rest ${limit}.`;
-  const breakText = splitBreak
-    ? `\nLatest break in a split duty: ${durationText(spanMinutes(splitBreak))}, ${datedSpanText(splitBreak)}.`
-    : '';
+function shortRestFinding({ shortGaps: { rest } }: Rhythm): Outcome {
+  if (!rest) return 'no short rest';
   return {
-    title,
-    figure: rest ? durationText(spanMinutes(rest)) : 'None',
-    basis: restText + breakText,
+    title: 'Short rest',
+    figure: durationText(spanMinutes(rest)),
+    basis: `Your latest rest under ${SHORT_REST_HOURS} hours: ${datedSpanText(rest)}.`,
     advice: 'When duties lie close together, put sleep first and prepare your meals ahead.',
   };
 }
 
-function activityFinding({ activity }: Rhythm): Finding {
-  const title = 'Activity';
-  const advice = 'Aim for 150 active minutes a week; a brisk walk in a break counts.';
-  if (!activity)
-    return {
-      title,
-      figure: 'No activity logged',
-      basis: 'Log a walk or a sport to see your minutes.',
-      advice,
-    };
-  const { workDays, daysOff } = activity;
-  const line = ({ meanMinutes }: ActiveDays, when: string): string[] =>
-    meanMinutes === null ? [] : [`${durationText(meanMinutes)} ${when}`];
+function splitBreakFinding({ shortGaps: { splitBreak } }: Rhythm): Outcome {
+  if (!splitBreak) return null;
   return {
-    title,
-    figure: [...line(workDays, 'on work days'), ...line(daysOff, 'on days off')].join('\n'),
-    basis: `Per day, from ${countText(workDays.days, 'work day')} and ${countText(daysOff.days, 'day off', 'days off')} with entries.`,
-    advice,
+    title: 'Break in a split duty',
+    figure: durationText(spanMinutes(splitBreak)),
+    basis: `The latest: ${datedSpanText(splitBreak)}.`,
   };
 }
 
-export function rhythmFindings(rhythm: Rhythm): Finding[] {
-  return [
-    sleepFinding,
-    afterNightsFinding,
-    nightEatingFinding,
-    longShiftsFinding,
-    shortRestFinding,
-    activityFinding,
-  ].map((finding) => finding(rhythm));
+function activityFinding({ activity }: Rhythm): Outcome {
+  if (!activity) return 'no activity logged';
+  const { workDays, daysOff, weeklyMinutes } = activity;
+  const mean = ({ meanMinutes }: ActiveDays, when: string): string[] =>
+    meanMinutes === null ? [] : [`${durationText(meanMinutes)} ${when}`];
+  return {
+    title: 'Activity per week',
+    figure: `${weeklyMinutes} min`,
+    basis: `At ${[...mean(workDays, 'on work days'), ...mean(daysOff, 'on days off')].join(' and ')}.`,
+    ...(weeklyMinutes < RHYTHM.weeklyActiveMinutes && {
+      advice: `Aim for ${RHYTHM.weeklyActiveMinutes} minutes a week; a brisk walk in a break counts.`,
+    }),
+  };
+}
+
+/** `nothing` is one sentence for all that has no figure to show, or empty. */
+export function rhythmFindings(rhythm: Rhythm): { findings: Finding[]; nothing: string } {
+  const ofWork =
+    rhythm.longShifts.duties > 0
+      ? [afterNightsFinding, longShiftsFinding, shortRestFinding, splitBreakFinding]
+      : [(): Outcome => 'no shifts worked'];
+  const outcomes = [sleepFinding, nightEatingFinding, ...ofWork, activityFinding].map((find) => find(rhythm));
+  const reasons = outcomes.filter((outcome) => typeof outcome === 'string');
+  return {
+    findings: outcomes.filter((outcome) => outcome !== null && typeof outcome !== 'string'),
+    nothing: reasons.length > 0 ? `Nothing to report: ${reasons.join(', ')}.` : '',
+  };
 }

@@ -1,9 +1,7 @@
 import { dateOf } from '@driver-health/core/time/instants';
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Sheet } from '@/components/navigation/Sheet';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/metrics';
@@ -12,17 +10,19 @@ import { useWeighings } from '@/context/DiaryContext';
 import { countText } from '@/utils/format';
 import { useNow } from '@/utils/useNow';
 import { WeighingRow } from './WeighingRow';
-import { WeightTrendCard } from './WeightTrendCard';
+import { WeightButtons } from './WeightButtons';
+import { WeightOverview } from './WeightOverview';
 
 /** The chart over every weighing, newest first. Only the rows near the screen are drawn. */
 export function WeightHistory(): ReactNode {
   const styles = useStyles();
-  const router = useRouter();
   const today = dateOf(useNow());
   const newestFirst = [...useWeighings()].reverse();
   const header = (
     <Column gap="lg" style={styles.header}>
-      <WeightTrendCard today={today} />
+      <Column>
+        <WeightOverview today={today} />
+      </Column>
       {newestFirst.length > 0 && (
         <Txt variant="eyebrow" role="heading" aria-level={2}>
           {countText(newestFirst.length, 'entry', 'entries')}
@@ -31,11 +31,7 @@ export function WeightHistory(): ReactNode {
     </Column>
   );
   return (
-    <Sheet
-      title="Weight"
-      scrolls={false}
-      footer={<Button icon="add" label="Add weight" onPress={() => router.push('/add-weight')} />}
-    >
+    <Sheet title="Weight" scrolls={false} footer={<WeightButtons />}>
       <FlatList
         data={newestFirst}
         keyExtractor={(weighing) => weighing.id}

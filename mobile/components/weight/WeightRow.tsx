@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { useProfile, useWeighings } from '@/context/DiaryContext';
 import { dayText, kgText } from '@/utils/format';
 import { useNow } from '@/utils/useNow';
-import { bmiText, rateText } from './weightText';
+import { bmiText, rateText, toGoText } from './weightText';
 
 /** How long a reached goal is news. */
 const NEWS_DAYS = 14;
@@ -22,7 +22,7 @@ function remarks({ latest, rate, goal, target }: WeightProgress, date: PlainDate
   return [
     ...(stale ? [`Weighed ${dayText(latest.date, date)}`] : []),
     ...(rate ? [rateText(rate.kgPerWeek)] : []),
-    ...(goal && !goal.reachedOn ? [`${kgText(goal.kgToGo)} to go`] : []),
+    ...(goal && !goal.reachedOn ? [toGoText(goal.kgToGo)] : []),
   ];
 }
 

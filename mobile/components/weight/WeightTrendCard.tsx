@@ -1,5 +1,6 @@
+import type { WeightProgress } from '@driver-health/core/rules/weightProgress';
 import { weightCourse } from '@driver-health/core/rules/weightTrend';
-import { periodEnding, type PlainDate } from '@driver-health/core/time/dates';
+import { daysFromTo, periodEnding, type PlainDate } from '@driver-health/core/time/dates';
 import { useState, type ReactNode } from 'react';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartKey } from '@/components/charts/ChartKey';
@@ -9,49 +10,81 @@ import { Figures } from '@/components/ui/Figures';
 import { EmptyNote } from '@/components/ui/Notice';
 import { usePalette } from '@/context/AppearanceContext';
 import { useWeighings } from '@/context/DiaryContext';
-import { countText, dateText, kgText } from '@/utils/format';
-import { changeText } from './weightText';
+import { countText, dayText, kgText } from '@/utils/format';
+import { changeText, changeTone } from './weightText';
 
-const PERIODS = [30, 90, 365];
+const PERIODS = [30, 90, 365, Infinity];
+/** A goal further off than this would flatten a few months of weights into a straight line. */
+const GOAL_IN_SIGHT_KG = 20;
 
-export function WeightTrendCard({ today }: { today: PlainDate }): ReactNode {
+export function WeightTrendCard({
+  progress,
+  today,
+}: {
+  progress: WeightProgress;
+  today: PlainDate;
+}): ReactNode {
   const palette = usePalette();
-  const [days, setDays] = useState(30);
+  const weighings = useWeighings();
+  // It opens on the shortest period that has a weight.
+  const [chosen, setChosen] = useState<number>();
+  const choice = chosen ?? PERIODS.find((length) => daysFromTo(progress.latest.date, today) < length)!;
+  const isAll = choice === Infinity;
+  const days = isAll ? Math.max(PERIODS[0]!, daysFromTo(weighings[0]?.date ?? today, today) + 1) : choice;
   const period = periodEnding(today, days);
-  const course = weightCourse(useWeighings(), period);
+  const course = weightCourse(weighings, period);
+  const { goal, trendKg, welcome } = progress;
+  const goalKg = goal && (isAll || goal.kgToGo <= GOAL_IN_SIGHT_KG) ? goal.kg : undefined;
   return (
-    <Card eyebrow="Weight, kg">
-      <PeriodChoice periods={PERIODS} value={days} onChange={setDays} />
+    <Card>
+      <PeriodChoice periods={PERIODS} value={choice} onChange={setChosen} />
       {course ? (
         <>
           <ChartFrame
             spoken={
-              `Weight over ${days} days, from ${countText(course.points.length, 'weighing')}: ` +
-              `${kgText(course.first.kg)} on ${dateText(course.first.date)}, ` +
-              `${kgText(course.latest.kg)} on ${dateText(course.latest.date)}. ` +
-              `The trend stands at ${kgText(course.latest.trendKg)}.`
+              `Weight over ${days} days, from ${countText(course.points.length, 'weighing')}. ` +
+              `${dayText(course.first.date, today)}: ${kgText(course.first.kg)}. ` +
+              `${dayText(course.latest.date, today)}: ${kgText(course.latest.kg)}. ` +
+              `The trend stands at ${kgText(trendKg)}.`
             }
-            draw={({ WeightPlot }, size) => <WeightPlot {...size} period={period} points={course.points} />}
+            draw={({ WeightPlot }, size) => (
+              <WeightPlot {...size} period={period} points={course.points} goalKg={goalKg} />
+            )}
           />
           <ChartKey
             entries={[
-              { label: 'Weighed', color: palette.quiet, mark: 'dot' },
-              { label: `Trend, now ${kgText(course.latest.trendKg)}`, color: palette.accent, mark: 'line' },
+              { label: 'Weighed', color: palette.fieldOutline, mark: 'dot' },
+              { label: `Trend, now ${kgText(trendKg)}`, color: palette.ink, mark: 'line' },
+              ...(goal
+                ? [
+                    {
+                      label: goalKg ? 'Goal' : 'Goal, under “All”',
+                      color: palette.accent,
+                      mark: 'dashes',
+                    } as const,
+                  ]
+                : []),
             ]}
           />
-          <Figures
-            figures={[
-              { label: 'First', value: kgText(course.first.kg) },
-              { label: 'Change', value: changeText(course.changeKg), tone: 'accent' },
-              { label: 'Latest', value: kgText(course.latest.kg) },
-            ]}
-          />
+          {course.points.length > 1 && (
+            <Figures
+              figures={[
+                { label: 'First', value: kgText(course.first.kg) },
+                {
+                  label: 'Change',
+                  value: changeText(course.changeKg),
+                  tone: changeTone(course.changeKg, welcome),
+                },
+                { label: 'Latest', value: kgText(course.latest.kg) },
+              ]}
+            />
+          )}
         </>
       ) : (
         <EmptyNote
           icon="scale-outline"
           title={`No weight in the last ${days} days`}
-          text="Add one to start the chart. Once a week is enough."
+          text="Add one, or choose a longer period."
         />
       )}
     </Card>

@@ -23,6 +23,11 @@ export function rateText(kgPerWeek: number): string {
     : `${kgPerWeek < 0 ? 'Down' : 'Up'} ${Math.abs(kgPerWeek)} kg a week`;
 }
 
+/** For a goal that is not reached: the weight can be there before its trend is. */
+export function toGoText(kg: number): string {
+  return kg > 0 ? `${kgText(kg)} to go` : 'Nearly there';
+}
+
 export function bmiText(bmi: number): string {
   return `BMI ${oneDecimal(bmi)}, ${bmiCategory(bmi)}`;
 }
