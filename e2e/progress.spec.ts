@@ -40,7 +40,7 @@ test('check 9: 5 hours of sleep on each of 3 days gives the low-sleep warning', 
 
 test('three 7-hour nights give no sleep warning', async ({ page, driver }) => {
   await sleepThreeNights(page, driver, '23:00', '06:00');
-  await expect(page.getByTestId('Average sleep')).toContainText(/7\.0 h.*from 3 days/);
+  await expect(page.getByTestId('Average sleep')).toContainText(/from 3 days.*7\.0 h/);
   await expect(page.getByText('Low sleep')).toHaveCount(0);
   await page.getByRole('button', { name: /^Shift & Sleep/ }).click();
   await expect(page.getByLabel('Sleep: 14 h')).toBeVisible();

@@ -51,6 +51,8 @@ export interface Food extends Nutrients {
 
 export interface OwnFood extends Food, DiaryRecord {
   source: 'custom';
+  /** Its figures were typed per portion, and its form shows them so again. */
+  typedPerPortion?: boolean;
 }
 
 /** Holds its own copy of the food. A kcal-only entry has null for `foodId`, `kcalPer100g` and `grams`. */

@@ -54,7 +54,8 @@ test('Rhythm gives each figure with what it rests on', async () => {
   expect(card('Sleep after a night shift')).toHaveTextContent(/1 h 30 min.*from 1 of 1 night shift/);
   expect(card('Night eating')).toHaveTextContent(/30 %600 of 2000 kcal.*More than 25 %/);
   expect(card('Long shifts')).toHaveTextContent(/1 out of 3/);
-  expect(card('Short rest')).toHaveTextContent(/7 h.*Mon 10 Mar, 23:00.*split duty: 4 h 30 min/);
+  expect(card('Short rest')).toHaveTextContent(/7 h.*Mon 10 Mar, 23:00/);
+  expect(card('Break in a split duty')).toHaveTextContent(/4 h 30 min/);
   expect(card('Activity per week')).toHaveTextContent(/10 min on work days and 0 min on days off/);
 });
 
