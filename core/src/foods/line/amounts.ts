@@ -93,13 +93,14 @@ function times(count: number, portion: Portion, isGuess = false): Amount {
 function countedPortion(said: SaidAmount, food: Food, usual: Portion): Portion | undefined {
   const { portions } = food;
   const whole = portions.find((portion) => isCalled(portion, 'whole'));
-  if (whole && (said.count ?? 1) < 1 && said.size !== 'large') return whole;
+  const isPart = (said.count ?? 1) < 1;
+  if (isPart && said.size !== 'large' && (whole || said.isPlural)) return whole ?? usual;
   const named = portionNamed(portions, said.terms) ?? whole;
   if (named || !isHeap(usual)) return named ?? usual;
   if (usual.name === 'tablespoon' && !said.isPlural) return usual;
   const pieces = portions.filter(isPiece);
   if ((said.count ?? 1) > 1) return portionNamed(pieces, termsIn(food.name)) ?? pieces[0];
-  return said.isPlural || (said.count ?? 1) < 1
+  return said.isPlural || isPart
     ? undefined
     : portionNamed(pieces, [...termsIn(food.name), 'piece', 'medium']);
 }
@@ -139,7 +140,7 @@ function unsized(said: SaidAmount, food: Food, usual: Portion, usualGrams: numbe
     !said.isPlural &&
     portionNamed(
       food.portions,
-      said.terms.filter((term) => !nameTerms.includes(term)),
+      said.terms.slice(-1).filter((term) => !nameTerms.includes(term)),
     );
   if (named && named !== usual) return times(1, named);
   if (usualGrams) return weight(usualGrams, food.portions);

@@ -23,13 +23,13 @@ const GRAINS = 'oat buckwheat spelt rye bran protein';
 const SAVOURY = {
   groups: ['protein', 'vegetable', 'topping'],
   words: wordSet(
-    'salad stuffing tikka barbecue chilli coleslaw avocado cranberry pineapple caesar cajun fajita',
+    'salad stuffing tikka barbecue chilli coleslaw avocado cranberry pineapple caesar cajun fajita ale swiss crunch teriyaki shawarma',
   ),
 } as const;
 const SWEET = {
   groups: ['fruit'],
   words: wordSet(
-    `${GRAINS} chocolate vanilla caramel toffee fudge mint ginger cinnamon rhubarb pumpkin honey matcha`,
+    `${GRAINS} chocolate vanilla caramel toffee fudge mint ginger cinnamon rhubarb pumpkin honey matcha spice chip`,
   ),
 } as const;
 
@@ -45,12 +45,14 @@ const DISH_KINDS: readonly DishKind[] = [
   },
   { ...SAVOURY, dishes: wordSet('pasta pasta-bake'), takesAnd: true },
   { ...SAVOURY, groups: ['protein'], dishes: wordSet('spaghetti skewer') },
+  { ...SAVOURY, dishes: wordSet('pho kofta nigiri sashimi brisket dip'), isAlike: true },
   {
     ...SAVOURY,
     dishes: wordSet(`
       curry korma masala madras balti bhuna jalfrezi vindaloo biryani stew casserole lasagne taco burrito fajita
-      enchilada quesadilla kebab burger ravioli tortellini chow-mein pad-thai ramen paella ceviche gyoza
+      enchilada quesadilla kebab burger ravioli tortellini chow-mein pad-thai ramen paella ceviche gyoza pot-noodle
     `),
+    takesAnd: true,
     isAlike: true,
   },
   {
@@ -63,7 +65,7 @@ const DISH_KINDS: readonly DishKind[] = [
     ...SWEET,
     dishes: wordSet(`
       yoghurt cake sponge tart juice milkshake jam doughnut flapjack scone sorbet mousse cordial ice-cream pancake
-      crepe waffle porridge oatmeal overnight-oats brownie protein-shake protein-bar
+      crepe waffle porridge oatmeal overnight-oats brownie protein-shake protein-bar greek-yoghurt frappuccino pastry
     `),
     isAlike: true,
   },

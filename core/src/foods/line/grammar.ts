@@ -37,6 +37,7 @@ const ASIDES = `
   this that earlier later late early before after afterwards during while break shift depot cab way afternoon evening
   last maybe roughly around approximately like um er erm uh ok so please add log each again too well as all out
   top go working playing by washed down served topped followed along quick nice lovely usual normal standard really very
+  bus train tram car van bed gym road office station terminus
   monday tuesday wednesday thursday friday saturday sunday zum ich habe gegessen
 `;
 
@@ -44,6 +45,8 @@ const DESCRIBERS = `
   white brown red green yellow black dark wholemeal granary seeded crusty smoked unsmoked poached stewed braised
   microwaved microwave reheated melted shredded crushed mashed peeled pan air oven chilled iced strong weak milky
   decaf mild mature soft hard crispy crunchy smooth chunky creamy sweet salty baby wild skinless boneless seedless
+  pickled pulled wilted craft cube chunk strip mix ground marinated seasoned chargrilled charred seared glazed
+  tiger squeezed freshly cool stirred sprinkle
   saute creamed barbecue dish heaped level full instant ready pure still sparkling fizzy draught filled deep hand assorted various buttered
   english irish scottish british german french italian indian chinese thai greek brunch starter
 `;
@@ -75,6 +78,9 @@ const WORDS_BY_KIND: [WordKind, Iterable<string>][] = [
 
 export const KIND_BY_TERM = new Map<string, WordKind>();
 for (const [kind, words] of WORDS_BY_KIND) for (const word of words) KIND_BY_TERM.set(termOf(word), kind);
+
+/** Foods that share their term with a describing word. */
+export const FOOD_SPELLINGS = wordSet('sweets sweeties greens mash crunchie crunchies taytos');
 
 /** Two words that are read as one. */
 export const WORD_PAIRS: ReadonlyMap<string, string> = new Map(

@@ -1,4 +1,4 @@
-import { SIDE_OPENERS } from '../matching/wordLists';
+import { SIDE_OPENERS, wordSet } from '../matching/wordLists';
 import { termsIn } from '../matching/words';
 import { FILLED_BREADS } from './flavours';
 import type { Meaning } from './lexicon';
@@ -16,6 +16,9 @@ export interface Item {
   /** The link or break before it. */
   opener?: Token;
 }
+
+/** These describe a food beside them, and alone they are a meal. */
+const MEALS = wordSet('chinese indian thai italian takeaway barbecue roast meal');
 
 const isFood = ({ kind }: Token): boolean => kind === 'food';
 const isFigure = ({ kind }: Token): boolean => kind === 'number' || kind === 'unit';
@@ -108,6 +111,7 @@ function saysAgain(item: Item, previous: Item): boolean {
 /** Words between separators that name no food of their own: "for lunch", "(330 ml)", "with no sugar". */
 function isRemark(item: Item, next: Item | undefined): boolean {
   if (holdsFood(item)) return false;
+  if (item.opener && item.opener.term !== '(' && item.tokens.some(({ term }) => MEALS.has(term))) return false;
   const link = item.opener ?? next?.opener;
   if (link?.kind !== 'link' || link.term === 'on' || link.term === 'in') return true;
   return item.tokens.every(({ kind, term }) => kind === 'aside' || kind === 'glue' || term.startsWith('_'));

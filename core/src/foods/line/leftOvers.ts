@@ -8,7 +8,8 @@ import { isNamePart } from './phrases';
 import { tokensIn, type Token } from './tokens';
 
 /** These say where a meal came from, and little of what it was. */
-const VAGUE = wordSet('deal tapa buffet');
+const VAGUE = wordSet('deal tapa buffet takeaway');
+const CHAINS = wordSet('kfc subway nando domino mcdonald');
 /** Below this many kcal per 100 g, a lighter kind makes no odds. */
 const LIGHT_KCAL = 15;
 
@@ -61,9 +62,7 @@ export function withLeftOversRead(item: Item, lexicon: Lexicon): Item {
   const changed = changer && changedMeaning(item, changer.term, lexicon);
   const meaning = changed ?? item.meaning;
   const unread = changed ? leftOvers.filter((token) => token !== changer) : leftOvers;
-  const isVague = item.name.some(
-    ({ term, kind }) => VAGUE.has(term) || (kind === 'describer' && item.name.length === 1),
-  );
+  const isVague = item.name.some(({ term }) => VAGUE.has(term) || (CHAINS.has(term) && item.name.length === 1));
   const isGuess =
     item.isGuess ||
     (isVague && !meaning.isMine) ||

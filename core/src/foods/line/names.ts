@@ -29,13 +29,16 @@ const LEFT_OVER_COSTS: Partial<Record<Token['kind'], number>> = {
   glue: 0,
 };
 const LEFT_OVER_COST = 0.2;
+const LONE_WORD_COST = 0.15;
 
 function bestFit(
   words: readonly Token[],
   meanings: readonly Meaning[],
 ): Pick<Name, 'meaning' | 'cost'> | undefined {
   const said = words.length === 1 ? '0' : phraseOf(words).shape;
-  const canBeList = words.filter(({ kind }) => kind === 'food').length > 1 || words.some(isAmount);
+  // "Egg, fried" and "pizza (pepperoni)" are one food however they are ordered.
+  const nouns = words.filter((word) => word.kind === 'food' || (isAmount(word) && word.term !== 'whole'));
+  const canBeList = nouns.length > 1 && !words.some(({ term }) => term === '(');
   let best: Pick<Name, 'meaning' | 'cost'> | undefined;
   for (const meaning of meanings) {
     if (meaning.shape === '') continue;
@@ -91,16 +94,31 @@ function standsAlone({ from, to }: Name, tokens: readonly Token[]): boolean {
 function costOf(name: Name, tokens: readonly Token[]): number {
   const [last, next] = [tokens[name.to - 1]!, tokens[name.to]];
   if (name.to - name.from === 1 && last.kind !== 'food')
-    return standsAlone(name, tokens) ? name.cost : Infinity;
+    return standsAlone(name, tokens) ? name.cost + LONE_WORD_COST : Infinity;
+  // None of the words of "full English" would be missed, so the name must be cheap. "Sunday lunch:" is a heading.
+  if (!tokens.slice(name.from, name.to).some(({ kind }) => kind === 'food')) {
+    return next?.term === ':' ? Infinity : name.cost + LEFT_OVER_COST;
+  }
   // The slice in "cheese slice of toast" is the toast's.
   if (next?.term === 'of' && last.kind === 'measure') return Infinity;
   if (hasAmountOfItsOwn(name, tokens)) return Infinity;
   return NAME_COST + name.cost + (next?.kind === 'food' ? UNMARKED_END_COST : 0);
 }
 
+/** "Muffin, blueberry" would be a list, were it not a food's name letter for letter. */
+function quotedName(tokens: readonly Token[], lexicon: Lexicon): Meaning | undefined {
+  if (!tokens.some(({ kind }) => kind === 'break')) return undefined;
+  const spelt = (words: readonly Token[]): string => words.map(({ spelling }) => spelling).join(' ');
+  const meanings = lexicon.meaningsOf(phraseOf(tokens).key);
+  return meanings.find(({ food }) => food && spelt(tokensIn(food.name)) === spelt(tokens));
+}
+
 /** The names in a line, in order: as few as account for as many of its words as can be. */
 export function namesIn(tokens: readonly Token[], lexicon: Lexicon): Name[] {
   const exact = tokens.flatMap((token, from) => (isNamePart(token) ? namesAt(tokens, from, lexicon) : []));
+  const quoted = quotedName(tokens, lexicon);
+  if (quoted) return [{ from: 0, to: tokens.length, meaning: quoted, cost: 0 }];
+
   const endingAt: Name[][] = [];
   for (const name of [...exact, ...flavouredNames(tokens, exact, lexicon)])
     (endingAt[name.to] ??= []).push(name);

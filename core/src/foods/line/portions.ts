@@ -6,6 +6,8 @@ import { kindOf } from './tokens';
 /** Portions of many pieces: "12 cashews" are not twelve handfuls. */
 const HEAPS = wordSet('serving handful bowl plate box meal tablespoon');
 const WORTHS: Record<string, number> = { measure: 6, size: 4 };
+/** "3 egg omelette" counts eggs, not omelettes. */
+const LATER_WORD_COST = 0.001;
 
 /** What to take where a food lacks the measure that was said. */
 const LIKE_MEASURES = new Map(
@@ -82,7 +84,10 @@ export function portionNamed(portions: readonly Portion[], terms: readonly strin
   let bestScore = 0;
   for (const portion of portions) {
     let score = 0;
-    for (const term of termsOf(portion)) score += terms.includes(term) ? (WORTHS[kindOf(term)] ?? 1) : -1;
+    for (const term of termsOf(portion)) {
+      const place = terms.indexOf(term);
+      score += place < 0 ? -1 : (WORTHS[kindOf(term)] ?? 1) - place * LATER_WORD_COST;
+    }
     if (score > bestScore) [best, bestScore] = [portion, score];
   }
   return best;

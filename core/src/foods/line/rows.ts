@@ -15,6 +15,7 @@ import { isAmount, isSeparator, tokensIn, type Token } from './tokens';
 import type { FoodChoice, LineRow, Pantry } from './types';
 
 const MILK_ON_CEREAL_GRAMS = 150;
+const GARNISHES = ['f_lemon', 'f_lime'];
 const MOST_ROWS_OF_A_DRINK = 4;
 
 export function readItems(line: string, pantry: Pantry): Item[] {
@@ -60,6 +61,7 @@ function besideHost(item: Item, food: Food, host: Item | undefined): SaidAmount 
     if (group === 'drink' && item.opener?.kind !== 'break')
       return { ...said, measure: 'splash', count: hosts };
   }
+  if (group === 'drink' && isLinked && GARNISHES.includes(food.id)) return { ...said, measure: 'wedge' };
   const isSpread = group === 'bread' && isLinked && item.meaning?.group === 'topping';
   return isSpread && hosts > 1 ? { ...said, grams: food.portions[0]?.grams, count: hosts } : said;
 }

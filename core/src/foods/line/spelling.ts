@@ -1,5 +1,5 @@
 import { isWithinSlips, startingWith } from '../matching/sortedWords';
-import { SPELLINGS } from '../matching/wordLists';
+import { SPELLINGS, wordSet } from '../matching/wordLists';
 import { termOf } from '../matching/words';
 import { KIND_BY_TERM } from './grammar';
 import { namedBy, type Lexicon } from './lexicon';
@@ -14,6 +14,7 @@ const SURE_OF_TWO_SLIPS = 8;
 /** Past this many unknown words a line is no list of foods, and mending the rest would only hold up typing. */
 const MOST_MENDED = 8;
 
+const CIRCUMSTANCE_OPENERS = wordSet('after before at during while playing watching from');
 const GRAMMAR_WORDS = [...KIND_BY_TERM.keys(), ...SPELLINGS.flat()]
   .filter((word) => word.length >= SHORTEST_TYPO && kindOf(word) !== 'aside')
   .sort();
@@ -47,7 +48,8 @@ function partsOf(spelling: string, lexicon: Lexicon): string[] | undefined {
       const part = spelling.slice(start, end);
       const isShorter = rest.length + 1 <= (partsFrom[start]?.length ?? Infinity);
       const term = termOf(part);
-      if (isShorter && (lexicon.has(term) || kindOf(term) === 'link')) partsFrom[start] = [part, ...rest];
+      if (isShorter && (lexicon.has(term) || ['link', 'describer'].includes(kindOf(term))))
+        partsFrom[start] = [part, ...rest];
     }
   }
   return partsFrom[0];
@@ -58,19 +60,15 @@ function mended(token: Token, lexicon: Lexicon): Token[] {
   const readAs = (word: string, isSure: boolean): Token[] => [
     { ...token, term: termOf(word), kind: kindOf(termOf(word)), isDoubtful: !isSure },
   ];
-  const near = (sameLetters: number, slips: number): string | undefined =>
-    likeliest(
-      wordsFrom(spelling.slice(0, sameLetters), lexicon).filter(
-        (word) =>
-          isWithinSlips(term, word, slips) || (term !== spelling && isWithinSlips(spelling, word, slips)),
-      ),
-      lexicon,
+  const near = (sameLetters: number, slips: number): string[] =>
+    wordsFrom(spelling.slice(0, sameLetters), lexicon).filter(
+      (word) => isWithinSlips(term, word, slips) || (term !== spelling && isWithinSlips(spelling, word, slips)),
     );
 
-  const slip = spelling.length >= SHORTEST_TYPO && near(1, 1);
-  const isSure =
-    slip && (Math.max(term.length, slip.length) >= SURE_OF_ONE_SLIP || lettersOf(slip) === lettersOf(term));
-  if (isSure) return readAs(slip, true);
+  const slips = spelling.length >= SHORTEST_TYPO ? near(1, 1) : [];
+  const reordered = slips.find((word) => [term, spelling].some((typed) => lettersOf(word) === lettersOf(typed)));
+  const slip = reordered ?? likeliest(slips, lexicon);
+  if (slip && (reordered || Math.max(term.length, slip.length) >= SURE_OF_ONE_SLIP)) return readAs(slip, true);
 
   let at = token.start;
   const parts = partsOf(spelling, lexicon)?.map((part) => tokenOf(part, at, (at += part.length)));
@@ -86,8 +84,14 @@ function mended(token: Token, lexicon: Lexicon): Token[] {
   const guess = likeliest(wordsFrom(spelling, lexicon), lexicon) ?? slip;
   if (guess) return readAs(guess, false);
   const isLong = spelling.length >= SURE_OF_TWO_SLIPS;
-  const far = spelling.length > SHORTEST_TYPO && near(spelling.length > SURE_OF_ONE_SLIP ? 2 : 3, 2);
+  const far = spelling.length > SHORTEST_TYPO && likeliest(near(spelling.length > SURE_OF_ONE_SLIP ? 2 : 3, 2), lexicon);
   return far ? readAs(far, isLong && far.length >= SURE_OF_TWO_SLIPS) : [token];
+}
+
+/** "After the match" and "from Luigi's" say when and where. */
+function isCircumstance(tokens: readonly Token[], at: number): boolean {
+  const hasDeterminer = ['the', 'my'].includes(tokens[at - 1]?.term ?? '');
+  return CIRCUMSTANCE_OPENERS.has(tokens[at - (hasDeterminer ? 2 : 1)]?.term ?? '');
 }
 
 /** Reads each unknown word as a typo, as words run together, or as the start of a word. */
@@ -100,6 +104,7 @@ export function withSpellingMended(tokens: readonly Token[], lexicon: Lexicon): 
       lexicon.has(term) ||
       lexicon.has(termOf(spelling + (tokens[i + 1]?.spelling ?? ''))) ||
       lexicon.has(termOf((tokens[i - 1]?.spelling ?? '') + spelling));
+    if (!isKnown && isCircumstance(tokens, i)) return { ...token, kind: 'aside' };
     return isKnown || ++tried > MOST_MENDED ? token : mended(token, lexicon);
   });
 }

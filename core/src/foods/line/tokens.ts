@@ -1,5 +1,5 @@
 import { folded, termOf } from '../matching/words';
-import { KIND_BY_TERM, MEAL_WORDS, WORD_PAIRS, type WordKind } from './grammar';
+import { FOOD_SPELLINGS, KIND_BY_TERM, MEAL_WORDS, WORD_PAIRS, type WordKind } from './grammar';
 import { joinedNumber, numberIn } from './numberWords';
 
 /** A word of a line, or a few that are read as one, with its place in the text. */
@@ -30,6 +30,7 @@ export function tokenOf(spelling: string, start: number, end: number): Token {
   const value = numberIn(spelling);
   if (value !== undefined) return { start, end, spelling, term: String(value), kind: 'number' };
   const term = termOf(spelling);
+  if (FOOD_SPELLINGS.has(spelling)) return { start, end, spelling, term, kind: 'food' };
   const isClockTime = spelling < 'A' && /\d[:ap]/.test(spelling);
   return { start, end, spelling, term, kind: isClockTime ? 'aside' : kindOf(term) };
 }
