@@ -1,5 +1,6 @@
 import { bestMatches } from '../foods/matching/bestMatches';
 import { NameIndex } from '../foods/matching/nameIndex';
+import { splitDuration } from './duration';
 
 export interface ActivityKind {
   name: string;
@@ -79,8 +80,6 @@ export const ACTIVITY_KINDS: readonly ActivityKind[] = ROWS.map(([code, met, nam
 
 const SYNONYMS_BY_CODE = new Map(ROWS.map(([code, , , synonyms]) => [code, synonyms?.split(', ') ?? []]));
 
-const DURATION = /\d+ ?(?:min(?:ute)?s?|hours?|hrs?|h)\b/gi;
-
 let index: NameIndex<ActivityKind> | undefined;
 
 /** The activities that a query names, best first. An empty query gives them all. */
@@ -90,5 +89,11 @@ export function findActivityKinds(query: string): ActivityKind[] {
     name,
     synonyms: SYNONYMS_BY_CODE.get(code) ?? [],
   }));
-  return bestMatches(index, query.replace(DURATION, ' ')).map(({ item }) => item);
+  return bestMatches(index, query).map(({ item }) => item);
+}
+
+/** Reads "walk 45 min": the words apart from the duration, the activities that they name, and the minutes. */
+export function readWorkout(text: string): ReturnType<typeof splitDuration> & { kinds: ActivityKind[] } {
+  const { name, minutes } = splitDuration(text);
+  return { name, minutes, kinds: findActivityKinds(name) };
 }

@@ -111,7 +111,8 @@ function saysAgain(item: Item, previous: Item): boolean {
 /** Words between separators that name no food of their own: "for lunch", "(330 ml)", "with no sugar". */
 function isRemark(item: Item, next: Item | undefined): boolean {
   if (holdsFood(item)) return false;
-  if (item.opener && item.opener.term !== '(' && item.tokens.some(({ term }) => MEALS.has(term))) return false;
+  if (item.opener && item.opener.term !== '(' && item.tokens.some(({ term }) => MEALS.has(term)))
+    return false;
   const link = item.opener ?? next?.opener;
   if (link?.kind !== 'link' || link.term === 'on' || link.term === 'in') return true;
   return item.tokens.every(({ kind, term }) => kind === 'aside' || kind === 'glue' || term.startsWith('_'));

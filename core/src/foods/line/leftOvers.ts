@@ -62,7 +62,9 @@ export function withLeftOversRead(item: Item, lexicon: Lexicon): Item {
   const changed = changer && changedMeaning(item, changer.term, lexicon);
   const meaning = changed ?? item.meaning;
   const unread = changed ? leftOvers.filter((token) => token !== changer) : leftOvers;
-  const isVague = item.name.some(({ term }) => VAGUE.has(term) || (CHAINS.has(term) && item.name.length === 1));
+  const isVague = item.name.some(
+    ({ term }) => VAGUE.has(term) || (CHAINS.has(term) && item.name.length === 1),
+  );
   const isGuess =
     item.isGuess ||
     (isVague && !meaning.isMine) ||

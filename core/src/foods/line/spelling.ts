@@ -62,13 +62,17 @@ function mended(token: Token, lexicon: Lexicon): Token[] {
   ];
   const near = (sameLetters: number, slips: number): string[] =>
     wordsFrom(spelling.slice(0, sameLetters), lexicon).filter(
-      (word) => isWithinSlips(term, word, slips) || (term !== spelling && isWithinSlips(spelling, word, slips)),
+      (word) =>
+        isWithinSlips(term, word, slips) || (term !== spelling && isWithinSlips(spelling, word, slips)),
     );
 
   const slips = spelling.length >= SHORTEST_TYPO ? near(1, 1) : [];
-  const reordered = slips.find((word) => [term, spelling].some((typed) => lettersOf(word) === lettersOf(typed)));
+  const reordered = slips.find((word) =>
+    [term, spelling].some((typed) => lettersOf(word) === lettersOf(typed)),
+  );
   const slip = reordered ?? likeliest(slips, lexicon);
-  if (slip && (reordered || Math.max(term.length, slip.length) >= SURE_OF_ONE_SLIP)) return readAs(slip, true);
+  if (slip && (reordered || Math.max(term.length, slip.length) >= SURE_OF_ONE_SLIP))
+    return readAs(slip, true);
 
   let at = token.start;
   const parts = partsOf(spelling, lexicon)?.map((part) => tokenOf(part, at, (at += part.length)));
@@ -84,7 +88,9 @@ function mended(token: Token, lexicon: Lexicon): Token[] {
   const guess = likeliest(wordsFrom(spelling, lexicon), lexicon) ?? slip;
   if (guess) return readAs(guess, false);
   const isLong = spelling.length >= SURE_OF_TWO_SLIPS;
-  const far = spelling.length > SHORTEST_TYPO && likeliest(near(spelling.length > SURE_OF_ONE_SLIP ? 2 : 3, 2), lexicon);
+  const far =
+    spelling.length > SHORTEST_TYPO &&
+    likeliest(near(spelling.length > SURE_OF_ONE_SLIP ? 2 : 3, 2), lexicon);
   return far ? readAs(far, isLong && far.length >= SURE_OF_TWO_SLIPS) : [token];
 }
 
