@@ -8,16 +8,18 @@ import type { ActivityKind } from './catalog';
 /** An activity that is on offer. Without a MET value, its kcal are the driver's own. */
 export type WorkoutOffer = Pick<Activity, 'type' | 'met' | 'minutes'> & Partial<Pick<Activity, 'kcal'>>;
 
+export interface UsualWorkout {
+  offer: WorkoutOffer;
+  times: number;
+}
+
 export const DEFAULT_MINUTES = 30;
 const MOST_FAMILIAR = 6;
 
 const timeOf = ({ doneAt }: Activity): Activity['doneAt'] => doneAt;
 
 /** Each activity at the duration that it usually has, the likeliest first, with how often it was done. */
-export function usualWorkouts(
-  activities: readonly Activity[],
-  today: PlainDate,
-): { offer: WorkoutOffer; times: number }[] {
+export function usualWorkouts(activities: readonly Activity[], today: PlainDate): UsualWorkout[] {
   return favourites(activities, today, { keyOf: ({ type }) => type, timeOf }).map(({ type }) => {
     const alike = activities.filter((activity) => activity.type === type);
     const { minutes, kcal } = favourites(alike, today, { keyOf: (done) => String(done.minutes), timeOf })[0]!;

@@ -1,6 +1,7 @@
 import { isWithin, LIMITS } from '../limits';
 import type { FoodWord } from '../meals/records';
 import { roundHalfUp } from '../numbers';
+import type { Food } from '../records';
 import { foodKcal } from '../rules/kcal';
 import type { Helping } from '../rules/foodLogs';
 import { EVERYDAY_FOODS } from './everyday';
@@ -44,6 +45,12 @@ export function findChoices(text: string, pantry: Pantry): FoodChoice[] {
   const others = found.filter(({ food }) => food?.id !== read.food?.id);
   if (!read.isGuess) return [read, ...others];
   return others.length < found.length ? found : [...found, read];
+}
+
+/** A food that was found elsewhere, at the amount that the words name. */
+export function choiceFor(text: string, food: Food): FoodChoice {
+  const [item = { tokens: [], name: [] }] = readItems(text, NO_PANTRY);
+  return foodChoice(food, amountOf(saidAmountOf(item), food), false);
 }
 
 /** What to remember once the driver has changed a row to this helping, or null if its words cannot be kept. */

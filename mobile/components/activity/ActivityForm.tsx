@@ -1,3 +1,4 @@
+import { lasting, type WorkoutOffer } from '@driver-health/core/activities/usual';
 import { readWhole } from '@driver-health/core/input/numbers';
 import type { Reading } from '@driver-health/core/input/reading';
 import { readName } from '@driver-health/core/input/text';
@@ -6,7 +7,7 @@ import type { Activity } from '@driver-health/core/records';
 import { weighingOn } from '@driver-health/core/rules/body';
 import { activityKcal } from '@driver-health/core/rules/kcal';
 import { dateOf } from '@driver-health/core/time/instants';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EntryTimeFields } from '@/components/entries/EntryTimeFields';
 import type { EntryTime } from '@/components/entries/useEntryTime';
 import { SaveRow } from '@/components/entries/SaveRow';
@@ -21,16 +22,11 @@ import { Txt } from '@/components/ui/Txt';
 import { useForm } from '@/components/ui/useForm';
 import { useWeighings } from '@/context/DiaryContext';
 import { durationText, kcalText, kgText } from '@/utils/format';
-
-export type Workout = Omit<Activity, 'id' | 'editedAt'>;
-
-/** What a form starts from. Without a MET value, the kcal are typed. */
-export type WorkoutStart = Pick<Activity, 'type' | 'met' | 'minutes'> &
-  Partial<Pick<Activity, 'kcal' | 'doneAt'>>;
+import type { Workout } from './useWorkouts';
 
 interface ActivityFormProps {
   title: string;
-  start: WorkoutStart;
+  start: WorkoutOffer & Partial<Pick<Activity, 'doneAt'>>;
   time: EntryTime;
   onSave(workout: Workout): Promise<unknown>;
   onDelete?(): Promise<unknown>;
@@ -47,6 +43,7 @@ export function ActivityForm({ title, start, time, onSave, onDelete, onBack }: A
     byHand: start.met === null,
     kcal: start.met === null ? String(start.kcal ?? '') : '',
   });
+  const [kcalTyped, setKcalTyped] = useState(false);
   const type = readName(form.draft.type);
   const minutes = readWhole(form.draft.minutes, LIMITS.minutes);
 
@@ -58,6 +55,13 @@ export function ActivityForm({ title, start, time, onSave, onDelete, onBack }: A
     : met && kg && minutes.value && activityKcal(met, kg, minutes.value);
   const kcal: Reading<number> =
     met === null ? readWhole(form.draft.kcal, LIMITS.typedKcal) : { value: computed ?? 0 };
+
+  // Kcal carried over from another day follow the duration, until the driver types their own.
+  function setMinutes(text: string): void {
+    const next = readWhole(text, LIMITS.minutes).value;
+    const follows = start.met === null && !start.doneAt && !kcalTyped && start.kcal && next;
+    form.set({ minutes: text, ...(follows ? { kcal: String(lasting(start, next).kcal) } : {}) });
+  }
 
   function save(): Promise<unknown> | null {
     const values = form.submit({ type, minutes, kcal, doneAt: time.instant });
@@ -75,7 +79,16 @@ export function ActivityForm({ title, start, time, onSave, onDelete, onBack }: A
         </Txt>
       )}
       {met === null ? (
-        <Field numeric label="Energy used" unit="kcal" {...form.field('kcal', kcal)} />
+        <Field
+          numeric
+          label="Energy used"
+          unit="kcal"
+          {...form.field('kcal', kcal)}
+          onChangeText={(text) => {
+            setKcalTyped(true);
+            form.set({ kcal: text });
+          }}
+        />
       ) : (
         <Figures
           washed
@@ -86,6 +99,11 @@ export function ActivityForm({ title, start, time, onSave, onDelete, onBack }: A
           ]}
         />
       )}
+      {met !== null && (
+        <Txt variant="caption" centered>
+          An estimate for an average person of your weight.
+        </Txt>
+      )}
       {start.met !== null && kg === undefined && (
         <Banner text="Add a weight, and the kcal are worked out for you." />
       )}
@@ -95,11 +113,17 @@ export function ActivityForm({ title, start, time, onSave, onDelete, onBack }: A
             key={option}
             label={option > 60 ? `${option} min` : durationText(option)}
             selected={option === minutes.value}
-            onPress={() => form.set({ minutes: String(option) })}
+            onPress={() => setMinutes(String(option))}
           />
         ))}
       </Inline>
-      <Field numeric label="Minutes" unit="min" {...form.field('minutes', minutes)} />
+      <Field
+        numeric
+        label="Minutes"
+        unit="min"
+        {...form.field('minutes', minutes)}
+        onChangeText={setMinutes}
+      />
       <EntryTimeFields time={time} tried={form.tried} />
       {start.met !== null && kg !== undefined && (
         <Button

@@ -1,4 +1,4 @@
-import type { Activity } from '@driver-health/core/records';
+import { DEFAULT_MINUTES, workoutOffers, type WorkoutOffer } from '@driver-health/core/activities/usual';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { AddNowButton, ListHeading, SearchBox } from '@/components/entries/PickList';
@@ -9,41 +9,29 @@ import { Button } from '@/components/ui/Button';
 import { EmptyNote, Spinner } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { durationText, kcalText } from '@/utils/format';
-import type { WorkoutStart } from './ActivityForm';
 
-const USUAL_MINUTES = 30;
-const RECENT_ROWS = 6;
 /** A screenful is drawn at once; the rest follows without holding up a tap. */
 const FIRST_ROWS = 10;
 
 interface ActivityPickerProps {
-  recents: readonly Activity[];
+  usual: readonly WorkoutOffer[];
   time: EntryTime;
   /** What a workout comes to on the chosen date; undefined without a weight. */
-  kcalOf(workout: WorkoutStart): number | undefined;
-  onOpen(workout: WorkoutStart): void;
-  onAdd(workout: WorkoutStart): Promise<unknown>;
+  kcalOf(workout: WorkoutOffer): number | undefined;
+  onOpen(workout: WorkoutOffer): void;
+  onAdd(workout: WorkoutOffer): Promise<unknown>;
 }
 
-export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: ActivityPickerProps): ReactNode {
+export function ActivityPicker({ usual, time, kcalOf, onOpen, onAdd }: ActivityPickerProps): ReactNode {
   const searchTables = useSearchTables();
   const [text, setText] = useState('');
   const query = text.trim();
   const settled = useDeferredValue(query, null) === query;
 
-  const kinds = searchTables?.findActivityKinds(query) ?? [];
-  const familiar = recents
-    .filter(
-      ({ type }) =>
-        type.toLowerCase().includes(query.toLowerCase()) || kinds.some(({ name }) => name === type),
-    )
-    .slice(0, RECENT_ROWS)
-    .map(({ type, met, minutes, kcal }) => ({ type, met, minutes, kcal }));
-  const others = kinds
-    .filter(({ name }) => !familiar.some(({ type }) => type === name))
-    .map(({ name, met }) => ({ type: name, met, minutes: USUAL_MINUTES }));
+  const search = searchTables?.readWorkout(query) ?? { name: query, minutes: undefined, kinds: [] };
+  const { familiar, others } = workoutOffers(usual, search);
 
-  const rows = (workouts: WorkoutStart[]): ReactNode =>
+  const rows = (workouts: WorkoutOffer[]): ReactNode =>
     workouts.map((workout, index) => (
       <WorkoutRow
         key={workout.type}
@@ -60,7 +48,7 @@ export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: Activit
       <Button
         kind="tinted"
         label="Other activity, with its kcal"
-        onPress={() => onOpen({ type: query, met: null, minutes: USUAL_MINUTES })}
+        onPress={() => onOpen({ type: search.name, met: null, minutes: search.minutes ?? DEFAULT_MINUTES })}
       />
       <SearchBox label="Search activities" value={text} onChangeText={setText} />
     </>
@@ -85,7 +73,7 @@ export function ActivityPicker({ recents, time, kcalOf, onOpen, onAdd }: Activit
 }
 
 interface WorkoutRowProps extends Pick<ActivityPickerProps, 'onOpen' | 'onAdd'> {
-  workout: WorkoutStart;
+  workout: WorkoutOffer;
   kcal: number | undefined;
   divided: boolean;
 }
@@ -96,7 +84,11 @@ function WorkoutRow({ workout, kcal, divided, onOpen, onAdd }: WorkoutRowProps):
     <Row
       divided={divided}
       title={workout.type}
-      detail={kcal === undefined ? duration : `${duration} · ${kcalText(kcal)}`}
+      detail={
+        kcal === undefined
+          ? duration
+          : `${duration} · ${workout.met === null ? '' : 'about '}${kcalText(kcal)}`
+      }
       onPress={() => onOpen(workout)}
       trailing={<AddNowButton label={`Add ${workout.type}, ${duration}`} onPress={() => onAdd(workout)} />}
     />

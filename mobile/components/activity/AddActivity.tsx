@@ -1,21 +1,18 @@
+import { offerKcal, type WorkoutOffer } from '@driver-health/core/activities/usual';
+import { isWithin, LIMITS } from '@driver-health/core/limits';
 import type { Activity } from '@driver-health/core/records';
 import { weighingOn } from '@driver-health/core/rules/body';
-import { favourites } from '@driver-health/core/rules/favourites';
-import { activityKcal } from '@driver-health/core/rules/kcal';
-import { HABIT_DAYS } from '@driver-health/core/rules/mealHabits';
-import { periodEnding } from '@driver-health/core/time/dates';
 import { useState, type ReactNode } from 'react';
 import { MissingEntry } from '@/components/entries/MissingEntry';
 import { useDateParam } from '@/components/entries/useDateParam';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useEntryInEdit } from '@/components/entries/useEntryInEdit';
-import { useEntryTime } from '@/components/entries/useEntryTime';
-import { useDiaryRange, useWeighings } from '@/context/DiaryContext';
-import { newId } from '@/storage/newId';
+import { useEntryTime, type TimeChoice } from '@/components/entries/useEntryTime';
+import { useWeighings } from '@/context/DiaryContext';
 import { removing, saving } from '@/sync/steps';
-import { kcalText } from '@/utils/format';
-import { ActivityForm, type Workout, type WorkoutStart } from './ActivityForm';
+import { ActivityForm } from './ActivityForm';
 import { ActivityPicker } from './ActivityPicker';
+import { useLogWorkout, useUsualWorkouts } from './useWorkouts';
 
 const EDIT_TITLE = 'Edit activity';
 
@@ -28,46 +25,44 @@ export function AddActivity(): ReactNode {
 
 function NewActivity(): ReactNode {
   const time = useEntryTime({ day: useDateParam() });
-  const { activities } = useDiaryRange(periodEnding(time.calendarToday, HABIT_DAYS));
+  const usual = useUsualWorkouts(time.calendarToday);
   const kg = weighingOn(useWeighings(), time.date)?.kg;
-  const { commit } = useEntryActions();
-  const [opened, setOpened] = useState<WorkoutStart | null>(null);
+  const log = useLogWorkout({ elsewhere: time.elsewhere });
+  const [opened, setOpened] = useState<{ offer: WorkoutOffer; timeBefore: TimeChoice } | null>(null);
 
-  const log = (workout: Workout): Promise<boolean> =>
-    commit(saving('activities', [{ ...workout, id: newId() }]), {
-      text: `Added ${workout.type}, ${kcalText(workout.kcal)}${time.elsewhere}`,
-    });
-  const kcalOf = ({ met, minutes, kcal }: WorkoutStart): number | undefined =>
-    met === null ? kcal : kg && activityKcal(met, kg, minutes);
+  const open = (offer: WorkoutOffer): void => setOpened({ offer, timeBefore: time.choice });
+
+  async function add(offer: WorkoutOffer): Promise<unknown> {
+    const kcal = offerKcal(offer, kg);
+    const doneAt = time.instant.value;
+    // The form says what is missing or past a limit.
+    if (kcal === undefined || doneAt === undefined) return open(offer);
+    const fits =
+      isWithin(offer.minutes, LIMITS.minutes) && (offer.met !== null || isWithin(kcal, LIMITS.typedKcal));
+    return fits ? log({ ...offer, kcal, doneAt }) : open(offer);
+  }
 
   if (opened) {
     return (
       <ActivityForm
         title="Add activity"
-        start={opened}
+        start={opened.offer}
         time={time}
         onSave={log}
-        onBack={() => setOpened(null)}
+        onBack={() => {
+          time.restore(opened.timeBefore);
+          setOpened(null);
+        }}
       />
     );
   }
   return (
     <ActivityPicker
-      recents={favourites(activities, time.calendarToday, {
-        keyOf: ({ type }) => type,
-        timeOf: ({ doneAt }) => doneAt,
-      })}
+      usual={usual.map(({ offer }) => offer)}
       time={time}
-      kcalOf={kcalOf}
-      onOpen={setOpened}
-      onAdd={async (workout) => {
-        const kcal = kcalOf(workout);
-        const doneAt = time.instant.value;
-        // The form says what is missing.
-        return kcal === undefined || doneAt === undefined
-          ? setOpened(workout)
-          : log({ ...workout, kcal, doneAt });
-      }}
+      kcalOf={(offer) => offerKcal(offer, kg)}
+      onOpen={open}
+      onAdd={add}
     />
   );
 }

@@ -3,7 +3,7 @@ import { flavouredNames } from './flavours';
 import { namedBy, type Lexicon, type Meaning } from './lexicon';
 import { fitOf, isNamePart, phraseOf } from './phrases';
 import { isHeap, portionNamed } from './portions';
-import { isAmount, isSeparator, type Token } from './tokens';
+import { isAmount, isSeparator, tokensIn, type Token } from './tokens';
 
 /** The tokens from `from` up to `to` as the name of a food. The reading of a line that costs least wins. */
 export interface Name {
