@@ -28,6 +28,8 @@ const LIGHT = {
   errorWash: '#FEE2E2',
   caution: '#C54600',
   cautionWash: '#FFF3E0',
+  /** For bars and rings, where the shade for text would read as red. */
+  cautionFill: '#D97706',
   unread: '#FF3B30',
   scrim: 'rgba(0, 0, 0, 0.35)',
   protein: '#3B82F6',
@@ -35,6 +37,10 @@ const LIGHT = {
   fat: '#EF4444',
   work: '#0A6DBC',
   sleep: '#7C4DCC',
+  earlyWash: '#FFF0C2',
+  dayWash: '#DDF0FF',
+  lateWash: '#FFDFD3',
+  nightWash: '#D5D9F5',
 };
 
 const DARK: typeof LIGHT = {
@@ -54,9 +60,14 @@ const DARK: typeof LIGHT = {
   errorWash: '#3D1919',
   caution: '#FFB04D',
   cautionWash: '#3D2A10',
+  cautionFill: '#E0A04A',
   scrim: 'rgba(0, 0, 0, 0.6)',
   work: '#4BAAF5',
   sleep: '#B9A0F5',
+  earlyWash: '#4A3D12',
+  dayWash: '#173A52',
+  lateWash: '#532B22',
+  nightWash: '#2E3166',
 };
 
 export type Palette = typeof LIGHT & { scheme: Scheme; accent: string; wash: string };
