@@ -16,7 +16,7 @@ export async function firstScreenKb(page) {
   });
   await page.goto('about:blank');
   page.on('request', note);
-  await Promise.all([page.waitForResponse('/profile'), page.goto('/')]);
+  await Promise.all([page.waitForResponse('/sync/check'), page.goto('/')]);
   await page.getByRole('group', { name: /^Intake/ }).waitFor();
   const sizes = [...scripts].map(async (url) => gzipSync(await (await page.request.get(url)).body()).length);
   return (await Promise.all(sizes)).reduce((sum, size) => sum + size) / 1000;

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { apiClient, createDriver, createEditor, signIn } from './accounts';
 import { PHONE } from './browser';
 import { startServer } from './server';
+import { trustClock } from './trustedClock';
 import { watchForFaults } from './watch';
 
 export { expect };
@@ -39,7 +40,10 @@ export const test = base.extend({
     const faults = [];
     await use(async (context) => {
       await watchForFaults(context, server.url, faults);
-      if (now) await context.clock.install({ time: new Date(now) });
+      if (now) {
+        await context.clock.install({ time: new Date(now) });
+        await trustClock(context);
+      }
       return context;
     });
     expect(faults, 'other hosts, page errors and CSP violations').toEqual([]);
