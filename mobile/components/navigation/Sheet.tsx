@@ -19,6 +19,8 @@ interface SheetProps extends PageProps {
   action?: ReactNode;
   /** True while leaving would lose typed text. */
   unsaved?: boolean;
+  /** Called when the user agrees to lose it. */
+  onDiscard?(): Promise<void>;
   /** For a step within a sheet: where the arrow and Android's back button lead instead of out. */
   onBack?(): void;
 }
@@ -37,12 +39,12 @@ function useFreshStart(): void {
 }
 
 /** A screen over the tabs, with a back arrow and a title. */
-export function Sheet({ title, action, unsaved = false, onBack, ...page }: SheetProps): ReactNode {
+export function Sheet({ title, action, unsaved = false, onDiscard, onBack, ...page }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { leave } = useSheetExit();
   const mayDiscard = useDiscardQuestion();
-  useLeaveGuard(unsaved);
+  useLeaveGuard(unsaved, onDiscard);
   useBrowserExitGuard(unsaved);
   useFreshStart();
 

@@ -42,11 +42,15 @@ export function useDiscardQuestion(): () => Promise<boolean> {
 }
 
 /** Asks before the back button, a swipe or the header's arrow throws typed text away. */
-export function useLeaveGuard(unsaved: boolean): void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => Promise<void>): void {
   const navigation = useNavigation();
   const { isFinished } = useSheetExit();
   const mayDiscard = useDiscardQuestion();
   usePreventRemove(unsaved, async ({ data }) => {
-    if (isFinished() || (await mayDiscard())) navigation.dispatch(data.action);
+    if (!isFinished()) {
+      if (!(await mayDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 }
