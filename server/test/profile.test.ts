@@ -102,3 +102,31 @@ test('parallel changes of different fields all last', async () => {
   await inParallel(fields.length, (index) => change(Object.fromEntries([fields[index]!])));
   expect((await driver.get('/profile')).body).toMatchObject(Object.fromEntries(fields));
 });
+
+test('the target follows a goal until the trend reaches it, and stays there after a rebound', async () => {
+  const weightGoal = { kg: 78, kgPerWeek: 0.5 };
+  await weigh('2026-06-01', 80);
+  expect(await change({ ...PROFILE, weightGoal, changedOn: '2027-01-01' })).toMatchObject({
+    weightGoal,
+    dailyKcalTarget: 2050,
+  });
+  await weigh('2027-02-01', 79);
+  await weigh('2027-02-02', 78);
+  expect(await target()).toBe(2020);
+  await weigh('2027-03-01', 77.5);
+  await weigh('2027-03-16', 80);
+  expect(await target()).toBe(2600);
+  expect((await change({ weightGoal: { kg: 85, kgPerWeek: 0.25 } })).dailyKcalTarget).toBe(2870);
+  expect(await change({ weightGoal: null })).toMatchObject({ weightGoal: null, dailyKcalTarget: 2600 });
+});
+
+test.each([
+  [{ weightGoal: { kg: 70, kgPerWeek: 2 } }, /pace must be/],
+  [{ weightGoal: { kg: 59, kgPerWeek: 0.5 } }, /lowest goal/],
+  [{ weightGoal: { kg: 70, kgPerWeek: 0.5 }, birthDate: '2010-01-01' }, /Under 18/],
+])('%j is refused with its reason', async (fields, reason) => {
+  await change(PROFILE);
+  await weigh('2027-03-16', 80);
+  expect((await change(fields)).error.message).toMatch(reason);
+  expect(await target()).toBe(2600);
+});

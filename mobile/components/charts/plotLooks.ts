@@ -9,7 +9,7 @@ export const PLOT_PADDING = { top: 10, right: 4, bottom: 24, left: 38 };
 export const VERDICT_HUES = {
   deficit: 'fieldOutline',
   balanced: 'accent',
-  surplus: 'caution',
+  surplus: 'cautionFill',
 } as const satisfies Record<EnergyVerdict, keyof Palette>;
 
 /** Null for a day that does not count, which is drawn hollow. */

@@ -1,7 +1,7 @@
 import type { DayStanding, EnergyDay } from '@driver-health/core/rules/energyPeriod';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { useDeferredValue, type ReactNode } from 'react';
-import { hueOfDay } from '@/components/charts/plotLooks';
+import { hueOfDay, VERDICT_HUES } from '@/components/charts/plotLooks';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -95,7 +95,7 @@ function DayRow({ day, today, actions }: DayProps): ReactNode {
         .filter(Boolean)
         .join(' · ')}
       value={intake === null ? 'No food' : kcalText(intake)}
-      valueTone={hueOfDay(day) === 'caution' ? 'caution' : counts ? 'ink' : 'quiet'}
+      valueTone={hueOfDay(day) === VERDICT_HUES.surplus ? 'caution' : counts ? 'ink' : 'quiet'}
       trailing={tick}
       onPress={() => actions.open(day)}
     />
