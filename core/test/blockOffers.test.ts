@@ -16,6 +16,8 @@ describe('the day that typed times mean', () => {
     ['work', '04:08-09:39', '03:50', '09'],
     ['work', '04:08-09:39', '23:30', '09'],
     ['work', '12:57-21:57', '09:00', '09'],
+    ['work', '16:12-01:10', '07:00', '09'],
+    ['work', '16:12-01:10', '01:30', '08'],
     ['sleep', '23:00-07:00', '07:10', '09'],
     ['sleep', '23:00-07:00', '23:30', '09'],
     ['sleep', '08:00-15:00', '15:10', '09'],
@@ -56,14 +58,16 @@ describe('recent patterns', () => {
   ];
 
   test('are distinct, keep split duties whole, and put the latest first and the planned last', () => {
-    expect(recentPatterns('work', occasion('02-04 12:00', blocks))).toEqual(
+    expect(recentPatterns('work', occasion('02-04 12:00', blocks)).map(({ parts }) => parts)).toEqual(
       ['06:00-09:30 14:00-18:00', '14:00-22:00', '22:00-06:00'].map(times),
     );
   });
 
   test('leave out naps', () => {
     const sleeps = [sleep('02-03', '23:00-07:00'), sleep('02-03', '14:00-14:30')];
-    expect(recentPatterns('sleep', occasion('02-04 12:00', sleeps))).toEqual([times('23:00-07:00')]);
+    expect(recentPatterns('sleep', occasion('02-04 12:00', sleeps))).toEqual([
+      { name: '', parts: times('23:00-07:00') },
+    ]);
   });
 
   test('touching shifts of over a day in all stay separate entries', () => {
@@ -127,9 +131,9 @@ describe('the usual sleep', () => {
     expect(usualSleep(occasion('02-08 02:00', blocks))).toEqual(offer('02-07', '07:30-13:45'));
   });
 
-  test('ends an hour before an early duty', () => {
+  test('ends an hour before a first early duty, and starts sooner', () => {
     const blocks = [...nights, work('02-05', '04:08-09:39')];
-    expect(usualSleep(occasion('02-05 10:00', blocks))).toEqual(offer('02-05', '22:45-03:05'));
+    expect(usualSleep(occasion('02-05 10:00', blocks))).toEqual(offer('02-05', '21:00-03:05'));
   });
 
   test('keeps to early nights in a run of early duties, and drops them after it', () => {

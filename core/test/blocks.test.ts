@@ -82,7 +82,7 @@ describe('clock changes in Berlin', () => {
   });
 
   test('a copy keeps its wall-clock times', () => {
-    expect(copyOn('work', '2027-03-27', times('22:00-06:00'), [])).toEqual([
+    expect(copyOn('work', '2027-03-27', times('22:00-06:00'), []).spans).toEqual([
       { start: '2027-03-27T22:00:00+01:00', end: '2027-03-28T06:00:00+02:00' },
     ]);
   });
@@ -119,7 +119,11 @@ describe('overlaps', () => {
 
   test('a day whose copy would overlap cannot be chosen', () => {
     expect(copyOn('work', '2027-03-22', times('05:00-13:00'), night)).toBeNull();
-    expect(copyOn('work', '2027-03-23', times('05:00-13:00'), night)).toHaveLength(1);
+    expect(copyOn('work', '2027-03-23', times('05:00-13:00'), night).rivals).toEqual([]);
+  });
+
+  test('a copy names the duty that its day has already', () => {
+    expect(copyOn('work', '2027-03-21', times('08:00-16:00'), night).rivals).toEqual(night);
   });
 
   test.each([

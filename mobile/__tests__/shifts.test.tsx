@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { instantAt } from '@driver-health/core/time/instants';
 import { api, letTimePass, reconnect, startApp, startAppAs } from './support/appOnFake';
 import { press } from './support/screen';
@@ -126,7 +126,7 @@ test('a shift that the server refused opens for fixing', async () => {
   expect(blocksOf(driver)).toEqual(['work 12T05:00 12T09:00', 'work 12T09:30 12T16:00']);
 });
 
-test("the week totals its own blocks, and lists Sunday's night without counting it", async () => {
+test("the week totals its own blocks, and mentions Sunday's night without counting it", async () => {
   const driver = api.addDriver();
   addBlock(driver, 'work', '09 22:00', '10 06:00');
   addBlock(driver, 'sleep', '10 07:00', '10 13:30');
@@ -134,7 +134,42 @@ test("the week totals its own blocks, and lists Sunday's night without counting 
   await startAppAs(driver, '/shifts');
   expect(await screen.findByLabelText('Work: 7 h')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sleep: 6 h 30 min')).toBeOnTheScreen();
-  expect(screen.getByText('Shift · 8 h · counts in the week before')).toBeOnTheScreen();
+  expect(screen.getByText('The shift from Sunday ends at 06:00.')).toBeOnTheScreen();
   await pressAndSync('Previous week');
   expect(screen.getByLabelText('Work: 8 h')).toBeOnTheScreen();
+});
+
+test.each([
+  ['work', '1500', '1400', 'A shift of 23 h?'],
+  ['sleep', '0700', '2300', 'A sleep of 16 h?'],
+])('%s from %s to %s is saved only after a question', async (kind, Start, End, question) => {
+  const driver = api.addDriver();
+  await startAppAs(driver, `/add-block?kind=${kind}`);
+  type({ Start, End });
+  await save();
+  expect(screen.getByText(question)).toBeOnTheScreen();
+  await pressAndSync('Change the times');
+  expect(blocksOf(driver)).toEqual([]);
+  await save();
+  await pressAndSync('Save anyway');
+  expect(blocksOf(driver)).toHaveLength(1);
+});
+
+test("a sleep added from a day's card is listed on that card", async () => {
+  const driver = api.addDriver();
+  await startAppAs(driver, '/shifts');
+  await pressAndSync('Add a sleep on Tue 11 Mar');
+  await save();
+  expect(blocksOf(driver)).toEqual(['sleep 10T23:00 11T07:00']);
+  expect(within(screen.getByLabelText('Tuesday')).getByText('Sleep · 8 h · from Mon')).toBeOnTheScreen();
+});
+
+test('Today confirms a sleep and corrects a sign-off', async () => {
+  const driver = api.addDriver();
+  addBlock(driver, 'work', '12 04:08', '12 09:39');
+  await startAppAs(driver, '/');
+  await pressAndSync(/^Confirm sleep/);
+  await pressAndSync('Ran late?');
+  await pressAndSync('09:59, +20 min');
+  expect(blocksOf(driver)).toEqual(['sleep 11T21:00 12T03:05', 'work 12T04:08 12T09:59']);
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useDateParam } from '@/components/entries/useDateParam';
-import { WeekSheet } from '@/components/shifts/WeekSheet';
+import { ShiftsSheet } from '@/components/shifts/ShiftsSheet';
 
 export default function ShiftsRoute(): ReactNode {
-  return <WeekSheet date={useDateParam()} />;
+  return <ShiftsSheet date={useDateParam()} />;
 }

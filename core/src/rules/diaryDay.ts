@@ -2,7 +2,7 @@ import type { TimeBlock } from '../records';
 import { crossesMidnight } from '../shifts/blocks';
 import { blocksOfKind, dutiesOf, isNap } from '../shifts/duties';
 import { plusDays, type DateRange, type PlainDate } from '../time/dates';
-import { clockOf, dateOf, epochOf, HOUR_MS, instantAt, type Clock, type Instant } from '../time/instants';
+import { clockOf, dateOf, epochOf, HOUR_MS, type Instant } from '../time/instants';
 
 /** What decides where a diary day ends. */
 export interface DayRules {
@@ -67,15 +67,4 @@ export function diaryDayOf(instant: Instant, { nightShiftAsOneDay, timeBlocks }:
   if (!nightShiftAsOneDay) return date;
   if (!turnovers.has(timeBlocks)) turnovers.set(timeBlocks, turnoversOf(timeBlocks));
   return epochOf(instant) < turnovers.get(timeBlocks)!(date) ? plusDays(date, -1) : date;
-}
-
-/** The calendar date that a time of day means when it is typed with `viewedDay` on view. */
-export function dateForClock(clock: Clock, viewedDay: PlainDate, now: Instant, rules: DayRules): PlainDate {
-  const farAhead = (date: PlainDate): boolean =>
-    epochOf(instantAt(date, clock)) - epochOf(now) > 12 * HOUR_MS;
-  if (farAhead(viewedDay)) return viewedDay === diaryDayOf(now, rules) ? plusDays(viewedDay, -1) : viewedDay;
-  // 02:00 within the viewed day's night shift lies on the next date.
-  const nextDate = plusDays(viewedDay, 1);
-  const inNightShift = diaryDayOf(instantAt(nextDate, clock), rules) === viewedDay;
-  return inNightShift && !farAhead(nextDate) ? nextDate : viewedDay;
 }

@@ -12,7 +12,6 @@ import {
   sleepHistoryOf,
   TRAVEL_MINUTES,
   type Night,
-  type WorkAround,
 } from './nights';
 import { likelySleep } from './sleepHabit';
 
@@ -21,43 +20,49 @@ const HABIT_MORNINGS = 5;
 const DAYTIME = { from: '07:00', to: '16:00' };
 
 export interface BedtimeHint {
-  /** The bedtime that gives a full sleep. Null where the driver was still at work then. */
+  /** The bedtime that gives a full sleep. Null where it has passed at work, or at no cost. */
   bedtime: Instant | null;
-  /** A full sleep until bedtime, and less from then on. */
+  /** A full sleep, or as much of one as still fits in. */
   minutesLeft: number;
 }
 
-/** The driver's usual time from waking to sign-on: before duties like this one, or else on any morning with an alarm. */
-function usualMinutesUp(work: WorkAround, nights: readonly Night[]): number {
-  const alike = nights.filter(
-    (night) => isSimilar(night.signOn, work.signOn) && followsLateWork(night) === followsLateWork(work),
-  );
-  const known = (alike.length > 0 ? alike : nights.filter(endedByAlarm))
+/** The usual time from waking to sign-on after these nights. */
+function usualMinutesUp(nights: readonly Night[]): number | undefined {
+  const known = nights
     .map(minutesUpBeforeWork)
     .filter((minutes) => minutes >= 0 && minutes < DAY_MINUTES)
     .slice(-HABIT_MORNINGS)
     .sort((a, b) => a - b);
-  return known[Math.floor((known.length - 1) / 2)] ?? TRAVEL_MINUTES;
+  return known[Math.floor((known.length - 1) / 2)];
 }
 
 /** When to be in bed before the next duty. Null when that is over a day away, or the sleep is over. */
 export function bedtimeBefore(duty: Span, blocks: readonly TimeBlock[], now: Instant): BedtimeHint | null {
-  const { nights, workAround } = sleepHistoryOf(blocks);
-  const work = workAround(dateOf(plusMinutes(duty.start, -EARLIEST_MORNING_DUTY)));
-  const alarm = plusMinutes(duty.start, -usualMinutesUp(work, [...nights.values()]));
-  const bedtime = plusMinutes(alarm, -FULL_SLEEP_MINUTES);
+  if (minutesFromTo(now, duty.start) >= DAY_MINUTES) return null;
+  const history = sleepHistoryOf(blocks);
+  const nights = [...history.nights.values()];
+  const work = history.workAround(dateOf(plusMinutes(duty.start, -EARLIEST_MORNING_DUTY)));
+  const alike = nights.filter(
+    (night) => isSimilar(night.signOn, work.signOn) && followsLateWork(night) === followsLateWork(work),
+  );
+  const toGetReady =
+    usualMinutesUp(alike.filter(endedByAlarm)) ??
+    usualMinutesUp(nights.filter(endedByAlarm)) ??
+    TRAVEL_MINUTES;
+  // Whoever is usually up for hours before such a duty can sleep on, until the alarm.
+  const alarm = plusMinutes(duty.start, -toGetReady);
+  const waking = plusMinutes(duty.start, -(usualMinutesUp(alike) ?? toGetReady));
+  const bedtime = plusMinutes(waking, -FULL_SLEEP_MINUTES);
 
   const begun = blocks.filter((block) => hasBegun(block, now));
   const sleep = likelySleep(blocks, now) ?? blocksOfKind(begun, 'sleep').findLast((block) => !isNap(block));
-  const hasSlept = sleep && (dateOf(sleep.end) === dateOf(alarm) || minutesFromTo(bedtime, sleep.end) > 0);
+  const hasSlept = sleep && (dateOf(sleep.end) === dateOf(waking) || minutesFromTo(bedtime, sleep.end) > 0);
   // Nobody spends the day in bed before a first night.
-  const isIdle = !followsLateWork(work) && clockOf(bedtime) > DAYTIME.from && clockOf(bedtime) < DAYTIME.to;
-  const isInReach = minutesFromTo(now, bedtime) < DAY_MINUTES && !isNap({ start: now, end: alarm });
-  if (hasSlept || isIdle || !isInReach) return null;
+  const isDaytime = clockOf(bedtime) > DAYTIME.from && clockOf(bedtime) < DAYTIME.to;
+  if (hasSlept || (isDaytime && !followsLateWork(work)) || isNap({ start: now, end: alarm })) return null;
 
+  const minutesLeft = Math.min(FULL_SLEEP_MINUTES, minutesFromTo(now, alarm));
   const wasAtWork = begun.some(({ kind, end }) => kind === 'work' && minutesFromTo(bedtime, end) > 0);
-  return {
-    bedtime: wasAtWork ? null : bedtime,
-    minutesLeft: Math.min(FULL_SLEEP_MINUTES, minutesFromTo(now, alarm)),
-  };
+  const passedAtNoCost = minutesFromTo(bedtime, now) > 0 && minutesLeft === FULL_SLEEP_MINUTES;
+  return { bedtime: wasAtWork || passedAtNoCost ? null : bedtime, minutesLeft };
 }

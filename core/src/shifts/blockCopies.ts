@@ -2,18 +2,27 @@ import type { BlockKind } from '../choices';
 import type { TimeBlock } from '../records';
 import type { PlainDate } from '../time/dates';
 import { isTaken } from './blockDay';
+import { entriesOnDay } from './blockPatterns';
 import { spansOverlap, type Span } from './blocks';
 import { partsProblem, spansOn, type ClockSpan } from './blockTimes';
 
-/** The same wall-clock times on another day, or null where they would overlap their kind or last too long. */
+export interface Copy {
+  spans: Span[];
+  /** The work that its day has already. */
+  rivals: TimeBlock[];
+}
+
+/** The same wall-clock times on another day. Null where they last too long, or overlap what they cannot replace. */
 export function copyOn(
   kind: BlockKind,
   day: PlainDate,
   parts: readonly ClockSpan[],
   blocks: readonly TimeBlock[],
-): Span[] | null {
+): Copy | null {
   const spans = spansOn(kind, day, parts);
-  return partsProblem(spans) || spans.some((span) => isTaken(kind, span, blocks)) ? null : spans;
+  const rivals = kind === 'work' ? entriesOnDay(blocks, kind, day).flat() : [];
+  const fixed = blocks.filter((block) => !rivals.includes(block));
+  return partsProblem(spans) || spans.some((span) => isTaken(kind, span, fixed)) ? null : { spans, rivals };
 }
 
 type Placed = Span & { id: string };

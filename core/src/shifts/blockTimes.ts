@@ -11,6 +11,7 @@ import {
   type Clock,
 } from '../time/instants';
 import { spanMinutes, spanProblem, type Span } from './blocks';
+import { totalMinutes } from './blockWeek';
 import { dayOfSpan, extentOf } from './duties';
 
 /** A start and an end as a roster gives them, without a date. */
@@ -25,7 +26,7 @@ export function clocksOf({ start, end }: Span): ClockSpan {
 
 /**
  * Puts times on the calendar: a duty starts on `day`, a sleep ends on it. An end at or before its start
- * is on the next date. Times unchanged from `originals` keep the offset that they were logged with.
+ * is on the next date. Times stay in the zone in which `originals` were logged.
  */
 export function spansOn(
   kind: BlockKind,
@@ -39,7 +40,7 @@ export function spansOn(
     if (before && start < before.start) date = plusDays(date, 1);
     const nights = end <= start ? 1 : 0;
     const startDate = kind === 'work' ? date : plusDays(date, -nights);
-    const original = originals[index];
+    const original = originals[index] ?? originals.at(-1);
     // A block logged across zones need not follow the next-date rule, so an untouched one is kept whole.
     const untouched =
       original &&
@@ -74,6 +75,13 @@ export function partsProblem(spans: readonly Span[]): PartProblem | null {
     }
   }
   return null;
+}
+
+const USUAL_MOST_HOURS = 14;
+
+/** Allowed, but more likely a slip, such as a start and an end the wrong way round. */
+export function isOddlyLong(parts: readonly Span[]): boolean {
+  return totalMinutes(parts) > USUAL_MOST_HOURS * 60;
 }
 
 /** Minutes that a clock change adds to a span (positive) or takes from it (negative). */

@@ -24,6 +24,8 @@ export interface SleepHistory {
   workAround(day: PlainDate): WorkAround;
 }
 
+/** How far off habits, the last shift and the next duty are looked for. */
+export const HABIT_DAYS = 28;
 /** A duty that starts before 03:00 comes before that day's sleep; a later one comes after it. */
 export const EARLIEST_MORNING_DUTY = 3 * 60;
 /** From waking to sign-on, and from sign-off to bed, until the driver's own is known. */

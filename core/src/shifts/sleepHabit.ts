@@ -14,7 +14,7 @@ import {
 import { isHalfOver, isTaken, type DatedTimes, type Occasion } from './blockDay';
 import type { Span } from './blocks';
 import { spansOn } from './blockTimes';
-import { isNap, NAP_BELOW_HOURS } from './duties';
+import { isNap } from './duties';
 import {
   endedByAlarm,
   followsLateWork,
@@ -28,6 +28,7 @@ import {
 
 const FIRST_GUESS: Night = { bed: -60, wake: 7 * 60 };
 const HABIT_SLEEPS = 3;
+const MEAL_TO_BED_MINUTES = 30;
 const OFFERED_FOR_MINUTES = 16 * 60;
 
 const toFiveMinutes = (minute: number): number => Math.floor(minute / 5) * 5;
@@ -60,20 +61,32 @@ function fitted(habit: Night, { signOff, signOn }: WorkAround): Night {
   if (signOff !== undefined && bed <= signOff) [bed, wake] = [home, wake + home - bed];
   if (signOn === undefined) return { bed, wake };
 
+  const isAlike = isSimilar(habit.signOn, signOn);
   const alarm =
-    endedByAlarm(habit) && isSimilar(habit.signOn, signOn)
+    isAlike && endedByAlarm(habit)
       ? signOn - Math.max(0, minutesUpBeforeWork(habit))
       : Math.min(wake, signOn - TRAVEL_MINUTES);
   if (alarm === wake) return { bed, wake };
-  // A bedtime that would leave only a nap comes from another kind of day, so it moves too.
-  if (alarm - bed < NAP_BELOW_HOURS * 60) bed = Math.max(toFiveMinutes(bed - wake + alarm), home);
+  // Whoever must be up sooner than usual makes up about half of it by going to bed sooner.
+  if (!isAlike) bed = Math.max(toFiveMinutes(bed - (wake - alarm) / 2), Math.min(bed, home));
   return { bed, wake: toFiveMinutes(alarm) };
+}
+
+/** A night cut short by the meals in it, each at its nearer end. */
+function clearOf(meals: readonly number[], { bed, wake }: Night): Night {
+  const middle = (bed + wake) / 2;
+  const late = meals.filter((minute) => minute >= bed && minute < middle);
+  const early = meals.filter((minute) => minute >= middle && minute < wake);
+  return {
+    bed: Math.max(bed, ...late.map((minute) => toFiveMinutes(minute + MEAL_TO_BED_MINUTES))),
+    wake: Math.min(wake, ...early.map(toFiveMinutes)),
+  };
 }
 
 const spanOf = ({ day, parts }: DatedTimes): Span => spansOn('sleep', day, parts)[0]!;
 
 /** The sleep that the form opens with. Null when that day's sleep is logged already, or has no room. */
-export function usualSleep({ blocks, now, day: askedFor }: Occasion): DatedTimes | null {
+export function usualSleep({ blocks, now, day: askedFor, meals = [] }: Occasion): DatedTimes | null {
   const { nights, workAround } = sleepHistoryOf(blocks);
 
   function offerOn(day: PlainDate, upBy = Infinity): DatedTimes | null {
@@ -82,7 +95,9 @@ export function usualSleep({ blocks, now, day: askedFor }: Occasion): DatedTimes
     // Without a roster, a duty is logged after its sleep; until then, the day before stands in for it.
     const isRostered = blocks.some(({ kind, start }) => kind === 'work' && dateOf(start) >= day);
     const { signOn } = isRostered ? work : workAround(plusDays(day, -1));
-    const night = fitted(habitFor({ ...work, signOn }, [...nights.values()]), work);
+    const habit = habitFor({ ...work, signOn }, [...nights.values()]);
+    const mealMinutes = meals.map(({ eatenAt }) => minuteOn(day, eatenAt));
+    const night = clearOf(mealMinutes, fitted(habit, work));
     const wake = Math.min(night.wake, upBy);
     const offer = { day, parts: [{ start: clockAtMinute(night.bed), end: clockAtMinute(wake) }] };
     const hasRoom = night.bed < wake && wake >= 0 && wake < DAY_MINUTES;
@@ -99,8 +114,12 @@ export function usualSleep({ blocks, now, day: askedFor }: Occasion): DatedTimes
 }
 
 /** The sleep that the driver has probably just had, and not logged. It takes a roster or a habit to guess. */
-export function likelySleep(blocks: readonly TimeBlock[], now: Instant): Span | null {
-  const offer = blocks.length > 0 && usualSleep({ blocks, now, day: null });
+export function likelySleep(
+  blocks: readonly TimeBlock[],
+  now: Instant,
+  meals?: Occasion['meals'],
+): Span | null {
+  const offer = blocks.length > 0 && usualSleep({ blocks, now, day: null, meals });
   if (!offer) return null;
   const span = spanOf(offer);
   const awake = minutesFromTo(span.end, now);

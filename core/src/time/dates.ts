@@ -40,10 +40,19 @@ export function periodEnding(last: PlainDate, days: number): DateRange {
   return { from: plusDays(last, 1 - days), to: last };
 }
 
+export function daysAround(date: PlainDate, days: number): DateRange {
+  return { from: plusDays(date, -days), to: plusDays(date, days) };
+}
+
 /** The week, Monday to Sunday, that holds the date. */
 export function weekOf(date: PlainDate): DateRange {
   const from = plusDays(date, -((new Date(date).getUTCDay() + 6) % 7));
   return { from, to: plusDays(from, 6) };
+}
+
+/** In order, each once. */
+export function weeksHolding(dates: readonly PlainDate[]): DateRange[] {
+  return [...new Set(dates.map((date) => weekOf(date).from))].sort().map(weekOf);
 }
 
 export function monthOf(date: PlainDate): Month {

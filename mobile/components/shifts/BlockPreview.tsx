@@ -1,5 +1,6 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
+import { isTaken } from '@driver-health/core/shifts/blockDay';
 import type { Span } from '@driver-health/core/shifts/blocks';
 import { clockChangeMinutes } from '@driver-health/core/shifts/blockTimes';
 import { totalMinutes } from '@driver-health/core/shifts/blockWeek';
@@ -15,7 +16,7 @@ import { Banner } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/metrics';
 import { dateText, durationText } from '@/utils/format';
-import { BLOCK_LOOKS, datedSpanText } from './blockLooks';
+import { BLOCK_LOOKS, datedSpanText, strainTexts } from './blockLooks';
 import { DayStrips } from './DayStrips';
 
 interface BlockPreviewProps {
@@ -36,10 +37,18 @@ function clockChangeText(spans: readonly Span[]): string | null {
     : `The clocks go forward, which makes this ${amount} shorter.`;
 }
 
+/** The strain of the duty that the spans would be. */
+function strainOfDraft(spans: readonly Span[], others: readonly TimeBlock[]): string | undefined {
+  const parts = spans.map((span) => ({ ...span, kind: 'work' as const, id: '', editedAt: span.start }));
+  return strainTexts([...others, ...parts]).get(parts[0]);
+}
+
 /** What will be saved: its length, its dates, and its place among the shifts and sleeps around it. */
 export function BlockPreview({ kind, day, spans, others, now }: BlockPreviewProps): ReactNode {
   const firstDate = kind === 'work' ? day : plusDays(day, -1);
   const clockChange = spans && clockChangeText(spans);
+  const isFree = kind === 'work' && spans?.every((span) => !isTaken(kind, span, others));
+  const strain = spans && isFree ? strainOfDraft(spans, others) : undefined;
   const when = spans ? datedSpanText(extentOf(spans)) : 'Type 0447 for 04:47, or tap a clock.';
   return (
     <Card style={styles.card}>
@@ -50,6 +59,11 @@ export function BlockPreview({ kind, day, spans, others, now }: BlockPreviewProp
             {spans ? durationText(Math.max(0, totalMinutes(spans))) : 'From when to when?'}
           </Txt>
           <Txt variant="caption">{when}</Txt>
+          {Boolean(strain) && (
+            <Txt variant="caption" tone="caution">
+              {strain}
+            </Txt>
+          )}
         </Fill>
       </Inline>
       <DayStrips

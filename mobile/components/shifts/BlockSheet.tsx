@@ -1,6 +1,7 @@
 import type { BlockKind } from '@driver-health/core/choices';
-import { entriesOfKind, PATTERN_LOOKBACK_DAYS } from '@driver-health/core/shifts/blockPatterns';
-import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
+import { entriesOfKind } from '@driver-health/core/shifts/blockPatterns';
+import { HABIT_DAYS } from '@driver-health/core/shifts/nights';
+import { daysAround, type PlainDate } from '@driver-health/core/time/dates';
 import { useState, type ReactNode } from 'react';
 import { MissingEntry } from '@/components/entries/MissingEntry';
 import { useDiaryToday } from '@/components/entries/useDiaryToday';
@@ -18,18 +19,15 @@ interface BlockSheetProps {
   exact: boolean;
 }
 
-const PLANNED_DAYS = 21;
-
-/** Gathers what the form needs: the blocks around the day, and the entry to edit. */
+/** Finds the entry to edit, and opens the form. */
 export function BlockSheet({ kind, id, date, exact }: BlockSheetProps): ReactNode {
   const present = useDiaryToday();
   // The form keeps the moment at which it opened, so that its date never moves by itself.
   const [{ now, today }] = useState(present);
   const viewed = date ?? today;
-  const { status, timeBlocks } = useDiaryRange({
-    from: plusDays(viewed, -PATTERN_LOOKBACK_DAYS),
-    to: plusDays(viewed, PLANNED_DAYS),
-  });
+  const { status, timeBlocks, foodLogs } = useDiaryRange(
+    daysAround(viewed, id === undefined ? 1 : HABIT_DAYS),
+  );
   const refused = useRefusedRecord('time-blocks', id);
 
   const entries = [...entriesOfKind(timeBlocks, 'work'), ...entriesOfKind(timeBlocks, 'sleep')];
@@ -39,6 +37,11 @@ export function BlockSheet({ kind, id, date, exact }: BlockSheetProps): ReactNod
   if (!stored) return <MissingEntry title="Shift & Sleep" status={status} />;
   const day = viewed === today && !exact ? null : viewed;
   return (
-    <BlockForm kind={stored[0]?.kind ?? kind} occasion={{ blocks: timeBlocks, now, day }} stored={stored} />
+    <BlockForm
+      kind={stored[0]?.kind ?? kind}
+      opening={{ now, day, meals: foodLogs }}
+      today={today}
+      stored={stored}
+    />
   );
 }

@@ -1,8 +1,9 @@
 import { dutiesOf } from '@driver-health/core/shifts/duties';
 import { hasBegun } from '@driver-health/core/shifts/lastBlocks';
+import { HABIT_DAYS } from '@driver-health/core/shifts/nights';
 import { likelySleep } from '@driver-health/core/shifts/sleepHabit';
 import { diaryDayOf } from '@driver-health/core/rules/diaryDay';
-import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
+import { daysAround, plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import { clockAtMinute, dateOf, instantAt, type Instant } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
@@ -11,9 +12,6 @@ import { SlimStrip } from './DayStrips';
 import { DutyOutlook } from './DutyOutlook';
 import { LastBlocks } from './LastBlocks';
 import { SleepOffer } from './SleepOffer';
-
-/** How far off the last shift, the driver's habits and the next duty are looked for. */
-const REACH_DAYS = 28;
 
 interface DutyCardProps {
   day: PlainDate;
@@ -24,9 +22,9 @@ interface DutyCardProps {
 /** Work and sleep on Today: what comes next, what was last, and the day hour by hour. */
 export function DutyCard({ day, today, now }: DutyCardProps): ReactNode {
   const { nightShiftAsOneDay } = useProfile();
-  const blocks = useTimeBlocks({ from: plusDays(day, -REACH_DAYS), to: plusDays(day, REACH_DAYS) });
+  const blocks = useTimeBlocks(daysAround(day, HABIT_DAYS));
   const { status, foodLogs } = useDiaryRange({
-    from: day,
+    from: plusDays(day, -1),
     to: day === today ? dateOf(now) : plusDays(day, 1),
   });
   const isToday = day === today;
@@ -34,7 +32,7 @@ export function DutyCard({ day, today, now }: DutyCardProps): ReactNode {
   const duties = dutiesOf(blocks);
   const last = duties.findLast((duty) => hasBegun(duty, asOf));
   const next = duties.find((duty) => !hasBegun(duty, asOf));
-  const sleep = isToday && status === 'ready' && likelySleep(blocks, now);
+  const sleep = isToday && status === 'ready' && likelySleep(blocks, now, foodLogs);
 
   // The strip of a day that runs past midnight starts later, so that the night is on it.
   const isOverBy = (hour: number): boolean =>

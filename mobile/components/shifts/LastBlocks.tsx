@@ -47,11 +47,15 @@ function LastEntry({ kind, parts, naps = [], day, today }: LastEntryProps): Reac
         <Txt variant="label" tone={kind}>
           {title}
         </Txt>
-        {parts && ` ${when}`}
+        {parts && ` · ${when}`}
       </Txt>
       <Txt variant="caption" maxScale={1.6}>
-        {parts && <Txt variant="label" maxScale={1.6}>{`${spanText(extentOf(parts))} `}</Txt>}
-        {parts ? briefDuration(totalMinutes(parts)) : 'None logged'}
+        {parts && (
+          <Txt variant="label" maxScale={1.6}>
+            {spanText(extentOf(parts))}
+          </Txt>
+        )}
+        {parts ? ` · ${briefDuration(totalMinutes(parts))}` : 'None logged'}
       </Txt>
       {napText && <Txt variant="caption">{`and ${napText}`}</Txt>}
     </Touch>

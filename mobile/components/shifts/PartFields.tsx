@@ -1,6 +1,7 @@
 import type { BlockKind } from '@driver-health/core/choices';
-import { readClock } from '@driver-health/core/input/clock';
-import { MAX_DUTY_PARTS } from '@driver-health/core/shifts/blockPatterns';
+import { readRosterClock, splitTimes } from '@driver-health/core/input/clock';
+import { LIMITS } from '@driver-health/core/limits';
+import { BLANK_PART, type TypedSpan } from '@driver-health/core/shifts/blockDraft';
 import { steppedClock, type PartProblem } from '@driver-health/core/shifts/blockTimes';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
@@ -8,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { ClockField } from '@/components/ui/ClockField';
 import { Column, Fill, Inline } from '@/components/ui/Layout';
 import { SPACE } from '@/constants/metrics';
-import { BLANK_PART, type TypedSpan } from './useBlockDraft';
 
 interface PartFieldsProps {
   kind: BlockKind;
@@ -17,21 +17,22 @@ interface PartFieldsProps {
   /** Whether saving has been tried, after which every error shows. */
   tried: boolean;
   /** Opens the keypad at once, where there is nothing to do but type. */
-  autoFocus: boolean;
+  autoFocus?: boolean;
   onChange(texts: readonly TypedSpan[]): void;
 }
 
 const FIELDS = ['start', 'end'] as const;
-const ORDINALS = ['first', 'second', 'third'];
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 const NUDGE_MINUTES = 15;
-const ROSTER_TIME = /^\d{4}$/;
+const ROSTER_TIME = /^(\d\d)(\d\d)$/;
+const OUTER_DASH = /^\s*[-–]\s*|\s*[-–]$/;
 
 function labelOf(part: number, field: keyof TypedSpan): string {
   const name = field === 'start' ? 'Start' : 'End';
   return part === 0 ? name : `${name} of ${ORDINALS[part]} part`;
 }
 
-/** The start and end of each part. Four digits complete a time and move on, so a duty is typed in one go. */
+/** The start and end of each part. Four digits or a dash move on, so a duty is typed, or pasted, in one go. */
 export function PartFields({ kind, texts, problem, tried, autoFocus, onChange }: PartFieldsProps): ReactNode {
   const inputs = useRef<(TextInput | null)[]>([]);
   const [wanted, setWanted] = useState<{ position: number } | null>(null);
@@ -49,10 +50,23 @@ export function PartFields({ kind, texts, problem, tried, autoFocus, onChange }:
     const position = part * FIELDS.length + FIELDS.indexOf(field);
     const label = labelOf(part, field);
     const text = texts[part]![field];
-    const { value: clock, error } = readClock(text);
+    const { value: time, error } = readRosterClock(text);
+    const clock = time?.clock;
     const ruleError = problem?.part === part && problem.field === field ? problem.message : undefined;
-    const set = (value: string): void =>
-      onChange(texts.map((other, index) => (index === part ? { ...other, [field]: value } : other)));
+    const set = (fields: Partial<TypedSpan>): void =>
+      onChange(texts.map((other, index) => (index === part ? { ...other, ...fields } : other)));
+
+    function type(typed: string): void {
+      // Tidying a start of 24:00 into 00:00 would move the duty by a day.
+      if (position === 0 && time?.nextDay && typed === '00:00') return;
+      const both = splitTimes(typed);
+      const value = typed.replace(OUTER_DASH, '');
+      const isComplete = (ROSTER_TIME.test(value) || value !== typed) && readRosterClock(value).value;
+      set(both ?? { [field]: isComplete ? value.replace(ROSTER_TIME, '$1:$2') : value });
+      if (both) setWanted({ position: (part + 1) * FIELDS.length });
+      else if (isComplete) setWanted({ position: position + 1 });
+    }
+
     return (
       <Fill key={field} style={{ gap: SPACE.sm }}>
         <ClockField
@@ -63,10 +77,7 @@ export function PartFields({ kind, texts, problem, tried, autoFocus, onChange }:
           autoFocus={autoFocus && position === 0}
           value={text}
           error={(tried || leftUnreadable.includes(text) ? error : undefined) ?? ruleError}
-          onChangeText={(value) => {
-            set(value);
-            if (ROSTER_TIME.test(value) && readClock(value).value) setWanted({ position: position + 1 });
-          }}
+          onChangeText={type}
           onBlur={() => error && text !== '' && setLeftUnreadable([...leftUnreadable, text])}
         />
         {kind === 'sleep' && (
@@ -80,7 +91,7 @@ export function PartFields({ kind, texts, problem, tried, autoFocus, onChange }:
                 spoken={`${label} ${NUDGE_MINUTES} minutes ${step < 0 ? 'earlier' : 'later'}`}
                 disabled={clock === undefined}
                 style={{ paddingHorizontal: 0 }}
-                onPress={() => clock && set(steppedClock(clock, step))}
+                onPress={() => clock && set({ [field]: steppedClock(clock, step) })}
               />
             ))}
           </Inline>
@@ -99,7 +110,7 @@ export function PartFields({ kind, texts, problem, tried, autoFocus, onChange }:
       ))}
       {kind === 'work' && (
         <Inline wrap gap="xs" style={{ justifyContent: 'center' }}>
-          {texts.length < MAX_DUTY_PARTS && (
+          {texts.length < LIMITS.dutyParts.max && (
             <Button
               kind="link"
               icon="add"

@@ -1,9 +1,9 @@
 import type { BlockKind } from '@driver-health/core/choices';
-import { patternKey } from '@driver-health/core/shifts/blockPatterns';
-import { clocksOf, type ClockSpan } from '@driver-health/core/shifts/blockTimes';
+import { patternKey, type Pattern } from '@driver-health/core/shifts/blockPatterns';
+import type { Span } from '@driver-health/core/shifts/blocks';
+import type { ClockSpan } from '@driver-health/core/shifts/blockTimes';
+import { nameKey } from '@driver-health/core/shifts/dutyNames';
 import { napEnding } from '@driver-health/core/shifts/sleepHabit';
-import type { PlainDate } from '@driver-health/core/time/dates';
-import { dateOf } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
@@ -17,24 +17,35 @@ const clocksText = ({ start, end }: ClockSpan): string => `${start}–${end}`;
 
 interface PatternChipsProps {
   kind: BlockKind;
-  patterns: readonly ClockSpan[][];
+  patterns: readonly Pattern[];
+  /** Narrows the chips to the duties that it could be, if there are any. */
+  typedName?: string;
   chosen: readonly ClockSpan[] | null;
-  onChoose(parts: ClockSpan[]): void;
+  onChoose(pattern: Pattern): void;
 }
 
-export function PatternChips({ kind, patterns, chosen, onChoose }: PatternChipsProps): ReactNode {
+export function PatternChips({
+  kind,
+  patterns,
+  typedName = '',
+  chosen,
+  onChoose,
+}: PatternChipsProps): ReactNode {
   if (patterns.length === 0) return null;
+  const matching = patterns.filter(({ name }) => nameKey(name).includes(nameKey(typedName)));
+  const shown = (matching.length > 0 ? matching : patterns).slice(0, MAX_CHIPS[kind]);
   const label = kind === 'work' ? 'Your recent shifts' : 'Your recent sleeps';
   return (
     <Labelled label={label}>
       <Inline wrap align="stretch" role="radiogroup" aria-label={label}>
-        {patterns.slice(0, MAX_CHIPS[kind]).map((parts) => (
+        {shown.map(({ name, parts }) => (
           <Chip
             key={patternKey(parts)}
             label={parts.map(clocksText).join('\n')}
-            spoken={parts.map(clocksText).join(', ')}
+            detail={name || undefined}
+            spoken={[...parts.map(clocksText), name].filter(Boolean).join(', ')}
             selected={chosen !== null && patternKey(chosen) === patternKey(parts)}
-            onPress={() => onChoose(parts)}
+            onPress={() => onChoose({ name, parts })}
           />
         ))}
       </Inline>
@@ -42,7 +53,7 @@ export function PatternChips({ kind, patterns, chosen, onChoose }: PatternChipsP
   );
 }
 
-export function NapChips({ onChoose }: { onChoose(parts: ClockSpan[], day: PlainDate): void }): ReactNode {
+export function NapChips({ onChoose }: { onChoose(nap: Span): void }): ReactNode {
   return (
     <Labelled label="Just woke from a nap of">
       <Inline wrap>
@@ -51,10 +62,7 @@ export function NapChips({ onChoose }: { onChoose(parts: ClockSpan[], day: Plain
             key={minutes}
             label={`${minutes} min`}
             spoken={`Nap of ${minutes} min, just ended`}
-            onPress={() => {
-              const now = thisMinute();
-              onChoose([clocksOf(napEnding(now, minutes))], dateOf(now));
-            }}
+            onPress={() => onChoose(napEnding(thisMinute(), minutes))}
           />
         ))}
       </Inline>

@@ -1,20 +1,25 @@
 import type { BlockKind } from '@driver-health/core/choices';
 import type { TimeBlock } from '@driver-health/core/records';
-import { inSafeOrder } from '@driver-health/core/shifts/blockCopies';
+import { inSafeOrder, type Copy } from '@driver-health/core/shifts/blockCopies';
 import { blockConflict, type Span } from '@driver-health/core/shifts/blocks';
 import { useEntryActions } from '@/components/entries/useEntryActions';
-import { useDialog } from '@/context/DialogContext';
 import { useToaster } from '@/context/ToasterContext';
 import { newId } from '@/storage/newId';
-import type { RecordInput } from '@/sync/newWrites';
 import { removing, saving } from '@/sync/steps';
 import { entryName } from './blockLooks';
+import { useBlockQuestions } from './useBlockQuestions';
 import { useNightShiftOffer } from './useNightShiftOffer';
 
+interface NewEntry {
+  blocks: readonly (Span & { id: string })[];
+  name: string | null;
+  copies: readonly Copy[];
+}
+
 interface BlockActions {
-  /** Asks about an overlap of sleep and work first. An overlap of the same kind is the form's to refuse. */
-  save(blocks: readonly (Span & { id: string })[], copies: readonly Span[], text: string): Promise<void>;
-  remove(): Promise<void>;
+  /** Asks first about whatever looks like a slip. An overlap of the same kind is the form's to refuse. */
+  save(entry: NewEntry, text: string): Promise<void>;
+  remove(): Promise<boolean>;
 }
 
 /** Saving and deleting a whole entry. `stored` holds its parts when it is edited, `others` the blocks around it. */
@@ -24,47 +29,38 @@ export function useBlockActions(
   others: readonly TimeBlock[],
 ): BlockActions {
   const { commit } = useEntryActions();
-  const { confirm } = useDialog();
   const { showFailure } = useToaster();
+  const ask = useBlockQuestions(kind);
   const offerNightSetting = useNightShiftOffer();
 
-  async function replaceStored(drafts: RecordInput<'time-blocks'>[], text: string): Promise<boolean> {
-    const dropped = stored.filter(({ id }) => !drafts.some((draft) => draft.id === id));
-    return commit(
-      [...removing('time-blocks', dropped), ...saving('time-blocks', inSafeOrder(drafts, stored))],
-      {
-        text,
-      },
-    );
-  }
+  async function save({ blocks, name, copies }: NewEntry, text: string): Promise<void> {
+    if (!(await ask.aboutLength(blocks, stored))) return;
+    const replaced = await ask.whatToReplace(copies);
+    if (!replaced) return;
 
-  async function save(
-    blocks: Parameters<BlockActions['save']>[0],
-    copies: readonly Span[],
-    text: string,
-  ): Promise<void> {
-    const drafts = [...blocks, ...copies.map((span) => ({ ...span, id: newId() }))].map((block) => ({
-      ...block,
-      kind,
-    }));
-    const overlaps = drafts.map((draft) => blockConflict(draft, others));
+    // A duty changed by hand leaves its rota, so that it survives a change of that.
+    const shared = kind === 'work' ? { kind, name, rotaId: null } : { kind };
+    const copied = copies.flatMap(({ spans }) => spans.map((span) => ({ ...span, id: newId() })));
+    const drafts = [...blocks, ...copied].map((block) => ({ ...block, ...shared }));
+    const staying = others.filter((other) => !replaced.includes(other));
+    const overlaps = drafts.map((draft) => blockConflict(draft, staying));
     const overlap = overlaps.find(Boolean);
-    const question = {
-      title: kind === 'sleep' ? 'Sleep during a shift?' : 'A shift during sleep?',
-      message: `${overlap?.message} That is fine for a nap on a break.`,
-      confirmLabel: 'Save anyway',
-    };
-    if (overlap && !(await confirm(question))) return;
+    if (overlap && !(await ask.aboutOverlap(overlap))) return;
 
     const agreed = drafts.map((draft, index) =>
       overlaps[index] ? { ...draft, confirmOverlap: true } : draft,
     );
-    if ((await replaceStored(agreed, text)) && kind === 'work')
+    const dropped = stored.filter(({ id }) => !blocks.some((block) => block.id === id));
+    const steps = [
+      ...removing('time-blocks', [...dropped, ...replaced]),
+      ...saving('time-blocks', inSafeOrder(agreed, stored)),
+    ];
+    if ((await commit(steps, { text })) && kind === 'work')
       await offerNightSetting(drafts, [...others, ...stored]);
   }
 
   return {
-    save: (...entry) => save(...entry).catch(showFailure),
-    remove: () => replaceStored([], `${entryName(kind, stored)} deleted`).then(() => undefined, showFailure),
+    save: (entry, text) => save(entry, text).catch(showFailure),
+    remove: () => commit(removing('time-blocks', stored), { text: `${entryName(kind, stored)} deleted` }),
   };
 }

@@ -23,7 +23,7 @@ export function useNightShiftOffer(): (
     const accepted = await confirm({
       title: 'Keep a night shift on one day?',
       message:
-        'Meals and activity after midnight then count to the day your shift began. You can change this in Settings.',
+        'Your day then ends at bedtime, so meals after midnight count to the day your shift began. You can change this in Settings.',
       confirmLabel: 'Keep on one day',
       cancelLabel: 'No, by the calendar',
     });
