@@ -35,10 +35,19 @@ function readLine(text: string, label: string): Reading<string> {
   return error === undefined ? { value } : { error: error.replace('name', label) };
 }
 
+/** A word processor writes line breaks, page breaks and some hyphens as control characters, which nobody can see. */
+export function storableText(pasted: string): string {
+  return pasted
+    .replace(/\r\n?|[\v\f\x85\u2028\u2029]/g, '\n')
+    .replaceAll('\x1e', '-')
+    .split(UNSTORABLE)
+    .join('')
+    .trim();
+}
+
 function readBody(text: string): Reading<string> {
-  const body = text.trim();
+  const body = storableText(text);
   if (body === '') return { error: 'Enter the text.' };
-  if (UNSTORABLE.test(body)) return { error: 'The text holds a character that cannot be stored.' };
   return body.length > LIMITS.contentBody.max ? { error: limitMessage(LIMITS.contentBody) } : { value: body };
 }
 

@@ -1,6 +1,6 @@
-const OPENABLE = /^(https:\/\/[^\s/\\]|mailto:\S|tel:\S)/i;
+const OPENABLE = /^(https?:\/\/[^\s/\\]|mailto:\S|tel:\S)/i;
 
-/** Any other scheme could run a script, open another app or send the driver to an unencrypted page. */
+/** Any other scheme could run a script or open another app. */
 export function mayOpenLink(href: string): boolean {
   return OPENABLE.test(href);
 }

@@ -37,8 +37,7 @@ export const useMarkdownStyles = themedSheet((palette) => {
     code_inline: { backgroundColor: palette.capsule },
     code_block: code,
     fence: code,
-    table: { borderTopWidth: 1, borderColor: palette.outline },
     tr: { flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.outline },
-    th: { flex: 1, padding: SPACE.xs, ...fontStyle(TEXT_LOOKS.strong) },
+    th: fontStyle(TEXT_LOOKS.strong),
   };
 });

@@ -1,3 +1,4 @@
+import { storableText } from '@driver-health/core/content/form';
 import { useState, type ReactNode } from 'react';
 import { Body } from '@/components/content/Body';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +12,8 @@ const VIEWS = [
   { value: 'preview', label: 'Preview' },
 ] as const;
 
-const MARKDOWN_HINT = 'Markdown: ## Heading, **bold**, - list, 1. step, [words](https://…), [call us](tel:…)';
+const MARKDOWN_HINT =
+  'Paste plain text, or use Markdown: ## Heading, **bold**, - list. Phone numbers and addresses become links.';
 
 export function BodyField(field: Pick<FieldProps, 'value' | 'error' | 'onChangeText' | 'onBlur'>): ReactNode {
   const [view, setView] = useState<'write' | 'preview'>('write');
@@ -30,7 +32,7 @@ export function BodyField(field: Pick<FieldProps, 'value' | 'error' | 'onChangeT
           {field.value.trim() === '' ? (
             <Txt tone="quiet">Nothing is written yet.</Txt>
           ) : (
-            <Body markdown={field.value.trim()} />
+            <Body markdown={storableText(field.value)} />
           )}
         </Labelled>
       )}
