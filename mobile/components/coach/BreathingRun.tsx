@@ -22,7 +22,7 @@ export function BreathingRun({ id }: { id: string | undefined }): ReactNode {
 
 function Breathing({ id, title, seconds }: { id: string; title: string; seconds: number }): ReactNode {
   const setMark = useMarking(id);
-  const timer = useCountdown(seconds, () => void setMark('completedAt', true));
+  const timer = useCountdown(id, seconds, () => void setMark('completedAt', true));
   return (
     <Sheet title={TITLE} footer={<TimerPanel timer={timer} />}>
       <Column gap="lg" style={styles.stage}>

@@ -20,7 +20,7 @@ export function ExerciseRun({ id }: { id: string | undefined }): ReactNode {
         durationSec === null ? (
           <Banner text="Start only when the vehicle is parked." />
         ) : (
-          <ExerciseTimer key={id} seconds={durationSec} />
+          <ExerciseTimer key={id} id={exercise.id} seconds={durationSec} />
         )
       }
     >
@@ -29,6 +29,6 @@ export function ExerciseRun({ id }: { id: string | undefined }): ReactNode {
   );
 }
 
-function ExerciseTimer({ seconds }: { seconds: number }): ReactNode {
-  return <TimerPanel timer={useCountdown(seconds)} />;
+function ExerciseTimer({ id, seconds }: { id: string; seconds: number }): ReactNode {
+  return <TimerPanel timer={useCountdown(id, seconds)} />;
 }

@@ -6,10 +6,12 @@ import { useMarking } from '@/components/content/useMarking';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Layout';
 import { useContentMarks } from '@/context/ContentContext';
+import { useSingleTap } from './useSingleTap';
 
 export function StressActions({ unit: { id, durationSec } }: { unit: Content }): ReactNode {
   const done = Boolean(useContentMarks().get(id)?.completedAt);
   const setMark = useMarking(id);
+  const once = useSingleTap();
   return (
     <Inline align="stretch">
       <Button
@@ -18,7 +20,7 @@ export function StressActions({ unit: { id, durationSec } }: { unit: Content }):
         label={done ? 'Done' : 'Mark as done'}
         spoken={done ? 'Done. Remove the tick' : undefined}
         flex={1}
-        onPress={() => setMark('completedAt', !done)}
+        onPress={() => once(() => setMark('completedAt', !done))}
       />
       {durationSec !== null && (
         <Button

@@ -8,6 +8,7 @@ import { CORNER } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
 import { StayAwake } from './StayAwake';
 import type { Timer } from './useCountdown';
+import { useSingleTap } from './useSingleTap';
 
 const PHASES = {
   ready: { note: 'Start only when the vehicle is parked.', action: 'Start', icon: 'play' },
@@ -18,6 +19,7 @@ const PHASES = {
 
 export function TimerPanel({ timer }: { timer: Timer }): ReactNode {
   const styles = useStyles();
+  const once = useSingleTap();
   const { phase } = timer;
   const { note, action, icon } = PHASES[phase];
   return (
@@ -44,13 +46,13 @@ export function TimerPanel({ timer }: { timer: Timer }): ReactNode {
       </View>
       <Inline align="stretch">
         {(phase === 'running' || phase === 'paused') && (
-          <Button kind="partner" label="Reset" flex={1} onPress={timer.reset} />
+          <Button kind="partner" label="Reset" flex={1} onPress={() => once(timer.reset)} />
         )}
         <Button
           label={action}
           icon={icon}
           flex={2}
-          onPress={phase === 'running' ? timer.pause : timer.start}
+          onPress={() => once(phase === 'running' ? timer.pause : timer.start)}
         />
       </Inline>
     </>

@@ -1,5 +1,6 @@
-import { elapsedMs, paused, resumed, UNSTARTED } from '@driver-health/core/content/countdown';
+import { elapsedMs, paused, resumed, UNSTARTED, type Countdown } from '@driver-health/core/content/countdown';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useProfile } from '@/context/DiaryContext';
 import { confirmByTouch } from '@/utils/haptics';
 
 export interface Timer {
@@ -15,9 +16,13 @@ export interface Timer {
 
 const TICK_MS = 250;
 
+/** Timers whose screen was left part-way, by user and item. They wait there, paused, until the app is closed. */
+const interrupted = new Map<string, Countdown>();
+
 /** The ticks only redraw: the time comes from the clock, so a locked screen loses none of it. */
-export function useCountdown(seconds: number, onOver?: () => void): Timer {
-  const [countdown, setCountdown] = useState(UNSTARTED);
+export function useCountdown(id: string, seconds: number, onOver?: () => void): Timer {
+  const key = `${useProfile().uid} ${id}`;
+  const [countdown, setCountdown] = useState(() => interrupted.get(key) ?? UNSTARTED);
   const [now, setNow] = useState(0);
   const totalMs = seconds * 1000;
   const elapsed = Math.min(elapsedMs(countdown, now), totalMs);
@@ -34,6 +39,13 @@ export function useCountdown(seconds: number, onOver?: () => void): Timer {
     const ticker = setInterval(() => setNow(Date.now()), TICK_MS);
     return () => clearInterval(ticker);
   }, [phase]);
+
+  const leave = useEffectEvent(() => {
+    const left = paused(countdown, Date.now());
+    if (left.bankedMs > 0 && left.bankedMs < totalMs) interrupted.set(key, left);
+    else interrupted.delete(key);
+  });
+  useEffect(() => () => leave(), []);
 
   return {
     phase,
