@@ -70,7 +70,8 @@ test('guided breathing leads in and out, and ticks the unit off at its end', asy
   await goBack(page);
   await button(page, 'Remove the tick').click();
   await expect.poll(() => driver.api.get('/content-progress')).toMatchObject([{ completedAt: null }]);
-  await button(page, 'Mark as done').click();
+  await page.clock.fastForward(1000);
+  await button(page, 'Mark as done').dblclick({ delay: 50 });
   await goBack(page);
   await expect(button(page, 'When you are running late, Done')).toBeVisible();
 });
@@ -89,7 +90,7 @@ test('every list of Coach is usable', async ({ page, driver: _ }) => {
 });
 
 test('content that was never fetched says so, and comes on a second try', async ({ page, newDriver }) => {
-  await page.route('**/content?*', (route) => route.abort());
+  await page.route('**/content/*', (route) => route.abort());
   await signIn(page, await newDriver());
   await openTab(page, 'Coach');
   await expect(page.getByText('Not on this device')).toBeVisible();

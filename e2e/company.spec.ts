@@ -81,7 +81,7 @@ test('welfare offers are grouped, with contacts to tap and no drafts', async ({
   editor,
 }) => {
   const category = uniqueTitle('Money');
-  const body = 'Free advice.\n\n## Contact\n\n- Phone: [0123 456](tel:0123456)\n- E-mail: advice@example.org';
+  const body = 'Free advice.\n\n## Contact\n\n- Phone: 0123 456\n- E-mail: advice@example.org';
   const offer = await publish(editor, 'welfare', { category, body });
   const draft = await publish(editor, 'welfare', { category, status: 'draft' });
   await publish(editor, 'newsletter', {
@@ -105,7 +105,7 @@ test('welfare offers are grouped, with contacts to tap and no drafts', async ({
   await expect(page.getByText('This is no longer available')).toBeVisible();
 });
 
-test('Markdown links only to https, mailto and tel, and shows only our own pictures', async ({
+test('Markdown links only to the web, mailto and tel, and shows only our own pictures', async ({
   page,
   newDriver,
   editor,
@@ -131,10 +131,62 @@ test('Markdown links only to https, mailto and tel, and shows only our own pictu
   await expect(page.getByText('<b>raw</b>')).toBeVisible();
   await expect(page.getByText('[Picture not shown: unknown]')).toBeVisible();
   const links = await page.getByRole('link').evaluateAll((all) => all.map((link) => link.href));
-  expect(links).toEqual(['https://example.org/page', `https://example.org/${'long'.repeat(40)}`]);
+  expect(links).toEqual([
+    'https://example.org/page',
+    'http://example.org/',
+    'https://www.example.org/',
+    `${server.url}/pixel.png`,
+    `https://example.org/${'long'.repeat(40)}`,
+  ]);
   await expect(page.locator('img')).toHaveCount(0);
   expect(requested.filter((url) => url.includes('pixel'))).toEqual([]);
   await expectUsableScreen(page);
+});
+
+test('a wide table scrolls sideways, with its words whole and its columns in line', async ({
+  page,
+  driver: _,
+  editor,
+}) => {
+  const body = [
+    '| Course | Weekday | Time | Instructor | Registration |',
+    '| --- | --- | --- | --- | --- |',
+    '| Physiotherapy | Wednesday | 14:00–15:30 | Schmidtbauer | Ask at the depot office a week before |',
+  ].join('\n');
+  await page.goto(`/read?id=${(await publish(editor, 'welfare', { body })).id}`);
+  const boxOf = (text) => page.getByText(text, { exact: true }).last().boundingBox();
+  const { height } = await boxOf('Time');
+  for (const word of ['Physiotherapy', 'Wednesday', 'Schmidtbauer'])
+    await expect.poll(async () => (await boxOf(word)).height).toBeLessThan(height * 1.5);
+  expect((await boxOf('Schmidtbauer')).x).toBe((await boxOf('Instructor')).x);
+  expect(await page.getByTestId('table').evaluate((table) => table.scrollWidth > table.clientWidth)).toBe(
+    true,
+  );
+  await expectUsableScreen(page);
+});
+
+test('a driver on Today sees a dot on Company for a new issue, and a withdrawn offer goes at once', async ({
+  page,
+  newDriver,
+  editor,
+}) => {
+  const offer = await publish(editor, 'welfare');
+  const driver = await newDriver();
+  const earlier = await publish(editor, 'newsletter');
+  await driver.api.put('/content-progress', { contentId: earlier.id, readAt: earlier.updatedAt });
+  await signInAndListen(page, driver);
+  const dot = page.getByTestId('company-dot');
+  await expect(dot).toBeHidden();
+  const issue = await publish(editor, 'newsletter');
+  await expect(dot).toBeVisible();
+  await openTab(page, 'Company');
+  await button(page, issue.title).click();
+  await goBack(page);
+  await expect(button(page, offer.title)).toBeVisible();
+  await expect(dot).toBeHidden();
+
+  await editor.api.put(`/content/${offer.id}`, { ...offer, status: 'draft' });
+  await expect(button(page, offer.title)).toBeHidden();
 });
 
 test.describe('offline', () => {

@@ -104,6 +104,19 @@ test('after a save whose answer was lost, the next save makes no twin and keeps 
   expect(await stored(editor, 'tip', title)).toMatchObject([{ body: 'Better words.' }]);
 });
 
+test('text outlasts a closed browser tab', async ({ page, context, editor }) => {
+  const title = await startTip(page, editor);
+  await page.close();
+  const reopened = await context.newPage();
+  await reopened.goto('/editor');
+  await button(reopened, title).click();
+  await expect(textField(reopened)).toHaveValue('First words.');
+  await tap(reopened, 'Save draft');
+  await expect(button(reopened, 'New tip')).toBeVisible();
+  await expect(reopened.getByText('Not saved yet')).toBeHidden();
+  expect(await stored(editor, 'tip', title)).toMatchObject([{ body: 'First words.' }]);
+});
+
 test('leaving asks before typed text is lost', async ({ page, editor }) => {
   const title = await startTip(page, editor);
   await goBack(page);
@@ -112,6 +125,7 @@ test('leaving asks before typed text is lost', async ({ page, editor }) => {
   await goBack(page);
   await tap(page, 'Discard');
   await expect(button(page, 'New tip')).toBeVisible();
+  await expect(button(page, title)).toBeHidden();
   expect(await stored(editor, 'tip', title)).toEqual([]);
 });
 

@@ -33,8 +33,9 @@ describe('items', () => {
     setClock(Date.now() + 1000);
     const newer = await create();
     setClock(Date.now() + 1000);
-    await editor.put(`/content/${older.id}`, { ...older, status: 'draft' });
-    const { body } = await editor.put(`/content/${older.id}`, { ...older, title: 'Corrected' });
+    const { updatedAt } = (await editor.put(`/content/${older.id}`, { ...older, status: 'draft' })).body;
+    setClock(Date.now() + 1000);
+    const { body } = await editor.put(`/content/${older.id}`, { ...older, updatedAt, title: 'Corrected' });
     expect(body).toEqual({ ...older, title: 'Corrected', updatedAt: new Date().toISOString() });
     expect((await idsFor(driver, '?type=newsletter')).slice(0, 2)).toEqual([newer.id, older.id]);
   });
@@ -57,6 +58,36 @@ describe('items', () => {
     expect([(await mark()).status, (await editor.put(`/content/${item.id}`, item)).status]).toEqual([
       404, 404,
     ]);
+  });
+});
+
+describe('two editors', () => {
+  const edit = (item, fields) => editor.put(`/content/${item.id}`, { ...item, ...fields });
+
+  test('a save from an older version changes nothing, and is given the present one', async () => {
+    const opened = await create();
+    const { body: theirs } = await edit(opened, { body: 'Rewritten.', status: 'draft' });
+    expect(await edit(opened, { title: 'Mine' })).toMatchObject({
+      status: 409,
+      body: { error: { code: 'changed_meanwhile', conflict: theirs } },
+    });
+    expect((await editor.get(`/content/texts?ids=${opened.id}`)).body).toEqual([theirs]);
+    expect((await edit(theirs, { title: 'Mine' })).status).toBe(200);
+  });
+
+  test('of several saves from one version, one wins, even within a millisecond', async () => {
+    setClock(Date.now());
+    const opened = await create();
+    expect(tally(await inParallel(6, (index) => edit(opened, { title: `Title ${index}` })))).toEqual({
+      200: 1,
+      409: 5,
+    });
+  });
+
+  test('a save that names no version replaces whatever is there', async () => {
+    const opened = await create();
+    await edit(opened, { title: 'Theirs' });
+    expect((await edit(opened, { title: 'Mine', updatedAt: undefined })).body.title).toBe('Mine');
   });
 });
 

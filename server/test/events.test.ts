@@ -34,6 +34,25 @@ test('publishing a newsletter sends one event; drafts, tips, edits and republish
   ]);
 });
 
+test('a stream gives the tags as it opens and whenever they change, which a draft does only for editors', async () => {
+  const driver = await server.register();
+  const [phone, desk] = [await openEvents(origin, driver.token), await openEvents(origin, editor.token)];
+  const tagsOn = ({ text }) =>
+    [...text.matchAll(/^event: content\ndata: (.*)\n\n/gm)].map(([, data]) => JSON.parse(data));
+  await vi.waitUntil(() => tagsOn(phone).length + tagsOn(desk).length === 2, PATIENCE_MS);
+  const without = (await driver.get('/content/tags')).body;
+
+  const offer = bodyFor('content', { type: 'welfare', status: 'draft' });
+  await editor.post('/content', offer);
+  await editor.put(`/content/${offer.id}`, { ...offer, status: 'published' });
+  const withOffer = (await driver.get('/content/tags')).body;
+  await editor.put(`/content/${offer.id}`, offer);
+  await editor.delete(`/content/${offer.id}`);
+
+  await vi.waitUntil(() => tagsOn(desk).length === 5 && tagsOn(phone).length >= 3, PATIENCE_MS);
+  expect(tagsOn(phone)).toEqual([without, withOffer, without]);
+});
+
 const ENDINGS = {
   'signing out': (driver: Account) => driver.post('/auth/logout'),
   'deleting the account': (driver: Account) => driver.delete('/account', { password: PASSWORD }),

@@ -15,3 +15,6 @@ export function isExerciseCategory(category: string): category is ExerciseCatego
 
 /** How every welfare entry ends until the company fills it in. */
 export const CONTACT_SECTION = '## Contact\n\n- Who:\n- Phone:\n- E-mail:\n- When and where:';
+
+/** How a starter text marks a line that only the company can write. */
+export const TO_REPLACE = 'Before publishing, replace this line';

@@ -2,18 +2,30 @@ import type { Content, ContentMark } from '../records';
 import { daysFromTo, type PlainDate } from '../time/dates';
 import { epochOf } from '../time/instants';
 
-const publishedEpoch = (item: Content): number => epochOf(item.publishedAt ?? item.updatedAt);
+type Dated = Pick<Content, 'id' | 'type' | 'publishedAt' | 'updatedAt'>;
 
-/** What drivers see, by `publishedAt` and then id. An editor's copy of a list also holds drafts. */
-export function publishedInOrder(items: readonly Content[]): Content[] {
+/** A draft that was never published counts from its last change. */
+export function publishedEpoch({ publishedAt, updatedAt }: Dated): number {
+  return epochOf(publishedAt ?? updatedAt);
+}
+
+/** The order of every list: by type, then as published, but newsletters newest first, and then by id. */
+export function inListOrder<Item extends Dated>(items: readonly Item[]): Item[] {
+  const byText = (a: string, b: string): number => Number(a > b) - Number(a < b);
   return items
-    .filter((item) => item.status === 'published')
-    .sort((a, b) => publishedEpoch(a) - publishedEpoch(b) || (a.id < b.id ? -1 : 1));
+    .map((item) => ({ item, time: publishedEpoch(item) * (item.type === 'newsletter' ? -1 : 1) }))
+    .sort((a, b) => byText(a.item.type, b.item.type) || a.time - b.time || byText(a.item.id, b.item.id))
+    .map(({ item }) => item);
+}
+
+/** Whether drivers see it. An editor's copy of a list also holds drafts. */
+export function isPublished({ status }: Pick<Content, 'status'>): boolean {
+  return status === 'published';
 }
 
 /** The same tip for every driver on a date: day of the year, from 1, modulo the number of tips. */
 export function tipOfTheDay(tips: readonly Content[], date: PlainDate): Content | undefined {
-  const published = publishedInOrder(tips);
+  const published = inListOrder(tips.filter(isPublished));
   const dayOfYear = daysFromTo(`${date.slice(0, 4)}-01-01`, date) + 1;
   return published[dayOfYear % published.length];
 }

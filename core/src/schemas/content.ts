@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CONTENT_STATUSES, CONTENT_TYPES } from '../choices';
+import type { ContentTags } from '../content/copies';
 import { LIMITS } from '../limits';
 import type { Content, ContentMark } from '../records';
 import { instant, oneOf, orNull, recordId, textWithin, wholeWithin } from './fields';
@@ -24,11 +25,20 @@ export const contentWriteSchema = z.object({
 
 export type ContentWrite = z.infer<typeof contentWriteSchema>;
 
-export const contentSchema: z.ZodType<Content> = contentWriteSchema.extend({
+/** `updatedAt` is the version that was edited. Without it, the edit replaces whatever is there. */
+export const contentEditSchema = contentWriteSchema.extend({ updatedAt: instant.optional() });
+
+export const contentSchema = contentWriteSchema.extend({
   id: recordId,
   publishedAt: instant.nullable(),
   updatedAt: instant,
-});
+}) satisfies z.ZodType<Content>;
+
+export const outlineSchema = contentSchema.omit({ body: true });
+
+export const contentTagsSchema: z.ZodType<ContentTags> = z.object(
+  Object.fromEntries(CONTENT_TYPES.map((type) => [type, z.string()])),
+);
 
 /** An absent mark stays as it is; null clears it. */
 export const markChangeSchema = z.object({

@@ -3,6 +3,7 @@ import { excerptOf } from '@driver-health/core/content/markdown';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import type { ReactNode } from 'react';
 import { openReader } from '@/components/content/openReader';
+import { useText } from '@/components/content/useText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Inline } from '@/components/ui/Layout';
@@ -12,6 +13,7 @@ import { useContentList } from '@/context/ContentContext';
 
 export function DailyTipCard({ date }: { date: PlainDate }): ReactNode {
   const tip = tipOfTheDay(useContentList('tip').items, date);
+  useText(tip);
   if (!tip) return null;
   const excerpt = excerptOf(tip.body, 280);
   return (

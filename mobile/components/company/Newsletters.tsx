@@ -31,7 +31,7 @@ export function Newsletters(): ReactNode {
     );
   }
 
-  const shown = [...items].reverse().slice(0, allShown ? undefined : FIRST_SHOWN);
+  const shown = items.slice(0, allShown ? undefined : FIRST_SHOWN);
   const older = items.length - shown.length;
   return (
     <ItemCard

@@ -2,7 +2,7 @@ import type { Content } from '@driver-health/core/records';
 import type { ReactNode } from 'react';
 import { Column } from '@/components/ui/Layout';
 import { Txt } from '@/components/ui/Txt';
-import { Body } from './Body';
+import { ItemText } from './ItemText';
 import { Picture } from './Picture';
 
 export function Article({ item, caption }: { item: Content; caption?: string }): ReactNode {
@@ -16,7 +16,7 @@ export function Article({ item, caption }: { item: Content; caption?: string }):
         </Txt>
         {caption !== undefined && <Txt variant="caption">{caption}</Txt>}
       </Column>
-      <Body markdown={item.body} />
+      <ItemText item={item} />
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import { hasText } from '@driver-health/core/content/copies';
 import { isUnread } from '@driver-health/core/content/lists';
 import type { Content } from '@driver-health/core/records';
 import { useEffect, type ReactNode } from 'react';
@@ -30,7 +31,7 @@ function OpenItem({ item }: { item: Content }): ReactNode {
   const isIssue = item.type === 'newsletter';
   const marks = useContentMarks();
   const setMark = useMarking(item.id);
-  const newlyRead = isIssue && isUnread(item, marks);
+  const newlyRead = isIssue && hasText(item) && isUnread(item, marks);
   useEffect(() => {
     if (newlyRead) void setMark('readAt', true);
   }, [newlyRead, setMark]);

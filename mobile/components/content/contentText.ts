@@ -1,6 +1,7 @@
 import { EXERCISE_GROUPS, isExerciseCategory } from '@driver-health/core/content/categories';
+import { publishedEpoch } from '@driver-health/core/content/lists';
 import type { Content } from '@driver-health/core/records';
-import { dateOf, epochOf, localInstant } from '@driver-health/core/time/instants';
+import { dateOf, localInstant } from '@driver-health/core/time/instants';
 import { dateText, durationText } from '@/utils/format';
 
 /** `45 s`, `2 min`, `1 min 30 s`. */
@@ -10,8 +11,8 @@ export function secondsText(seconds: number): string {
 }
 
 /** The server stamps it in its own zone, so it is shown in the reader's. */
-export function publishedText({ publishedAt, updatedAt }: Content): string {
-  return dateText(dateOf(localInstant(epochOf(publishedAt ?? updatedAt))), 'd MMMM yyyy');
+export function publishedText(item: Content): string {
+  return dateText(dateOf(localInstant(publishedEpoch(item))), 'd MMMM yyyy');
 }
 
 /** Joins the facts that an item has into one caption. */

@@ -1,8 +1,10 @@
 import type { ContentType } from '@driver-health/core/choices';
-import { contentTexts, readContent } from '@driver-health/core/content/form';
+import { isPublishing, type Editing } from '@driver-health/core/content/editing';
+import { readContent } from '@driver-health/core/content/form';
 import type { Content } from '@driver-health/core/records';
 import type { ReactNode } from 'react';
-import { secondsText } from '@/components/content/contentText';
+import { Article } from '@/components/content/Article';
+import { captionOf, categoryText, secondsText } from '@/components/content/contentText';
 import { TYPE_WORDS } from '@/components/content/typeWords';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -10,10 +12,10 @@ import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Banner } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
-import { useForm } from '@/components/ui/useForm';
 import { BodyField } from './BodyField';
 import { ExerciseCategoryChoice, PictureChoice } from './ExerciseChoices';
 import { useContentWrites } from './useContentWrites';
+import { useEditing } from './useEditing';
 
 const STATUSES = [
   { value: 'draft', label: 'Draft' },
@@ -25,29 +27,29 @@ const CATEGORY_HINTS: Partial<Record<ContentType, string>> = {
   welfare: 'Optional. Offers with the same category are listed together.',
 };
 
-export function ContentForm({ type, item }: { type: ContentType; item?: Content }): ReactNode {
-  const form = useForm(() => contentTexts(type, item));
+/** `listed` is the item as the server has it now, which a colleague may change while the form is open. */
+export function ContentForm({ start, listed }: { start: Editing; listed?: Content }): ReactNode {
+  const work = useEditing(start);
+  const { form, editing } = work;
+  const { type, version } = editing;
   const { draft, set, tried } = form;
   const readings = readContent(type, draft);
-  const { busy, failure, save, remove } = useContentWrites(type, item);
+  const { busy, failure, save, remove } = useContentWrites(work, listed);
   const { one } = TYPE_WORDS[type];
 
   const seconds = readings.durationSec.value;
   const firstError = Object.values(readings).find((reading) => reading.error)?.error;
   // The field at fault may be scrolled out of view.
   const problem = tried && firstError ? `Not saved. ${firstError}` : failure;
-  const publishing = draft.status === 'published' && item?.status !== 'published';
-  const submit = async (): Promise<void> => {
-    const values = form.submit(readings);
-    if (values) await save({ ...values, status: draft.status });
-  };
+  const theirs = !busy && listed?.updatedAt !== version ? listed : undefined;
 
   return (
     <Sheet
-      title={`${item ? 'Edit' : 'New'} ${one}`}
-      unsaved={form.changed}
+      title={`${version ? 'Edit' : 'New'} ${one}`}
+      unsaved={work.unsaved && !busy}
+      onDiscard={work.forget}
       action={
-        item && (
+        listed && (
           <IconButton
             icon="trash-outline"
             tone="error"
@@ -60,10 +62,16 @@ export function ContentForm({ type, item }: { type: ContentType; item?: Content 
       footer={
         <>
           {problem !== null && <Banner tone="error" text={problem} />}
+          {!work.isKept && (
+            <Banner
+              tone="caution"
+              text="This device is too full to keep your text. Save before you close the app."
+            />
+          )}
           <Button
-            label={publishing ? 'Publish' : draft.status === 'draft' ? 'Save draft' : 'Save'}
+            label={isPublishing(editing) ? 'Publish' : draft.status === 'draft' ? 'Save draft' : 'Save'}
             busy={busy}
-            onPress={submit}
+            onPress={save}
           />
         </>
       }
@@ -119,6 +127,17 @@ export function ContentForm({ type, item }: { type: ContentType; item?: Content 
           }
         />
       </Card>
+      {theirs && (
+        <Card eyebrow="Saved meanwhile">
+          <Article
+            item={theirs}
+            caption={captionOf(
+              STATUSES.find(({ value }) => value === theirs.status)?.label,
+              categoryText(theirs),
+            )}
+          />
+        </Card>
+      )}
     </Sheet>
   );
 }

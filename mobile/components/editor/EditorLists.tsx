@@ -8,8 +8,11 @@ import { captionOf, categoryText, publishedText } from '@/components/content/con
 import { ItemCard } from '@/components/content/ItemCard';
 import { TYPE_WORDS } from '@/components/content/typeWords';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
 import { useContentList } from '@/context/ContentContext';
+import { useKeptTexts } from './useKeptTexts';
 
 const TYPE_OPTIONS = CONTENT_TYPES.map((value) => ({ value, label: TYPE_WORDS[value].short }));
 const GROUPS = [
@@ -20,21 +23,45 @@ const GROUPS = [
 const lastChangedFirst = (a: Content, b: Content): number =>
   epochOf(b.updatedAt) - epochOf(a.updatedAt) || (a.id < b.id ? -1 : 1);
 
+function edit(params: { type: ContentType; id?: string }): void {
+  router.navigate({ pathname: '/edit-content', params });
+}
+
+function KeptTexts(): ReactNode {
+  const kept = useKeptTexts();
+  if (!kept?.length) return null;
+  return (
+    <Card flush eyebrow="Not saved yet">
+      {kept.map(({ id, type, typed }, index) => (
+        <Row
+          key={id}
+          icon="create-outline"
+          iconTone="caution"
+          title={typed.title.trim() || 'Without a title'}
+          detail={captionOf(TYPE_WORDS[type].heading, 'Only on this device')}
+          chevron
+          divided={index > 0}
+          onPress={() => edit({ type, id })}
+        />
+      ))}
+    </Card>
+  );
+}
+
 export function EditorLists(): ReactNode {
   const [type, setType] = useState<ContentType>('tip');
   const { status, items } = useContentList(type);
   const { one } = TYPE_WORDS[type];
-  const edit = (id?: string): void =>
-    router.navigate({ pathname: '/edit-content', params: id ? { type, id } : { type } });
   return (
     <>
+      <KeptTexts />
       <Segmented
         label="Type of content"
         options={TYPE_OPTIONS}
         value={type}
         onChange={(chosen) => setType(chosen)}
       />
-      <Button icon="add" label={`New ${one}`} onPress={() => edit()} />
+      <Button icon="add" label={`New ${one}`} onPress={() => edit({ type })} />
       {items.length === 0 && (
         <ContentGap
           status={status}
@@ -52,7 +79,7 @@ export function EditorLists(): ReactNode {
             items={listed}
             rowOf={(item) => ({
               detail: captionOf(categoryText(item), item.status === 'published' && publishedText(item)),
-              onPress: () => edit(item.id),
+              onPress: () => edit({ type, id: item.id }),
             })}
           />
         );

@@ -1,64 +1,96 @@
-import type { ContentType } from '@driver-health/core/choices';
+import {
+  changedFields,
+  isPublishing,
+  mergeWith,
+  startEditing,
+  type Editing,
+} from '@driver-health/core/content/editing';
+import { readContent } from '@driver-health/core/content/form';
 import type { Content } from '@driver-health/core/records';
-import type { ContentWrite } from '@driver-health/core/schemas/content';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TYPE_WORDS } from '@/components/content/typeWords';
 import { useSheetExit } from '@/components/navigation/useSheetExit';
 import { useContentActions } from '@/context/ContentContext';
 import { useDialog } from '@/context/DialogContext';
 import { useToaster } from '@/context/ToasterContext';
-import { newId } from '@/storage/newId';
+import { changedQuestion, DELETED_QUESTION, issueQuestion, unfilledQuestion } from './saveQuestions';
+import type { EditingForm } from './useEditing';
 
 interface ContentWrites {
   busy: boolean;
   /** Why the last attempt failed. The form stays as it was. */
   failure: string | null;
-  save(fields: Omit<ContentWrite, 'id' | 'type'>): Promise<void>;
+  save(): Promise<void>;
   remove(): Promise<void>;
 }
 
-export function useContentWrites(type: ContentType, item: Content | undefined): ContentWrites {
+/** A write that has been sent cannot be called back, so it runs to its end even if the form is left. */
+export function useContentWrites(work: EditingForm, listed: Content | undefined): ContentWrites {
   const { saveContent, deleteContent } = useContentActions();
   const { confirm } = useDialog();
   const { show } = useToaster();
   const { finish } = useSheetExit();
-  // One id for all attempts, so that a retry after a lost answer makes no second item.
-  const [id] = useState(() => item?.id ?? newId());
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
+  const { id, type } = work.editing;
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
 
-  function attempt(write: Promise<unknown>, done: string): Promise<void> {
+  async function attempt(write: () => Promise<void>): Promise<void> {
     setBusy(true);
     setFailure(null);
-    return write.then(
-      () => {
-        show({ text: done });
-        finish();
-      },
-      (error: Error) => {
-        setFailure(error.message);
-        setBusy(false);
-      },
-    );
+    await write().catch(({ message }: Error) => {
+      if (isOpen.current) setFailure(message);
+      else show({ tone: 'error', text: `Not saved. ${message}` });
+    });
+    setBusy(false);
   }
 
-  const mayPublishIssue = (): Promise<boolean> =>
-    confirm({
-      title: 'Publish this issue?',
-      message: item?.publishedAt
-        ? 'Drivers can read it again. They are not notified a second time.'
-        : 'Every driver sees it as unread, and may be notified. A notification cannot be taken back.',
-      confirmLabel: 'Publish issue',
-    });
+  async function close(text: string): Promise<void> {
+    await work.forget();
+    show({ text });
+    if (isOpen.current) finish();
+  }
+
+  async function mayShowDrivers(editing: Editing): Promise<boolean> {
+    const unfilled = editing.typed.status === 'published' && unfilledQuestion(editing.typed.body);
+    if (unfilled && !(await confirm(unfilled))) return false;
+    if (type !== 'newsletter' || !isPublishing(editing)) return true;
+    return confirm(issueQuestion(Boolean(editing.version && listed?.publishedAt)));
+  }
+
+  async function send(editing: Editing): Promise<void> {
+    const { typed, version } = editing;
+    const values = work.form.submit(readContent(type, typed));
+    if (!values || !(await mayShowDrivers(editing))) return;
+    const outcome = await saveContent({ id, type, ...values, status: typed.status, updatedAt: version });
+
+    if (outcome.kind === 'saved') {
+      const done = isPublishing(editing) ? 'Published' : 'Saved';
+      if (changedFields(typed, work.latest()).length === 0) return close(done);
+      work.moveTo({ ...editing, version: outcome.item.updatedAt, opened: typed }, typed);
+      return show({
+        tone: 'info',
+        text: `${done} without what you typed meanwhile. Save again to add that.`,
+      });
+    }
+    if (!isOpen.current) throw new Error('A colleague was quicker. Your text is kept in Editor.');
+
+    const merge = outcome.kind === 'changed' ? mergeWith(outcome.item, editing) : null;
+    const isSameAsOpened = merge?.theirChanges.length === 0;
+    if (!isSameAsOpened && !(await confirm(merge ? changedQuestion(merge) : DELETED_QUESTION))) return;
+    const next = merge?.editing ?? { ...startEditing(id, type), typed };
+    work.moveTo(next, typed);
+    await send(next);
+  }
 
   return {
     busy,
     failure,
-    async save(fields) {
-      const publishing = fields.status === 'published' && item?.status !== 'published';
-      if (publishing && type === 'newsletter' && !(await mayPublishIssue())) return;
-      await attempt(saveContent({ id, type, ...fields }, !item), publishing ? 'Published' : 'Saved');
-    },
+    save: () => attempt(() => send(work.editing)),
     async remove() {
       const agreed = await confirm({
         title: `Delete this ${TYPE_WORDS[type].one}?`,
@@ -66,7 +98,7 @@ export function useContentWrites(type: ContentType, item: Content | undefined): 
         confirmLabel: 'Delete',
         destructive: true,
       });
-      if (agreed) await attempt(deleteContent(id), 'Deleted');
+      if (agreed) await attempt(() => deleteContent(id).then(() => close('Deleted')));
     },
   };
 }

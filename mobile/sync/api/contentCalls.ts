@@ -1,27 +1,54 @@
 import type { ContentType } from '@driver-health/core/choices';
+import type { ContentTags } from '@driver-health/core/content/copies';
 import type { Content } from '@driver-health/core/records';
-import { contentSchema, contentWriteSchema, type ContentWrite } from '@driver-health/core/schemas/content';
+import {
+  contentSchema,
+  contentTagsSchema,
+  contentWriteSchema,
+  outlineSchema,
+  type ContentWrite,
+} from '@driver-health/core/schemas/content';
+import type { Instant } from '@driver-health/core/time/instants';
 import type { Caller } from './caller';
-import { checked } from './exchange';
+import { checked, readAnswer } from './exchange';
+import { isRefusal, needsNewerServer } from './failure';
+
+/** `updatedAt` is the version that was edited. Without it, the item is new. */
+export type ContentEdit = ContentWrite & { id: string; updatedAt?: Instant };
 
 export interface ContentCalls {
-  content(type: ContentType): Promise<Content[]>;
-  saveContent(write: ContentWrite & { id: string }, isNew: boolean): Promise<Content>;
+  contentTags(): Promise<ContentTags>;
+  /** The items of a list, or those changed after a time, each with an empty text. */
+  contentOutline(type: ContentType, since?: Instant): Promise<Content[]>;
+  /** The first few of these items, whole. It is empty only if all are gone. */
+  contentTexts(ids: readonly string[]): Promise<Content[]>;
+  /** Gives what the server holds afterwards: this edit, another version that was in its way, or nothing. */
+  saveContent(edit: ContentEdit): Promise<Content | null>;
   deleteContent(id: string): Promise<void>;
 }
 
-export function contentCalls({ call, post, put, list }: Caller): ContentCalls {
+/** Enough for the longest text on the slowest link. */
+const timeoutMs = 60_000;
+
+export function contentCalls({ call, list }: Caller): ContentCalls {
   return {
-    content: (type) => list('/content', contentSchema, { query: { type } }),
-    async saveContent(write, isNew) {
-      const body = checked(contentWriteSchema, write);
-      if (isNew) {
-        const item = await post('/content', body, contentSchema);
-        // After a lost reply the server already has the item, perhaps with an earlier text.
-        if (Object.entries(body).every(([field, value]) => item[field as keyof Content] === value))
-          return item;
+    contentTags: () =>
+      call({ method: 'GET', path: '/content/tags' }, contentTagsSchema).catch(needsNewerServer),
+    async contentOutline(type, since) {
+      const items = await list('/content/outline', outlineSchema, { query: { type, since }, timeoutMs });
+      return items.map((item) => ({ ...item, body: '' }));
+    },
+    contentTexts: (ids) => list('/content/texts', contentSchema, { query: { ids: ids.join() }, timeoutMs }),
+    async saveContent({ updatedAt, ...write }) {
+      const body = { ...checked(contentWriteSchema, write), updatedAt };
+      if (!updatedAt) return call({ method: 'POST', path: '/content', body, timeoutMs }, contentSchema);
+      try {
+        return await call({ method: 'PUT', path: `/content/${write.id}`, body, timeoutMs }, contentSchema);
+      } catch (error) {
+        if (isRefusal(error, 409)) return readAnswer(contentSchema, error.detail.conflict);
+        if (isRefusal(error, 404)) return null;
+        throw error;
       }
-      return put(`/content/${write.id}`, body, contentSchema);
     },
     deleteContent: (id) => call({ method: 'DELETE', path: `/content/${id}` }),
   };

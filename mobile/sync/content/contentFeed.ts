@@ -1,20 +1,33 @@
 import { CONTENT_TYPES, type ContentType } from '@driver-health/core/choices';
+import { contentTag, hasText, wantedTexts, type ContentTags } from '@driver-health/core/content/copies';
+import { inListOrder } from '@driver-health/core/content/lists';
 import type { Content } from '@driver-health/core/records';
-import type { ContentWrite } from '@driver-health/core/schemas/content';
-import { epochOf } from '@driver-health/core/time/instants';
+import type { ContentEdit } from '../api/contentCalls';
 import { Backoff } from '../backoff';
-import { isRefusal } from '../api/failure';
-import { SerialQueue } from '../serialQueue';
 import type { Connection } from '../connection';
 import type { LocalCopy } from '../localCopy';
 import { afterReplacing } from '../pageUpdates';
+import { sameValue } from '../sameValue';
+import { SerialQueue } from '../serialQueue';
 
 const WAITS = { firstMs: 5000, longestMs: 300_000 };
 
-/** Newsletters are newest first, so a full cache keeps the latest. Other types stay in the server's order. */
-function inOrder(type: ContentType, items: readonly Content[]): readonly Content[] {
-  const time = ({ publishedAt, updatedAt }: Content): number => epochOf(publishedAt ?? updatedAt);
-  return type === 'newsletter' ? [...items].sort((a, b) => time(b) - time(a)) : items;
+type Items = readonly Content[];
+
+/** Unless the edit was saved, someone else has changed or deleted the item since it was opened. */
+export type SaveOutcome = { kind: 'saved' | 'changed'; item: Content } | { kind: 'deleted' };
+
+/** A list after some items have arrived, perhaps as another type, and others have gone. */
+function revised(type: ContentType, items: Items, arrived: Items, gone: readonly string[] = []): Items {
+  const stale = new Set([...gone, ...arrived.map(({ id }) => id)]);
+  return inListOrder([
+    ...items.filter(({ id }) => !stale.has(id)),
+    ...arrived.filter((item) => item.type === type),
+  ]);
+}
+
+function isResultOf(edit: ContentEdit, item: Content): boolean {
+  return sameValue(item, { ...item, ...edit, updatedAt: item.updatedAt });
 }
 
 /** The company's content: cached for everyone, and written by editors straight to the server. */
@@ -22,6 +35,8 @@ export class ContentFeed {
   /** Its own queue, so that a long newsletter never holds up a diary write. */
   private readonly queue = new SerialQueue();
   private readonly backoff: Backoff;
+  /** Edits that got no answer, and so may or may not be on the server. */
+  private readonly unanswered: ContentEdit[] = [];
 
   constructor(
     private readonly copy: LocalCopy,
@@ -30,55 +45,119 @@ export class ContentFeed {
     this.backoff = new Backoff(connection, WAITS, () => void this.refresh());
   }
 
-  /** Never rejects: the cached lists stay. */
-  async refresh(types: readonly ContentType[] = CONTENT_TYPES): Promise<void> {
-    if (this.backoff.isHeld) return;
-    try {
-      await this.queue.run(async () => {
-        const lists = await this.connection.call((api) =>
-          Promise.all(types.map((type) => api.content(type))),
-        );
-        await this.copy.revisePages((pageSets) =>
-          types.flatMap((type, index) =>
-            afterReplacing(pageSets, 'content', inOrder(type, lists[index]!), type),
-          ),
-        );
-      });
-      if (types === CONTENT_TYPES) this.backoff.reset();
-    } catch (error) {
-      this.copy.dispatch({ type: 'fetchMissed', parts: types });
-      this.backoff.failed(error);
-    }
+  /** Fetches what differs from the server's tags, which it asks for unless they were announced. Never rejects. */
+  refresh(announced?: ContentTags): Promise<void> {
+    return this.queue.run(async () => {
+      if (this.backoff.isHeld) return;
+      const failures: unknown[] = [];
+      const miss = (parts: readonly ContentType[], error: unknown): void => {
+        failures.push(error);
+        this.copy.dispatch({ type: 'fetchMissed', parts });
+      };
+      try {
+        const tags = announced ?? (await this.connection.call((api) => api.contentTags()));
+        // One list at a time, so that on a slow link the tips come first and the archive last.
+        for (const type of CONTENT_TYPES)
+          await this.update(type, tags[type]).catch((error) => miss([type], error));
+      } catch (error) {
+        miss(CONTENT_TYPES, error);
+      }
+      if (failures.length > 0) this.backoff.failed(failures.at(-1));
+      else this.backoff.reset();
+    });
   }
 
-  save(write: ContentWrite & { id: string }, isNew: boolean): Promise<void> {
+  /** Resolves once the fetches that have been asked for are over. */
+  settled(): Promise<void> {
+    return this.queue.run(async () => undefined);
+  }
+
+  /** Fetches a text that the device does not keep. It stays in memory until the app is closed. */
+  fetchText(type: ContentType, id: string): Promise<void> {
     return this.queue.run(async () => {
-      const item = await this.connection.call((api) => api.saveContent(write, isNew));
-      await this.replace(item.id, item);
+      const items = await this.held(type);
+      if (items) await this.store(type, await this.withTexts(type, items, [id]));
+    });
+  }
+
+  save(edit: ContentEdit): Promise<SaveOutcome> {
+    return this.queue.run(async () => {
+      let item = await this.send(edit);
+      const met = item;
+      // The editor's own earlier try is no colleague's change to ask about.
+      if (met && !isResultOf(edit, met) && this.unanswered.some((earlier) => isResultOf(earlier, met)))
+        item = await this.send({ ...edit, updatedAt: met.updatedAt });
+      await this.replace(edit.id, item);
+      return item ? { kind: isResultOf(edit, item) ? 'saved' : 'changed', item } : { kind: 'deleted' };
     });
   }
 
   remove(id: string): Promise<void> {
     return this.queue.run(async () => {
-      await this.connection
-        .call((api) => api.deleteContent(id))
-        .catch((error: unknown) => {
-          if (!isRefusal(error, 404)) throw error;
-        });
-      await this.replace(id);
+      await this.connection.call((api) => api.deleteContent(id));
+      await this.replace(id, null);
     });
   }
 
-  private replace(id: string, item?: Content): Promise<void> {
-    return this.copy.revisePages((pageSets) =>
-      CONTENT_TYPES.flatMap((type) => {
-        const page = pageSets.content?.[type];
-        if (!page && item?.type !== type) return [];
-        const items = [...(page?.rows ?? [])];
-        const index = items.findIndex((other) => other.id === id);
-        items.splice(index < 0 ? items.length : index, 1, ...(item?.type === type ? [item] : []));
-        return afterReplacing(pageSets, 'content', inOrder(type, items), type);
-      }),
-    );
+  private async send(edit: ContentEdit): Promise<Content | null> {
+    this.unanswered.push(edit);
+    const item = await this.connection.call((api) => api.saveContent(edit));
+    this.unanswered.pop();
+    return item;
+  }
+
+  private async update(type: ContentType, tag: string | undefined): Promise<void> {
+    const held = await this.held(type);
+    let items = held ?? [];
+    if (contentTag(items) !== tag) items = await this.outline(type, items, tag);
+    for (let ids = wantedTexts(items); ids.length > 0; ids = wantedTexts(items)) {
+      items = await this.withTexts(type, items, ids);
+      await this.store(type, items);
+    }
+    if (items !== held) await this.store(type, items);
+  }
+
+  /** The server's list, with the held texts that are still current. */
+  private async outline(type: ContentType, held: Items, tag: string | undefined): Promise<Items> {
+    if (held.length > 0) {
+      const latest = held
+        .map(({ updatedAt }) => updatedAt)
+        .sort()
+        .at(-1);
+      const items = revised(
+        type,
+        held,
+        await this.connection.call((api) => api.contentOutline(type, latest)),
+      );
+      if (contentTag(items) === tag) return items;
+    }
+    // Only the whole list shows what was withdrawn, deleted, or set back by a restore.
+    const byId = new Map(held.map((item) => [item.id, item]));
+    return (await this.connection.call((api) => api.contentOutline(type))).map((item) => {
+      const known = byId.get(item.id);
+      return known?.updatedAt === item.updatedAt ? known : item;
+    });
+  }
+
+  private async withTexts(type: ContentType, items: Items, ids: readonly string[]): Promise<Items> {
+    const arrived = (await this.connection.call((api) => api.contentTexts(ids))).filter(hasText);
+    return revised(type, items, arrived, arrived.length === 0 ? ids : []);
+  }
+
+  private async replace(id: string, item: Content | null): Promise<void> {
+    for (const type of CONTENT_TYPES) {
+      const items = await this.held(type);
+      if (items || item?.type === type)
+        await this.store(type, revised(type, items ?? [], item ? [item] : [], [id]));
+    }
+  }
+
+  private async held(type: ContentType): Promise<Items | undefined> {
+    await this.copy.readRest();
+    return this.copy.state.get().pageSets.content?.[type]?.rows;
+  }
+
+  private store(type: ContentType, items: Items): Promise<void> {
+    return this.copy.revisePages((pageSets) => afterReplacing(pageSets, 'content', items, type));
   }
 }

@@ -1,12 +1,13 @@
+import type { ContentTags } from '@driver-health/core/content/copies';
 import { Backoff } from '../backoff';
 import type { ContentFeed } from './contentFeed';
 import { reachNetwork, type Connection } from '../connection';
 import { Signal } from '../observable';
-import type { Cancel, NewsletterNotice, Platform } from '../platform';
+import type { Cancel, NewsletterNotice, Platform, StreamListener } from '../platform';
 
 const WAITS = { firstMs: 2000, longestMs: 120_000 };
 
-/** Holds the event stream open, and fetches the newsletters when one is announced or may have been missed. */
+/** Holds the event stream open, which tells of the content as it opens and whenever that changes. */
 export class NewsletterStream {
   /** Fires once the issue has been fetched, so that a tap on the notice can open it. */
   readonly published = new Signal<NewsletterNotice>();
@@ -27,19 +28,18 @@ export class NewsletterStream {
     const network = await reachNetwork(this.platform).catch(() => this.backoff.failed());
     if (!network || this.connection.isClosed) return;
     this.close();
-    this.closeStream = network.openStream(this.connection.token, {
-      onOpen: () => {
-        this.backoff.reset();
-        void this.content.refresh(['newsletter']);
-      },
-      onNewsletter: (issue) =>
-        void this.content.refresh(['newsletter']).then(() => this.published.emit(issue)),
+    const listener: StreamListener & { onContent(tags: ContentTags): void } = {
+      onOpen: () => this.backoff.reset(),
+      onContent: (tags) => void this.content.refresh(tags),
+      // The tags that hold the issue come just before it.
+      onNewsletter: (issue) => void this.content.settled().then(() => this.published.emit(issue)),
       onBreak: (status) => {
         this.backoff.failed();
         // An ordinary call finds out whether that 401 was our server's, and signs out if so.
-        if (status === 401) void this.content.refresh(['newsletter']);
+        if (status === 401) void this.content.refresh();
       },
-    });
+    };
+    this.closeStream = network.openStream(this.connection.token, listener);
   }
 
   close(): void {

@@ -1,4 +1,5 @@
 import type { ContentType } from '@driver-health/core/choices';
+import { isPublished } from '@driver-health/core/content/lists';
 import type { Content, ContentMark } from '@driver-health/core/records';
 import { pageName, WHOLE } from '../../storage/pages';
 import type { LoadStatus } from './recordViews';
@@ -14,6 +15,15 @@ export function contentList({ pageSets, missed, unread }: DiaryState, type: Cont
   if (page) return { status: 'ready', items: page.rows };
   const isComing = !missed.includes(type) || unread.includes(pageName({ pageSet: 'content', part: type }));
   return { status: isComing ? 'loading' : 'absent', items: [] };
+}
+
+/** Only the latest issue counts, or a new driver would have to open the whole archive to clear the dot. */
+export function hasUnreadIssue(state: DiaryState): boolean {
+  const latest = contentList(state, 'newsletter').items.find(isPublished);
+  return (
+    latest !== undefined &&
+    !contentMarks(state).some(({ contentId, readAt }) => contentId === latest.id && readAt)
+  );
 }
 
 export function withMark(marks: readonly ContentMark[], mark: ContentMark): ContentMark[] {

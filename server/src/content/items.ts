@@ -1,24 +1,9 @@
-import type { ContentType, Role } from '@driver-health/core/choices';
 import type { Content } from '@driver-health/core/records';
 import type { ContentWrite } from '@driver-health/core/schemas/content';
+import { epochOf, type Instant } from '@driver-health/core/time/instants';
 import { sql } from 'kysely';
 import type { ContentRow, Db } from '../db/tables';
-
-function contentOf(row: ContentRow): Content {
-  const { id, type, title, body, category, status } = row;
-  return {
-    id,
-    type,
-    title,
-    body,
-    category,
-    imageUrl: row.image_url,
-    durationSec: row.duration_sec,
-    status,
-    publishedAt: row.published_at === null ? null : new Date(row.published_at).toISOString(),
-    updatedAt: new Date(row.updated_at).toISOString(),
-  };
-}
+import { contentOf } from './rows';
 
 function columnsOf(write: ContentWrite, now: number): Omit<ContentRow, 'id' | 'announced'> {
   const { type, title, body, category, status } = write;
@@ -33,19 +18,6 @@ function columnsOf(write: ContentWrite, now: number): Omit<ContentRow, 'id' | 'a
     published_at: status === 'published' ? now : null,
     updated_at: now,
   };
-}
-
-/** In the order of publication, except that newsletters come newest first. */
-export async function listContent(db: Db, role: Role, type?: ContentType): Promise<Content[]> {
-  let query = db.selectFrom('content').selectAll();
-  if (type) query = query.where('type', '=', type);
-  if (role !== 'editor') query = query.where('status', '=', 'published');
-  const rows = await query
-    .orderBy('type')
-    .orderBy(sql`coalesce(published_at, updated_at) * case type when 'newsletter' then -1 else 1 end`)
-    .orderBy('id')
-    .execute();
-  return rows.map(contentOf);
 }
 
 export async function findContent(db: Db, id: string): Promise<Content | undefined> {
@@ -69,13 +41,24 @@ export async function insertContent(
   return row && contentOf(row);
 }
 
-/** Gives nothing if the item is gone. An item keeps the time of its first publication. */
-export async function updateContent(db: Db, id: string, write: ContentWrite): Promise<Content | undefined> {
-  const columns = columnsOf(write, Date.now());
+/** Gives nothing if the item is gone, or is not in the version edited. It keeps the time of its first publication. */
+export async function updateContent(
+  db: Db,
+  id: string,
+  write: ContentWrite,
+  edited?: Instant,
+): Promise<Content | undefined> {
+  const now = Date.now();
+  const columns = columnsOf(write, now);
   const row = await db
     .updateTable('content')
-    .set({ ...columns, published_at: sql`coalesce(published_at, ${columns.published_at})` })
-    .where('id', '=', id)
+    .set({
+      ...columns,
+      published_at: sql`coalesce(published_at, ${columns.published_at})`,
+      // Each version has its own time, even within one millisecond or after the clock was set back.
+      updated_at: sql`case when updated_at < ${now} then ${now} else updated_at + 1 end`,
+    })
+    .where((where) => where.and({ id, updated_at: edited ? epochOf(edited) : undefined }))
     .returningAll()
     .executeTakeFirst();
   return row && contentOf(row);

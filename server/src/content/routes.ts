@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Content } from '@driver-health/core/records';
 import {
+  contentEditSchema,
   contentSchema,
-  contentType,
   contentWriteSchema,
   markChangeSchema,
   markSchema,
@@ -11,43 +11,34 @@ import { z } from 'zod';
 import { isMissingParent } from '../db/errors';
 import { announce } from '../events/announcements';
 import { idParams, noContent, type Api } from '../http/api';
-import { notFound } from '../http/apiError';
-import {
-  claimAnnouncement,
-  deleteContent,
-  findContent,
-  GONE,
-  insertContent,
-  listContent,
-  updateContent,
-} from './items';
+import { ApiError, notFound } from '../http/apiError';
+import { claimAnnouncement, deleteContent, findContent, GONE, insertContent, updateContent } from './items';
+import { addListRoutes } from './listRoutes';
+import { readTags } from './lists';
 import { listMarks, markItem } from './marks';
 
 /** The longest body still fits when every character is escaped. */
 const CONTENT_LIMIT_BYTES = 512 * 1024;
+const CHANGED = 'This item was changed after you opened it.';
 
 export function addContentRoutes(app: Api): void {
   const { db, broadcast } = app.database;
   const forEditors = { config: { access: 'editor' }, bodyLimit: CONTENT_LIMIT_BYTES } as const;
 
+  async function announceTags(): Promise<void> {
+    const tags = { driver: await readTags(db, 'driver'), editor: await readTags(db, 'editor') };
+    await announce(broadcast, { kind: 'content', tags });
+  }
+
   async function afterSaving(item: Content | undefined): Promise<Content> {
     if (!item) throw notFound(GONE);
     const { id, title } = item;
+    await announceTags();
     if (await claimAnnouncement(db, id)) await announce(broadcast, { kind: 'newsletter', id, title });
     return item;
   }
 
-  app.get(
-    '/content',
-    {
-      schema: {
-        summary: 'List published items; editors also get drafts',
-        querystring: z.object({ type: contentType.optional() }),
-        response: { 200: z.array(contentSchema) },
-      },
-    },
-    ({ session, query }) => listContent(db, session.role, query.type),
-  );
+  addListRoutes(app);
 
   app.post(
     '/content',
@@ -72,13 +63,18 @@ export function addContentRoutes(app: Api): void {
     {
       ...forEditors,
       schema: {
-        summary: 'Edit an item',
+        summary: 'Edit an item; with `updatedAt`, only if that is still its version',
         params: idParams,
-        body: contentWriteSchema,
+        body: contentEditSchema,
         response: { 200: contentSchema },
       },
     },
-    async ({ params, body }) => afterSaving(await updateContent(db, params.id, body)),
+    async ({ params, body }) => {
+      const saved = await updateContent(db, params.id, body, body.updatedAt);
+      const conflict = saved ? undefined : await findContent(db, params.id);
+      if (conflict) throw new ApiError(409, { code: 'changed_meanwhile', message: CHANGED, conflict });
+      return afterSaving(saved);
+    },
   );
 
   app.delete(
@@ -86,6 +82,7 @@ export function addContentRoutes(app: Api): void {
     { ...forEditors, schema: { summary: 'Delete an item', params: idParams, response: { 204: noContent } } },
     async ({ params }, reply) => {
       await deleteContent(db, params.id);
+      await announceTags();
       return reply.code(204).send(undefined);
     },
   );

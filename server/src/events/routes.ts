@@ -1,10 +1,12 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import { z } from 'zod';
+import { readTags } from '../content/lists';
 import type { Api } from '../http/api';
 import { createStreams } from './streams';
 
 const eventStream = {
-  description: '`newsletter` events, each with `{id, title}` as its data.',
+  description:
+    '`newsletter` events with `{id, title}` as their data, and `content` events with the tags of the lists.',
   content: { 'text/event-stream': { schema: z.string() } },
 };
 
@@ -27,6 +29,11 @@ export async function addEventRoutes(app: Api): Promise<void> {
         .hijack();
       reply.raw.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
       streams.add(reply.raw, request.session);
+      // Read once the stream is listening, so that no change falls between the two.
+      readTags(app.database.db, request.session.role).then(
+        (tags) => streams.tell(reply.raw, tags),
+        () => reply.raw.destroy(),
+      );
     },
   );
 }

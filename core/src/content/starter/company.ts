@@ -1,8 +1,8 @@
-import { CONTACT_SECTION } from '../categories';
+import { CONTACT_SECTION, TO_REPLACE } from '../categories';
 import type { StarterText } from './text';
 
 function welfareDraft(category: string, title: string, prompt: string): StarterText {
-  return { category, title, body: `*Before publishing, replace this line: ${prompt}*\n\n${CONTACT_SECTION}` };
+  return { category, title, body: `*${TO_REPLACE}: ${prompt}*\n\n${CONTACT_SECTION}` };
 }
 
 export const STARTER_WELFARE: readonly StarterText[] = [
@@ -51,6 +51,6 @@ The health team writes the tips and news that you read here. It cannot open your
 
 ## From the health team
 
-*Before publishing, replace this line with your own news and a way to reach you.*`,
+*${TO_REPLACE} with your own news and a way to reach you.*`,
   },
 ];
