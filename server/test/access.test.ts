@@ -26,11 +26,16 @@ const EXPECTED: Record<string, number[]> = {
   'GET /profile': [401, 200, 200, 200],
   'PUT /profile': [401, 200, 200, 200],
   'GET /content': [401, 200, 200, 200],
+  'GET /content/tags': [401, 200, 200, 200],
+  'GET /content/outline': [401, 200, 200, 200],
+  'GET /content/texts': [401, 200, 200, 200],
   'POST /content': [401, 403, 201, 403],
   'PUT /content/{id}': [401, 403, 200, 403],
   'DELETE /content/{id}': [401, 403, 204, 403],
   'GET /content-progress': [401, 200, 200, 200],
   'PUT /content-progress': [401, 200, 200, 200],
+  'POST /sync/writes': [401, 200, 200, 200],
+  'POST /sync/check': [401, 200, 200, 200],
   'GET /events': [401, 200, 200, 200],
   ...Object.fromEntries(
     COLLECTIONS.flatMap((collection) => [

@@ -24,11 +24,15 @@ function closeAccount(db: Db, uid: string): Promise<void> {
   });
 }
 
-/** In small steps, as one statement for years of diary would hold up every other driver. */
-async function eraseAccount({ db, scrub }: Engine, uid: string): Promise<void> {
+/** One statement for years of diary would hold up every other driver. */
+async function eraseDiaryInSteps(db: Db, uid: string): Promise<void> {
   const someIds = db.selectFrom('diary').select('id').where('uid', '=', uid).limit(ROWS_AT_A_TIME);
   const step = db.deleteFrom('diary').where('uid', '=', uid).where('id', 'in', someIds);
   while ((await step.executeTakeFirstOrThrow()).numDeletedRows >= ROWS_AT_A_TIME) await pause(PAUSE_MS);
+}
+
+async function eraseAccount({ db, hasOneWriter, scrub }: Engine, uid: string): Promise<void> {
+  if (hasOneWriter) await eraseDiaryInSteps(db, uid);
   // Every table with a `uid` follows by its foreign key.
   await db.deleteFrom('users').where('uid', '=', uid).execute();
   await scrub();

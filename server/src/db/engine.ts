@@ -11,6 +11,8 @@ export interface Broadcast {
 export interface Engine {
   db: Db;
   broadcast: Broadcast;
+  /** While one write is under way, all others wait. */
+  hasOneWriter: boolean;
   /** Keeps other processes from migrating until the transaction ends. */
   lockSchema(transaction: Db): Promise<void>;
   /** Runs once the schema is known to be ours. Until then, nothing may be written. */

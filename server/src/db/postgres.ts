@@ -57,6 +57,7 @@ export function openPostgres(connectionString: string): Engine {
   return {
     db,
     broadcast,
+    hasOneWriter: false,
     lockSchema: async (transaction) =>
       void (await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(transaction)),
     adopt: async () => {},

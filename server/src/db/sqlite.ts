@@ -29,6 +29,7 @@ export async function openSqlite(path: string): Promise<Engine> {
   return {
     db,
     broadcast: inProcessBroadcast(),
+    hasOneWriter: true,
     // BEGIN IMMEDIATE has locked the whole file already.
     lockSchema: async () => {},
     adopt: () => set('journal_mode = WAL'),

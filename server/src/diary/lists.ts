@@ -1,5 +1,5 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
-import { listSum, listTag, tagOfSum } from '@driver-health/core/listTag';
+import { listSum, tagOfSum } from '@driver-health/core/listTag';
 import { plusDays, type DateRange } from '@driver-health/core/time/dates';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
@@ -49,6 +49,15 @@ function readPage(
     .execute();
 }
 
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Long lists take turns, so that between two short requests comes one page, however many lists there are. */
+function inTurn<T>(read: () => Promise<T>): Promise<T> {
+  const turn = lastTurn.then(() => letOthersIn()).then(read);
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
 /** The index goes by local date, which across zones is not quite the order in time. */
 function oldestFirst(rows: readonly ListedRow[]): string[] {
   return [...rows].sort((a, b) => a.sort_at - b.sort_at).map(({ record }) => record);
@@ -64,8 +73,7 @@ export async function* recordPages(
   let rows = firstPage ?? (await readPage(db, scope, range));
   yield oldestFirst(rows);
   while (rows.length === PAGE_ROWS) {
-    await letOthersIn();
-    rows = await readPage(db, scope, range, rows.at(-1));
+    rows = await inTurn(() => readPage(db, scope, range, rows.at(-1)));
     yield oldestFirst(rows);
   }
 }
@@ -91,12 +99,4 @@ export async function sendRecords(
   return firstPage.length < PAGE_ROWS
     ? sendJson(reply, jsonArray(oldestFirst(firstPage)))
     : sendJsonChunks(reply, jsonArrayChunks(recordPages(db, scope, range, firstPage)));
-}
-
-/** Sends records that are JSON already, or 304 to a client that holds them all. */
-export function sendList(reply: FastifyReply, records: readonly string[]): FastifyReply {
-  const json = jsonArray(records);
-  const held = reply.request.headers['if-none-match'];
-  if (held && held === listTag(JSON.parse(json))) return reply.code(304).header('etag', held).send();
-  return sendJson(reply, json);
 }
