@@ -1,12 +1,33 @@
 import { describe, expect, test } from 'vitest';
 import { readClock } from '../src/input/clock';
 import { readDate } from '../src/input/date';
-import { readDecimal, readWhole } from '../src/input/numbers';
-import { readOwnFood } from '../src/input/ownFood';
+import { readCount, readDecimal, readGrams, readWhole } from '../src/input/numbers';
+import { ownFoodText, readOwnFood, withBasis } from '../src/input/ownFood';
 import { readName } from '../src/input/text';
 import { LIMITS } from '../src/limits';
 
 describe('numbers', () => {
+  test.each([
+    ['1/3', 1 / 3],
+    ['1 1/2', 1.5],
+    ['½', 0.5],
+    ['1½', 1.5],
+    [' 2 ¼ ', 2.25],
+    ['1,5', 1.5],
+  ])('%j portions are %d', (text, value) => {
+    expect(readCount(text, LIMITS.portions)).toEqual({ value });
+  });
+
+  test.each(['1/0', '0/0', '1/2/3', '/2'])('%j portions are refused', (text) => {
+    expect(readCount(text, LIMITS.portions).error).toBeDefined();
+  });
+
+  test('grams keep their tenths, and may be typed as millilitres', () => {
+    expect(['2,5', '2.5 g', '330ml', '1.200'].map((text) => readGrams(text).value)).toEqual([
+      2.5, 2.5, 330, 1200,
+    ]);
+  });
+
   test.each(['80,5', '80.5', ' 80.5 ', '80,50', '80.5kg', '80,5 KG', '８０.５', '\u00a080,5'])(
     '%j is 80.5 kg',
     (text) => {
@@ -131,6 +152,45 @@ describe('a custom food', () => {
       { value: 7 },
       { value: null },
     ]);
+  });
+
+  const meal = {
+    name: 'Lasagne',
+    kcalPer100g: 140,
+    proteinG: 8,
+    fatG: 6,
+    carbsG: 13,
+    portions: [{ name: 'tray', grams: 400 }],
+  };
+
+  test('a food reopens as it was typed', () => {
+    expect(ownFoodText({ ...meal, typedPerPortion: true })).toMatchObject({
+      basis: 'portion',
+      kcal: '560',
+      proteinG: '32',
+      fatG: '24',
+      carbsG: '52',
+    });
+    expect(ownFoodText(meal)).toMatchObject({ basis: '100g', kcal: '140', proteinG: '8' });
+  });
+
+  test("correcting a bar's weight keeps its kcal", () => {
+    const typed = ownFoodText({ name: 'Bar', kcalPer100g: 452.38, portions: [{ name: 'bar', grams: 42 }] });
+    expect(typed.kcal).toBe('190');
+    expect(readOwnFood({ ...typed, portionGrams: '45' }).kcalPer100g).toEqual({ value: 422.22 });
+  });
+
+  test('another basis converts the saved figures, and leaves one that was just typed', () => {
+    const typed = withBasis({ ...ownFoodText(meal), kcal: '580' }, 'portion', meal);
+    expect(typed).toMatchObject({ kcal: '580', proteinG: '32', fatG: '24', carbsG: '52' });
+  });
+
+  test('the nutrients cannot weigh more than the food', () => {
+    const typed = { ...blank, basis: '100g', kcal: '500', proteinG: '90', fatG: '90', carbsG: '90' };
+    expect(readOwnFood(typed).nutrientTotal.error).toMatch(/more than 100 g/);
+    expect(readOwnFood({ ...typed, basis: 'portion', portionGrams: '400' }).nutrientTotal).toEqual({
+      value: 67.5,
+    });
   });
 
   test('a portion needs a weight that makes sense', () => {

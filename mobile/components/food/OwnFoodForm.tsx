@@ -1,9 +1,10 @@
-import { readOwnFood, type OwnFoodText } from '@driver-health/core/input/ownFood';
+import { ownFoodText, readOwnFood, withBasis } from '@driver-health/core/input/ownFood';
 import type { OwnFood } from '@driver-health/core/records';
 import { useState, type ReactNode } from 'react';
 import { SaveRow } from '@/components/entries/SaveRow';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Field } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Labelled';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Segmented } from '@/components/ui/Segmented';
 import { Txt } from '@/components/ui/Txt';
@@ -25,24 +26,11 @@ const BASES = [
   { value: 'portion', label: 'Per portion' },
 ] as const;
 
-function textOf(food: Partial<OwnFood>): OwnFoodText {
-  const [portion] = food.portions ?? [];
-  return {
-    name: food.name ?? '',
-    basis: '100g',
-    kcal: String(food.kcalPer100g ?? ''),
-    portionName: portion?.name ?? '',
-    portionGrams: String(portion?.grams ?? ''),
-    proteinG: String(food.proteinG ?? ''),
-    fatG: String(food.fatG ?? ''),
-    carbsG: String(food.carbsG ?? ''),
-  };
-}
-
 export function OwnFoodForm({ subject, onSave, onDelete, onBack }: OwnFoodFormProps): ReactNode {
   const isNew = typeof subject === 'string';
   const [id] = useState(isNew ? newId : subject.id);
-  const form = useForm(() => textOf(isNew ? { name: subject } : subject));
+  const saved = isNew ? { name: subject } : subject;
+  const form = useForm(() => ownFoodText(saved));
   const readings = readOwnFood(form.draft);
   const perPortion = form.draft.basis === 'portion';
   const basis = perPortion ? 'per portion' : 'per 100 g';
@@ -50,12 +38,19 @@ export function OwnFoodForm({ subject, onSave, onDelete, onBack }: OwnFoodFormPr
   function save(): Promise<unknown> | null {
     const values = form.submit(readings);
     if (!values) return null;
-    const { portionName, portionGrams, ...figures } = values;
+    const { portionName, portionGrams, nutrientTotal, ...figures } = values;
     const portions = [
       ...(portionGrams === null ? [] : [{ name: portionName ?? 'portion', grams: portionGrams }]),
       ...(isNew ? [] : subject.portions.slice(1)),
     ];
-    return onSave({ id, source: 'custom', providerId: null, ...figures, portions });
+    return onSave({
+      id,
+      source: 'custom',
+      providerId: null,
+      ...figures,
+      portions,
+      typedPerPortion: perPortion,
+    });
   }
 
   const footer = <SaveRow label={isNew ? 'Save food' : 'Save'} onSave={save} onDelete={onDelete} />;
@@ -71,7 +66,7 @@ export function OwnFoodForm({ subject, onSave, onDelete, onBack }: OwnFoodFormPr
         label="Figures are"
         options={BASES}
         value={form.draft.basis}
-        onChange={(value) => form.set({ basis: value })}
+        onChange={(value) => form.set(withBasis(form.draft, value, saved))}
       />
       <Field
         numeric
@@ -101,11 +96,13 @@ export function OwnFoodForm({ subject, onSave, onDelete, onBack }: OwnFoodFormPr
       </Column>
       <Column>
         <Txt variant="eyebrow">{`Nutrients ${basis} (optional)`}</Txt>
-        <Inline align="flex-start">
-          {NUTRIENTS.map(({ key, label }) => (
-            <Field key={key} numeric flex={1} label={label} unit="g" {...form.field(key, readings[key])} />
-          ))}
-        </Inline>
+        <Labelled error={readings.nutrientTotal.error}>
+          <Inline align="flex-start">
+            {NUTRIENTS.map(({ key, label }) => (
+              <Field key={key} numeric flex={1} label={label} unit="g" {...form.field(key, readings[key])} />
+            ))}
+          </Inline>
+        </Labelled>
       </Column>
       {!isNew && <Txt variant="caption">Meals that you have already logged keep their figures.</Txt>}
     </Sheet>
