@@ -14,17 +14,27 @@ import { createFoodSearch } from './search';
 
 export type { FoodChoice, LineRow, Pantry };
 
+const FOODS_PER_STEP = 100;
 const NO_PANTRY: Pantry = { own: [], recent: [] };
 const search = createFoodSearch(EVERYDAY_FOODS);
 
-/** Builds the search's index now, so that the first keystroke need not. Reading a line needs none. */
+/** Builds the search's index ahead of the first keystroke, in steps too short to hold up a tap. */
 export function warmFoods(): void {
-  search.warm();
+  if (search.warm(FOODS_PER_STEP)) setTimeout(warmFoods);
 }
 
 /** Reads a typed or dictated meal, a row for each food. */
 export function readLine(line: string, pantry: Pantry): LineRow[] {
   return rowsOf(readItems(line, pantry), line, pantry);
+}
+
+function asGuess(choice: FoodChoice): FoodChoice {
+  return { ...choice, isGuess: true };
+}
+
+function distinct(choices: readonly FoodChoice[]): FoodChoice[] {
+  const ids = choices.map(({ food }) => food?.id);
+  return choices.filter((_, i) => ids.indexOf(ids[i]) === i);
 }
 
 /** The foods that some words may mean, best first, each at the amount that the words name. */
@@ -40,11 +50,11 @@ export function findChoices(text: string, pantry: Pantry): FoodChoice[] {
     return foodChoice(food, amount, isGuess || !accountsFor(food, changers));
   });
 
-  const read = items.length === 1 && choiceOf(first, text, pantry);
-  if (!read) return found;
-  const others = found.filter(({ food }) => food?.id !== read.food?.id);
-  if (!read.isGuess) return [read, ...others];
-  return others.length < found.length ? found : [...found, read];
+  const read = items.flatMap((item) => choiceOf(item, text, pantry) ?? []);
+  const isUnderstood = read.length === items.length && !read.some(({ isGuess }) => isGuess);
+  const choices = distinct(isUnderstood ? [...read, ...found] : [...found, ...read.map(asGuess)]);
+  // No one food is all that a list says.
+  return isUnderstood && items.length > 1 ? choices.map(asGuess) : choices;
 }
 
 /** A food that was found elsewhere, at the amount that the words name. */

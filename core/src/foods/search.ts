@@ -16,8 +16,8 @@ export interface FoodSearch {
   (query: string, mine?: MyFoods): Food[];
   /** The same foods, each marked if it fits the query badly. */
   matches(query: string, mine?: MyFoods): Found<Food>[];
-  /** Builds the index now, so that the first search need not. */
-  warm(): void;
+  /** Indexes all foods, or so many more, so that the first search need not. False once all are done. */
+  warm(count?: number): boolean;
 }
 
 /** Keeps what the table has for a query, which is the same for every driver. */
@@ -26,14 +26,12 @@ export interface TableCache {
   set(query: string, found: readonly Found<Food>[]): void;
 }
 
-function lazyIndex(foods: readonly SearchableFood[]): () => NameIndex<SearchableFood> {
-  let index: NameIndex<SearchableFood> | undefined;
-  return () =>
-    (index ??= new NameIndex(foods, ({ name, synonyms, standing }) => ({
-      name,
-      synonyms,
-      isCommon: standing === 'common',
-    })));
+function indexOf(foods: readonly SearchableFood[]): NameIndex<SearchableFood> {
+  return new NameIndex(foods, ({ name, synonyms, standing }) => ({
+    name,
+    synonyms,
+    isCommon: standing === 'common',
+  }));
 }
 
 function isSameList(a: readonly Food[], b: readonly Food[]): boolean {
@@ -47,8 +45,8 @@ function isSameList(a: readonly Food[], b: readonly Food[]): boolean {
 export function createFoodSearch(table: readonly SearchableFood[], cache?: TableCache): FoodSearch {
   const everydayFoods = table.filter(({ standing }) => standing !== 'reference');
   const synonymsById = new Map(everydayFoods.map(({ id, synonyms }) => [id, synonyms]));
-  const everyday = lazyIndex(everydayFoods);
-  const reference = lazyIndex(table.filter(({ standing }) => standing === 'reference'));
+  const everyday = indexOf(everydayFoods);
+  const reference = indexOf(table.filter(({ standing }) => standing === 'reference'));
   let last: { foods: Food[]; index: NameIndex<Food> } | undefined;
 
   function indexOfMine({ own, recent }: MyFoods): NameIndex<Food> {
@@ -63,17 +61,17 @@ export function createFoodSearch(table: readonly SearchableFood[], cache?: Table
   // A word that the table knows is no typo: "beer" must not find the driver's beef stew.
   function fullMatches<T>(index: NameIndex<T>, query: string): Found<T>[] {
     return index
-      .findFull(readQuery(query), (term) => everyday().vocabulary.has(term))
+      .findFull(readQuery(query), (term) => everyday.vocabulary.has(term))
       .filter(({ foundBy }) => foundBy !== 'incidental');
   }
 
   function tableMatches(query: string): readonly Found<Food>[] {
     const known = cache?.get(query);
     if (known) return known;
-    const first = bestMatches(everyday(), query);
+    const first = bestMatches(everyday, query);
     const hasRoom = first.length < MAX_FOOD_RESULTS && everydayFoods.length < table.length;
     const found = first
-      .concat(hasRoom ? fullMatches(reference(), query) : [])
+      .concat(hasRoom ? fullMatches(reference, query) : [])
       .slice(0, MAX_FOOD_RESULTS)
       .map(({ item, isGuess }) => ({ item: plainFood(item), isGuess }));
     cache?.set(query, found);
@@ -90,9 +88,8 @@ export function createFoodSearch(table: readonly SearchableFood[], cache?: Table
 
   const search = (query: string, mine?: MyFoods): Food[] => matches(query, mine).map(({ item }) => item);
 
-  function warm(): void {
-    everyday();
-    reference();
+  function warm(count = Infinity): boolean {
+    return everyday.indexMore(count) || reference.indexMore(count);
   }
 
   return Object.assign(search, { matches, warm });

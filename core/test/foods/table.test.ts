@@ -54,6 +54,14 @@ describe('everyday foods', () => {
     expect(everydayFood('f_quark')).toMatchObject({ estimate: true, providerId: '01014' });
   });
 
+  test.each([
+    ['chicken-korma', 127],
+    ['yorkshire', 200],
+    ['latte', 27],
+  ])('the recipe for %s is near the British reference figure', (key, kcal) => {
+    expect(Math.abs(everydayFood(`f_${key}`).kcalPer100g / kcal - 1)).toBeLessThan(0.15);
+  });
+
   test('no usual portion is more than a large meal', () => {
     const huge = EVERYDAY_FOODS.filter(
       ({ kcalPer100g, portions }) => kcalPer100g * portions[0].grams > 110_000,

@@ -85,6 +85,7 @@ function hasAmountOfItsOwn({ from, meaning }: Name, tokens: readonly Token[]): b
 /** "A pint" and "a McDonald's" name a food only where no other word does. */
 function standsAlone({ from, to }: Name, tokens: readonly Token[]): boolean {
   const next = tokens[to];
+  if (next?.kind === 'number' && tokens[to + 1]?.term === 'of') return false;
   if (!isSeparator(next) && !['aside', 'article', 'number'].includes(next!.kind)) return false;
   let at = from - 1;
   while (tokens[at] && isAmount(tokens[at]!)) at--;

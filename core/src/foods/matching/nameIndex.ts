@@ -42,16 +42,29 @@ function joined<T>(lists: readonly T[][]): T[] {
 /** Finds items by their names and synonyms, best first. Equal scores keep the order of the list. */
 export class NameIndex<T> {
   private readonly entriesByTerm = new Map<string, Entry<T>[]>();
-  readonly vocabulary: Vocabulary;
+  private readonly termBySpelling = new Map<string, string>();
+  private indexed = 0;
+  private words: Vocabulary | undefined;
 
-  constructor(items: readonly T[], namingOf: (item: T) => Naming) {
-    const termBySpelling = new Map<string, string>();
-    items.forEach((item, position) => {
-      const { name, synonyms, isCommon } = namingOf(item);
-      const labels = [name, ...synonyms].map((text) => labelOf(text, termBySpelling));
-      this.add({ item, position, labels, boost: isCommon ? COMMON_BOOST : 1 });
-    });
-    this.vocabulary = new Vocabulary(termBySpelling);
+  constructor(
+    private readonly items: readonly T[],
+    private readonly namingOf: (item: T) => Naming,
+  ) {}
+
+  /** Indexes so many more items ahead of the first search, which does the rest. False once all are done. */
+  indexMore(count: number): boolean {
+    for (const item of this.items.slice(this.indexed, this.indexed + count)) {
+      const { name, synonyms, isCommon } = this.namingOf(item);
+      const labels = [name, ...synonyms].map((text) => labelOf(text, this.termBySpelling));
+      this.add({ item, position: this.indexed++, labels, boost: isCommon ? COMMON_BOOST : 1 });
+    }
+    if (this.indexed === this.items.length) this.words ??= new Vocabulary(this.termBySpelling);
+    return !this.words;
+  }
+
+  get vocabulary(): Vocabulary {
+    if (!this.words) this.indexMore(Infinity);
+    return this.words!;
   }
 
   /** Items that hold any essential word of the phrase. */
