@@ -74,3 +74,20 @@ test.each([
   await letTimePass();
   expect(sharedFile().exists).toBe(false);
 });
+
+test('a server error is given as the reason for a partial export', async () => {
+  await openSettings();
+  api.refuse('GET /activities', { status: 500, message: 'The server had a problem.' });
+  await tap(/^Export my data/);
+  expect(screen.getByText(/^The server had a problem\. The file would hold/)).toBeOnTheScreen();
+});
+
+test('an export on a slow link can be cancelled', async () => {
+  await openSettings();
+  api.delay(30_000, 'GET');
+  await tap(/^Export my data/);
+  await tap('Cancel the export');
+  expect(screen.queryByText('Collecting your diary…')).toBeNull();
+  await letTimePass(30_000);
+  expect(shareAsync).not.toHaveBeenCalled();
+});

@@ -1,10 +1,11 @@
 import type { Collection } from '@driver-health/core/collections';
+import { keptContent } from '@driver-health/core/content/copies';
+import type { Content } from '@driver-health/core/records';
 import { daysFromTo, plusMonths, type Month } from '@driver-health/core/time/dates';
 import { isCollection, isMonthly, PAGING, type Page, type PageAddress, type PageSetName } from './pages';
 
 const MONTHS_KEPT = 13;
 const DELETION_MONTHS_KEPT = 4;
-const CONTENT_CHARS_KEPT = 250_000;
 
 /** The months that stay on the device, newest first. Later ones, which hold rosters, stay too. */
 export function keptMonths(thisMonth: Month): Month[] {
@@ -37,12 +38,7 @@ export function worthOf({ pageSet, part }: PageAddress, thisMonth: Month): numbe
   }
 }
 
-/** Content has no upper bound, so only the first items of a long list are kept for reading offline. */
+/** Content has no upper bound, so only the first texts of a long list are kept for reading offline. */
 export function keptPart({ pageSet }: PageAddress, page: Page): Page {
-  if (pageSet !== 'content') return page;
-  let chars = 0;
-  return {
-    ...page,
-    rows: page.rows.filter((row) => (chars += JSON.stringify(row).length) <= CONTENT_CHARS_KEPT),
-  };
+  return pageSet === 'content' ? { ...page, rows: keptContent(page.rows as Content[]) } : page;
 }

@@ -4,6 +4,7 @@ import { DELETED_ELSEWHERE } from '@driver-health/core/sync/refusals';
 import { pickFields } from '@driver-health/core/values';
 import { isAboutRecord, subjectOf, type RecordWrite, type Removal } from '../storage/writes';
 import { editedRecord, newRecord } from './newWrites';
+import { deletionsOf } from './pageUpdates';
 import type { Platform } from './platform';
 import type { DiaryState } from './state';
 import type { RemoveStep, SaveStep, Step } from './steps';
@@ -64,13 +65,19 @@ export class ChangePlan {
     return opened ?? this.viewOf(collection).get(id) ?? this.refused.get(id)?.record;
   }
 
+  private isRefusedAndDeleted(id: string): boolean {
+    const code = this.refused.get(id)?.code;
+    return (
+      code === DELETED_ELSEWHERE.code || (code !== undefined && deletionsOf(this.state.pageSets).has(id))
+    );
+  }
+
   private save(step: SaveStep): RecordWrite {
     const { collection } = step;
     const { replace, confirmOverlap, ...typed } = step.save;
     const fields = typed as AnyRecord;
     const view = this.viewOf(collection);
-    const wasDeleted =
-      view.isRemoved(fields.id) || this.refused.get(fields.id)?.code === DELETED_ELSEWHERE.code;
+    const wasDeleted = view.isRemoved(fields.id) || this.isRefusedAndDeleted(fields.id);
     const base = wasDeleted ? undefined : this.seenVersion(step, fields.id);
     const record = base
       ? editedRecord(base, fields, this.platform)

@@ -54,7 +54,7 @@ export class Connection {
     request: (api: Api, sentAt: Instant) => Promise<T>,
   ): Promise<T> {
     const answer = await this.call((api) => request(api, localInstant(this.platform.now())));
-    this.copy.dispatch({ type: 'noted', facts: { clockAheadMs: answer.clockAheadMs } });
+    this.copy.dispatch({ type: 'noted', facts: { clockAheadMs: answer.clockAheadMs, mismatch: null } });
     return answer;
   }
 

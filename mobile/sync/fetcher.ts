@@ -57,7 +57,6 @@ export class Fetcher {
         this.queued = null;
         await this.fetchAll();
         this.backoff.reset();
-        this.copy.dispatch({ type: 'noted', facts: { mismatch: null } });
       })
       .then(() => void this.fetchInTurns(this.dueMonths()))
       .catch((error: unknown) => this.noteFailure(error));

@@ -1,3 +1,4 @@
+import type { ContentTags } from '@driver-health/core/content/copies';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { dateOf, localInstant } from '@driver-health/core/time/instants';
 import type { TokenStore } from '../storage/tokens';
@@ -11,6 +12,7 @@ export interface NewsletterNotice {
 
 export interface StreamListener {
   onOpen(): void;
+  onContent(tags: ContentTags): void;
   onNewsletter(issue: NewsletterNotice): void;
   /** The stream is closed, and does not reconnect by itself. The status is 0 without an answer. */
   onBreak(status: number): void;

@@ -117,7 +117,9 @@ export class FakeApi extends FakeServer {
   readonly openStream: Network['openStream'] = (token, listener) => {
     const status = this.faultFor('GET /events') ? 0 : this.tokens.has(token) ? 200 : 401;
     if (status === 200) this.streams.add(listener);
-    void Promise.resolve().then(() => (status === 200 ? listener.onOpen() : listener.onBreak(status)));
+    void Promise.resolve().then(() =>
+      status === 200 ? this.greet(listener, this.tokens.get(token)) : listener.onBreak(status),
+    );
     return () => void this.streams.delete(listener);
   };
 

@@ -230,14 +230,20 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
     await backend.addEditor(email);
     const [{ api: editor }, { api: driver }] = [await enter('signIn', email), await enter()];
     const draft = { id: randomUUID(), type: 'newsletter', title: 'March', body: 'News.', status: 'draft' };
-    const seenBy = async (api) => (await api.content('newsletter')).filter(({ id }) => id === draft.id);
+    const seenBy = async (api) =>
+      (await api.contentOutline('newsletter')).filter(({ id }) => id === draft.id);
     await refusedWith(editor.list('weights'), 403, 'forbidden');
-    await refusedWith(driver.saveContent(draft, true), 403, 'forbidden');
+    await refusedWith(driver.saveContent(draft), 403, 'forbidden');
 
-    await editor.saveContent(draft, true);
-    await editor.saveContent(draft, true);
+    await editor.saveContent(draft);
+    const first = await editor.saveContent(draft);
+    const tags = await driver.contentTags();
     expect([await seenBy(editor), await seenBy(driver)]).toMatchObject([[{ publishedAt: null }], []]);
-    await editor.saveContent({ ...draft, status: 'published' }, false);
+    const second = await editor.saveContent({ ...first, status: 'published' });
+    expect(await editor.saveContent({ ...first, title: 'Stale' })).toEqual(second);
+    expect(await driver.contentTags()).not.toEqual(tags);
+    expect(await driver.contentOutline('newsletter', first.updatedAt)).toEqual([{ ...second, body: '' }]);
+    expect(await driver.contentTexts([draft.id])).toEqual([second]);
     expect(await seenBy(driver)).toMatchObject([{ publishedAt: expect.any(String) }]);
 
     const [contentId, at] = [draft.id, '2025-03-12T12:00:00+01:00'];
@@ -250,7 +256,7 @@ describe.each(Object.keys(BACKENDS))('on %s', (name) => {
     ]);
 
     await editor.deleteContent(draft.id);
-    await refusedWith(editor.saveContent(draft, false), 404, 'not_found');
+    expect(await editor.saveContent(second)).toBeNull();
     expect((await mark({ contentId, readAt: at })).refusal.code).toBe('not_found');
   });
 });

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
-import { diaryRange } from '@/sync/views/recordViews';
+import { collectionStatus, diaryRange } from '@/sync/views/recordViews';
 import { stableView } from '@/sync/sameValue';
+import { saving } from '@/sync/steps';
 import { FakeApi, PASSWORD } from '../support/fakeApi';
-import { block, meal, ownFood, weighing } from './support/entries';
+import { block, duties, meal, ownFood, weighing } from './support/entries';
 import { calls, driverWithPhone, heard, mealsOn, names, signedInPhone } from './support/onFake';
 import { Phone, TODAY } from './support/Phone';
 
@@ -200,4 +201,39 @@ test('an editor’s phone asks for no diary', async () => {
   expect(await view(phone, TODAY)).toBe('ready');
   const asked = calls(api, 'POST /sync/check').flatMap(({ body }) => Object.keys(body.held));
   expect(new Set(asked)).toEqual(new Set(['profile', 'marks']));
+});
+
+test('with nothing changed, a refresh of the whole diary is one small request', async () => {
+  const { api, phone } = await driverWithPhone();
+  await phone.actions.apply([...saving('time-blocks', duties(365)), ...saving('food-logs', [meal()])]);
+  await phone.actions.changeProfile({ kcalTargetOverride: 2000 });
+  phone.diary.fetcher.watch({ from: TODAY, to: '2026-03-12' });
+  await phone.pass();
+  api.requests.length = 0;
+  await phone.diary.fetcher.refresh();
+  await phone.pass();
+  expect(api.requests).toMatchObject([{ path: '/sync/check' }]);
+  expect(JSON.stringify(api.requests[0].body).length).toBeLessThan(700);
+});
+
+test('a list that fails spoils no other, and is fetched again', async () => {
+  const { api, driver, phone } = await driverWithPhone();
+  driver.add('foods', ownFood());
+  driver.add('food-logs', meal());
+  api.refuse('GET /foods', { status: 500, times: 1 });
+  await phone.actions.refresh();
+  expect([mealsOn(phone), phone.records('foods')]).toEqual([['Apple'], []]);
+  await phone.pass(5000);
+  expect(phone.records('foods')).toHaveLength(1);
+});
+
+test('weights that never arrived read as missing, not as none', async () => {
+  const api = new FakeApi();
+  api.fail('POST /sync');
+  const phone = await signedInPhone(api, api.addDriver({ kg: null }));
+  expect(collectionStatus(phone.state, 'weights')).toBe('absent');
+  api.heal();
+  await phone.actions.refresh();
+  await phone.start();
+  expect(collectionStatus(phone.state, 'weights')).toBe('ready');
 });

@@ -1,3 +1,4 @@
+import { diaryCsv } from '@driver-health/core/export/diaryCsv';
 import { expect, test } from 'vitest';
 import { refusedRecord } from '@/sync/views/outboxViews';
 import { block, meal, weighing } from './support/entries';
@@ -153,4 +154,13 @@ test('a refused profile change stays listed until its fields are saved again', a
   await phone.actions.changeProfile({ birthDate: '1990-01-01', heightCm: 181 });
   await phone.pass();
   expect(phone.state.outbox).toEqual([]);
+});
+
+test('an export names what is under Not saved, apart from the diary', async () => {
+  const { phone } = await withRefusedMeal();
+  await phone.pass();
+  const { text } = diaryCsv(await phone.actions.wholeDiary(), '2025-03-12');
+  expect(text.split('\r\n').filter((row) => row.includes('Refused'))).toEqual([
+    expect.stringMatching(/^not saved: food,2025-03-12,/),
+  ]);
 });

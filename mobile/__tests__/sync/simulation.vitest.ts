@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { Transport } from '@/sync/api/exchange';
 import { runSchedule } from './simulation/runSchedule';
@@ -13,6 +13,8 @@ const NO_TIMEOUT = 0;
 let testServer;
 beforeAll(async () => {
   testServer = await startTestServer(UNLIMITED);
+  // The server is never killed here, so it need not wait for the disk.
+  if (!testServer.database.env.DATABASE_URL) await sql`pragma synchronous = off`.execute(testServer.db);
   // Every refresh would fetch the starter content, which no schedule touches.
   await testServer.db.deleteFrom('content').execute();
 });
@@ -25,7 +27,7 @@ function promisesHold(server: Transport, count = (_event: string) => undefined) 
 }
 
 test(
-  `no write is lost or doubled in ${numRuns} schedules from seed ${seed}`,
+  `no change is doubled or dropped unannounced in ${numRuns} schedules from seed ${seed}`,
   async () => {
     const counts: Record<string, number> = {};
     const count = (event: string) => void (counts[event] = (counts[event] ?? 0) + 1);
@@ -43,30 +45,33 @@ test(
       'killedWhileSaving',
       'storeFull',
       'fix',
-      'endedInNotSaved',
+      'restore',
+      'severalRecords',
+      'changed_elsewhere',
+      'deleted_elsewhere',
     ];
     expect(Object.keys(counts)).toEqual(expect.arrayContaining(mustHappen));
   },
   NO_TIMEOUT,
 );
 
-/** The real server with one of its guards against replays taken out. */
+const rewriting = (rewrite) => (server) => (request) =>
+  server(request.body?.writes ? { ...request, body: { writes: request.body.writes.map(rewrite) } } : request);
+
+/** The real server with one of its guards taken out. */
 const WITHOUT = {
-  'repeated ids': (server) => async (request) => {
-    const reply = await server(request);
-    const isRepeat = request.method === 'POST' && reply.status === 200;
-    if (isRepeat) await server({ ...request, body: { ...request.body, id: randomUUID() } });
-    return reply;
-  },
-  'the order of edits': (server) => (request) =>
-    server(
-      request.method === 'PUT' ? { ...request, body: { ...request.body, editedAt: undefined } } : request,
-    ),
+  'merging by field': rewriting((write) => ({
+    ...write,
+    record: write.record && { ...write.record, edits: {} },
+  })),
+  'the question before an unseen edit is deleted': rewriting((write) => ({ ...write, seen: undefined })),
+  'the question over a profile field': rewriting((write) => ({ ...write, edits: undefined })),
+  'taking a lost profile back': rewriting((write) =>
+    write.profile ? { kind: 'profile', change: {} } : write,
+  ),
   'the memory of deleted ids': (server) => async (request) => {
-    const reply = await server(request);
-    if (request.method === 'DELETE')
-      await testServer.db.deleteFrom('diary').where('record', 'is', null).execute();
-    return reply;
+    await testServer.db.deleteFrom('diary').where('record', 'is', null).execute();
+    return server(request);
   },
 };
 
@@ -75,7 +80,7 @@ test.each(Object.keys(WITHOUT))(
   async (guard) => {
     const weakened = promisesHold(WITHOUT[guard](transportTo(testServer)));
     const { errorInstance } = await fc.check(weakened, { numRuns: 2000, seed: 1, endOnFailure: true });
-    expect(errorInstance?.message).toMatch(/^(save|remove|removal) \d+ (is|holds)/);
+    expect(errorInstance?.message).toMatch(/^(change|removal) \d+ (is|holds)/);
   },
   NO_TIMEOUT,
 );

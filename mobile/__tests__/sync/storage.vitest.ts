@@ -133,3 +133,15 @@ test.each(['{"write":{"kind":"sa', '{"write":{"kind":"save"}}', 'null'])(
     expect(names(driver.records('food-logs'))).toEqual(['Whole']);
   },
 );
+
+test('an outbox value that cannot be read at all is listed as damaged, and signs nobody out', async () => {
+  const { phone } = await driverWithPhone();
+  await phone.actions.save('food-logs', meal('Damaged'));
+  await phone.actions.save('food-logs', meal('Whole'));
+  phone.store.values.set(phone.store.keys(':outbox:')[0], 'x'.repeat(2_200_000));
+  await phone.start();
+  expect([mealsOn(phone), phone.outbox.refused]).toMatchObject([
+    ['Whole'],
+    [{ refusal: { code: 'damaged' } }],
+  ]);
+});

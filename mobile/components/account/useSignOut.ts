@@ -1,3 +1,4 @@
+import { useUnsentTexts } from '@/context/ContentContext';
 import { useDialog } from '@/context/DialogContext';
 import { useSyncSummary } from '@/context/DiaryContext';
 import { useSession } from '@/context/SessionContext';
@@ -10,8 +11,9 @@ export function useSignOut(): () => Promise<void> {
   const { waiting, notSaved } = useSyncSummary();
   const { choose } = useDialog();
   const { showFailure } = useToaster();
-  const unsent = waiting + notSaved;
+  const texts = useUnsentTexts();
   return async () => {
+    const unsent = waiting + notSaved + (await texts.all()).length;
     const them = unsent === 1 ? 'it' : 'them';
     const choice =
       unsent === 0 ||

@@ -1,3 +1,4 @@
+import type { ContentTags } from '@driver-health/core/content/copies';
 import axios from 'axios';
 import EventSource from 'react-native-sse';
 import type { Transport } from './exchange';
@@ -32,7 +33,7 @@ export const transport: Transport = async (request) => {
 
 /** The library reopens a stream that the server ended. After an error it is closed, and the caller decides. */
 export const openStream: Network['openStream'] = (token, listener) => {
-  const source = new EventSource<'newsletter'>(`${serverAddress()}/events`, {
+  const source = new EventSource<'content' | 'newsletter'>(`${serverAddress()}/events`, {
     headers: bearer(token),
     lineEndingCharacter: '\n',
     timeoutBeforeConnection: 0,
@@ -42,6 +43,7 @@ export const openStream: Network['openStream'] = (token, listener) => {
     source.close();
   };
   source.addEventListener('open', () => listener.onOpen());
+  source.addEventListener('content', ({ data }) => listener.onContent(parseLoosely<ContentTags>(data) ?? {}));
   source.addEventListener('newsletter', ({ data }) => {
     const { id, title } = parseLoosely<NewsletterNotice>(data) ?? {};
     if (id && title) listener.onNewsletter({ id, title });

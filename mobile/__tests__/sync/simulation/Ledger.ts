@@ -1,96 +1,85 @@
 import { expect } from 'vitest';
+import { ASPECTS, serialsIn } from './aspects';
 
-/** Each save carries its serial number in a field, so any stored version can be traced to one action. */
-export const SERIAL_FIELDS = {
-  weights: { write: (serial) => ({ kg: 50 + serial }), read: ({ kg }) => kg - 50 },
-  'food-logs': {
-    write: (serial) => ({ foodName: String(serial) }),
-    read: ({ foodName }) => Number(foodName),
-  },
-  activities: { write: (serial) => ({ type: String(serial) }), read: ({ type }) => Number(type) },
-  foods: { write: (serial) => ({ name: String(serial) }), read: ({ name }) => Number(name) },
-  'time-blocks': {
-    write: (serial, { end }) => ({ end: `${end.slice(0, 19)}.${String(serial).padStart(3, '0')}+01:00` }),
-    read: ({ end }) => Date.parse(end) % 1000,
-  },
-};
-
-interface Action {
+export interface Act {
   serial: number;
   device: number;
-  kind: 'save' | 'remove';
+  kind: 'change' | 'removal';
   collection: string;
   id: string;
-  /** The saves that led to the version it was made from. */
-  ancestors: number[];
-  editedAt?: string;
-  /** The weight that the driver agreed to replace. */
-  replaces?: string;
-  /** The deleted entry that it brings back under a new id. */
-  formerId?: string;
-  discarded?: boolean;
+  /** The changes that the driver saw, and meant it to take the place of. */
+  overwrites: number[];
 }
 
 /** What the driver did and saw confirmed, kept apart from the code under test. */
 export class Ledger {
-  readonly actions: Action[] = [];
+  readonly acts: Act[] = [];
+  private serials = 0;
+  private readonly announced = new Set<number>();
+  private lastBeforeRestore = 0;
 
-  ancestorsOf(collection: string, base?: object) {
-    const serial = base && SERIAL_FIELDS[collection].read(base);
-    return base ? [serial, ...this.actions.find((action) => action.serial === serial).ancestors] : [];
+  nextSerial() {
+    return ++this.serials;
   }
 
-  /** The action behind a write in "Not saved". */
-  actionFor(device: number, write) {
-    return this.actions.findLast(
-      (action) =>
-        action.device === device &&
-        action.kind === write.kind &&
-        (write.kind === 'save'
-          ? action.serial === SERIAL_FIELDS[write.collection].read(write.record)
-          : action.id === write.id),
-    );
+  noteRestore() {
+    this.lastBeforeRestore = this.serials;
   }
 
-  /** `stored` has the server's records by collection; `notSaved` has each device's refused writes. */
-  check(stored: Record<string, object[]>, notSaved: object[][]) {
-    const listed = notSaved.flatMap((writes, device) => writes.map((write) => this.actionFor(device, write)));
-    const onServer = Object.entries(stored).flatMap(([collection, records]) =>
-      records.map((record) => ({ id: record.id, serial: SERIAL_FIELDS[collection].read(record) })),
-    );
-
-    for (const { id, serial } of onServer) {
-      const origin = this.actions.find((action) => action.serial === serial);
-      expect(id, `save ${serial} is stored once, under its own id`).toBe(origin?.id);
-    }
-    for (const action of this.actions) {
-      if (action.discarded || listed.includes(action)) continue;
-      const present = onServer.find(({ id }) => id === action.id);
-      const isAccountedFor =
-        action.kind === 'remove'
-          ? !present || this.isFollowedOnItsDevice(action)
-          : present?.serial === action.serial || this.wasReplaced(action, present !== undefined);
-      expect(isAccountedFor, `${action.kind} ${action.serial} is on the server, replaced or listed`).toBe(
-        true,
+  /** Notes what a device lists under "Not saved". A question names only the fields that clash. */
+  noteListed(refused) {
+    for (const { write, refusal } of refused) {
+      const aspects = ASPECTS[write.collection ?? 'profile'].filter(
+        ({ field }) => refusal.fields?.includes(field) ?? true,
       );
+      const serials =
+        write.kind === 'remove'
+          ? this.acts
+              .filter(({ kind, id }) => kind === 'removal' && id === write.id)
+              .map(({ serial }) => serial)
+          : serialsIn(write.record ?? write.change, aspects);
+      serials.forEach((serial) => this.announced.add(serial));
     }
   }
 
-  /** A removal that was set aside gives way to what the driver does with the record next. */
-  private isFollowedOnItsDevice({ serial, device, id }: Action) {
-    return this.actions.some((other) => other.serial > serial && other.device === device && other.id === id);
+  wasAnnounced({ serial }: Act) {
+    return this.announced.has(serial);
   }
 
-  private wasReplaced(save: Action, isPresent: boolean) {
-    return this.actions.some((other) => {
-      const deletesIt = other.replaces === save.id || (other.kind === 'remove' && other.id === save.id);
-      // A deletion also wins over an edit that its device had not seen.
-      if (deletesIt && !isPresent) return true;
-      if (other === save || (other.id !== save.id && other.formerId !== save.id)) return false;
-      if (other.device === save.device || other.ancestors.includes(save.serial))
-        return other.serial > save.serial;
-      // Of two edits that did not know of each other, the devices' clocks say which is the later.
-      return !save.ancestors.includes(other.serial) && other.editedAt >= save.editedAt;
-    });
+  /** `stored` has the server's records by collection, and its profile as one more. */
+  check(stored: Record<string, object[]>) {
+    const idsBySerial = Object.entries(stored).flatMap(([collection, records]) =>
+      records.flatMap((record) =>
+        serialsIn(record, ASPECTS[collection]).map((serial) => ({ serial, id: record.id })),
+      ),
+    );
+    for (const { serial, id } of idsBySerial) {
+      const origin = this.acts.find((act) => act.serial === serial);
+      expect(id, `change ${serial} is stored once, under its own id`).toBe(origin?.id);
+    }
+
+    const isAccountedFor = (act: Act) => {
+      const isGone = !idsBySerial.some(({ id }) => id === act.id);
+      const holds = act.kind === 'removal' ? isGone : idsBySerial.some(({ serial }) => serial === act.serial);
+      return (
+        holds ||
+        this.wasAnnounced(act) ||
+        this.acts.some((later) => later.overwrites.includes(act.serial) && isAccountedFor(later)) ||
+        (isGone && act.serial <= this.lastBeforeRestore && this.wasDeleted(act.id))
+      );
+    };
+    for (const act of this.acts)
+      expect(
+        isAccountedFor(act),
+        `${act.kind} ${act.serial} is on the server, overwritten or announced`,
+      ).toBe(true);
+  }
+
+  /** A restored server cannot know that a deletion overlooks a change which it has lost. */
+  private wasDeleted(id: string) {
+    const serials = this.acts.filter((act) => act.id === id).map(({ serial }) => serial);
+    return this.acts.some((act) =>
+      act.id === id ? act.kind === 'removal' : act.overwrites.some((serial) => serials.includes(serial)),
+    );
   }
 }

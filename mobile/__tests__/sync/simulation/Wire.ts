@@ -22,6 +22,11 @@ const REPLIES: Partial<Record<Fault, ApiReply | null>> = {
   proxy404: { status: 404, body: { message: 'no route' } },
 };
 
+const refuseEach = (writes) => ({
+  status: 200,
+  body: { clockAheadMs: 0, results: writes.map(() => ({ refusal: REPLIES.refusal.body.error })) },
+});
+
 const REACH_THE_SERVER: (Fault | undefined)[] = [
   undefined,
   'lostReply',
@@ -73,7 +78,7 @@ export class Wire {
   }
 
   private async arrive(request: ApiRequest) {
-    const isRead = request.method === 'GET';
+    const isRead = request.method === 'GET' || request.path === '/sync/check';
     const planned = this.faults.find(({ times, onReads }) => times > 0 && (onReads || !isRead));
     const fault = planned?.fault;
     if (planned) {
@@ -82,9 +87,9 @@ export class Wire {
     }
     if (fault === 'signedOut')
       await this.server({ method: 'POST', path: '/auth/logout', token: request.token });
-    // A profile change has no `editedAt`, so the API cannot tell a late one from a new one.
-    if (fault === 'timeoutThenArrives' && request.path !== '/profile') this.late.push(request);
+    if (fault === 'timeoutThenArrives') this.late.push(request);
     const reply = REACH_THE_SERVER.includes(fault) ? await this.server(request) : null;
+    if (fault === 'refusal' && request.body?.writes) return refuseEach(request.body.writes);
     return fault in REPLIES ? REPLIES[fault] : reply;
   }
 }

@@ -28,16 +28,26 @@ const step = (weight: number, type: string, fields = {}) => ({
 const pick = fc.nat(7);
 const date = fc.constantFrom(...DATES);
 
+const part = (
+  acts: string[],
+  collections = ['weights', 'weights', 'food-logs', 'activities', 'time-blocks', 'foods'],
+) => fc.record({ act: fc.constantFrom(...acts), collection: fc.constantFrom(...collections), date, pick });
+const anyPart = part(['create', 'create', 'create', 'edit', 'edit', 'editOtherField', 'remove']);
+const changeOfShown = part(['edit', 'edit', 'editOtherField', 'remove']);
+
 const anyStep = fc.oneof(
-  step(8, 'create', {
-    collection: fc.constantFrom('weights', 'weights', 'food-logs', 'activities', 'time-blocks', 'foods'),
-    date,
-    pick,
+  step(14, 'change', { parts: fc.tuple(anyPart) }),
+  step(3, 'change', { parts: fc.array(anyPart, { minLength: 2, maxLength: 4 }) }),
+  step(3, 'changeProfile', { pick }),
+  // Both devices log the same date, or change the same record, neither knowing of the other.
+  step(2, 'collide', { parts: part(['create'], ['weights', 'time-blocks']).map((both) => [both, both]) }),
+  step(3, 'collide', {
+    parts: fc
+      .tuple(changeOfShown, changeOfShown)
+      .map(([first, second]) => [first, { ...second, pick: first.pick }]),
   }),
-  step(8, 'edit', { pick, date }),
-  step(3, 'remove', { pick }),
-  step(1, 'changeProfile'),
-  step(2, 'collide', { collection: fc.constantFrom('weights', 'time-blocks'), date, pick }),
+  step(2, 'backUp'),
+  step(2, 'restore', { forgetsSignIns: fc.boolean() }),
   step(6, 'resolve', { pick, choice: fc.constantFrom('fix', 'discard', 'sendAgain'), date }),
   step(8, 'fault', {
     fault: fc.constantFrom(...FAULTS),
@@ -52,12 +62,14 @@ const anyStep = fc.oneof(
   step(1, 'setOnline', { online: fc.boolean() }),
   step(3, 'killAtWrite', { writes: fc.nat(5) }),
   step(1, 'restart'),
-  step(1, 'fillStore', { spareBytes: fc.constantFrom(0, 200, 600, Infinity) }),
+  step(2, 'fillStore', { spareBytes: fc.constantFrom(-100_000, 0, 200, 600, Infinity) }),
   step(2, 'lateArrival'),
 );
 
 export const schedules = fc.record({
   /** How far the second device's clock is off. */
-  skewMinutes: fc.constantFrom(0, 0, -90, 90),
+  skewMinutes: fc.constantFrom(0, 0, -90, 1500),
+  /** A device that gives up pages is no backup, so restores exclude full stores and revoked sign-ins. */
+  hasRestores: fc.constantFrom(false, false, true),
   steps: fc.array(anyStep, { minLength: 1, maxLength: 60, size: 'max' }),
 });

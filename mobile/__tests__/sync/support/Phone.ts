@@ -24,6 +24,7 @@ export class Phone {
   writesUntilKill = Infinity;
   canLoadNetworkCode = true;
   newId: () => string = randomUUID;
+  platform: Platform;
   session: Session | null = null;
   private timers = new Set<{ at: number; run(): void }>();
 
@@ -60,7 +61,8 @@ export class Phone {
   /** Kills the app if it runs, and starts it. */
   async start() {
     this.kill();
-    this.session = new Session(this.platform(this.timers));
+    this.platform = this.newRun(this.timers);
+    this.session = new Session(this.platform);
     void this.session.start();
     await drain();
     return this;
@@ -86,7 +88,7 @@ export class Phone {
   }
 
   /** One run of the app. After its kill, whatever it still asks for never happens. */
-  private platform(timers: Phone['timers']): Platform {
+  private newRun(timers: Phone['timers']): Platform {
     const whileAlive =
       (act) =>
       (...args) =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { plusDays } from '@driver-health/core/time/dates';
 
 const at = (date: string, clock: string) => `${date}T${clock}:00+01:00`;
 const DAY = '2025-03-12';
@@ -46,3 +47,10 @@ export const ownFood = (name = 'Depot stew') => ({
   ...NO_NUTRIENTS,
   portions: [{ name: 'bowl', grams: 350 }],
 });
+
+/** An early shift on each day from today. */
+export const duties = (days: number) =>
+  Array.from({ length: days }, (_, day) => plusDays(DAY, day)).map((date) => ({
+    ...block('work', `${date}T05:29`, `${date}T14:17`),
+    name: 'PZ1/21',
+  }));
