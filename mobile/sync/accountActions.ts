@@ -1,8 +1,9 @@
-import type { Credentials, Grant, ResetDelivery } from './api/accountCalls';
+import type { AccountCalls, Credentials, Grant, ResetDelivery } from './api/accountCalls';
 import type { Api } from './api/api';
 import { ApiFailure } from './api/failure';
 import { reachNetwork } from './connection';
 import type { Diary } from './diary';
+import { passwordCheckOf } from './earlierDiary';
 import type { Platform } from './platform';
 import type { Ending } from './session';
 
@@ -13,6 +14,7 @@ export interface AccountActions {
   requestReset(email: string): Promise<ResetDelivery>;
   /** Sets the new password and signs in with it. */
   confirmReset(confirmation: Credentials & { code: string }): Promise<void>;
+  changeAccount(change: Parameters<AccountCalls['changeAccount']>[0]): Promise<void>;
   /** Wipes this user from the device. Writes that the server lacks go too, unless they are kept for the next sign-in. */
   signOut(options?: { keepUnsent: boolean }): Promise<void>;
   deleteAccount(password: string): Promise<void>;
@@ -39,6 +41,15 @@ export function accountActions(
     async confirmReset({ code, ...credentials }) {
       await (await nobody()).confirmReset({ ...credentials, code });
       await signIn(credentials);
+    },
+    async changeAccount(change) {
+      const diary = openDiary();
+      if (!diary) return;
+      const { email } = await diary.connection.call((api) => api.changeAccount(change));
+      await diary.copy.noteAccount({
+        email,
+        passwordCheck: passwordCheckOf(change.newPassword ?? change.password),
+      });
     },
     async signOut(options) {
       const diary = openDiary();

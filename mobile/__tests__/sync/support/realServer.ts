@@ -15,7 +15,13 @@ export function transportTo(server: TestServer): Transport {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(ifNoneMatch && { 'if-none-match': ifNoneMatch }),
     };
-    const response = await server.app.inject({ method, url: path, query: definedFields(query ?? {}), payload: body, headers });
+    const response = await server.app.inject({
+      method,
+      url: path,
+      query: definedFields(query ?? {}),
+      payload: body,
+      headers,
+    });
     const answer = answerOf(response.statusCode, response.headers, response.body);
     return { status: answer.status, body: answer.body, retryAfter: response.headers['retry-after'] };
   };
