@@ -50,7 +50,7 @@ test('titles that differ in their numbers are one group, and work on a rest day 
     titleGroups(names.map((name) => ({ name, parts: [] }))).map(({ label, off }) =>
       off ? `(${label})` : label,
     ),
-  ).toEqual(['Dienst …', 'Dentist', 'Rest day working', '(Ruhe)', 'Freiburg', 'Sign off late']);
+  ).toEqual(['Dienst 4711 and similar', 'Dentist', 'Rest day working', '(Ruhe)', 'Freiburg', 'Sign off late']);
 });
 
 test('a Windows zone is read from its definition, and named where there is none', () => {
@@ -111,11 +111,15 @@ test('a sloppy event is read, and a broken one spoils no other', () => {
     event('DTSTART:soon'),
     event('DTSTART:20270317T060000'),
     early('20270231'),
+    early('90270315'),
+    early('20270321', 'RRULE:FREQ=DAILY;INTERVAL=99999999'),
     early('20270320', 'RRULE:FREQ=OFTEN'),
   );
   expect(dutiesIn(source)).toEqual(['2027-03-15 22:00-06:00']);
   expect(reasonsIn(source).sort()).toEqual([
     'Its repeats cannot be read',
+    'Its repeats cannot be read',
+    'Its times cannot be read',
     'Its times cannot be read',
     'Its times cannot be read',
     'No end time',

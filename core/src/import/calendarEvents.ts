@@ -73,6 +73,7 @@ export function eventsIn(text: string): (CalendarEvent | BrokenEvent)[] {
         const time = ICAL.Time.fromString(value, undefined);
         if (!time.toString().startsWith(value.slice(0, 10)) && !value.includes('T24'))
           throw new RangeError('No such date');
+        if (time.year < 1970 || time.year >= 2100) throw new RangeError('No such year');
         const zone = value.endsWith('Z') ? UTC : tzid && !time.isDate ? zoneNamed(tzid) : floating;
         if (!zone) throw new UnknownZone(`The file does not define its time zone “${tzid}”`);
         return { wall: wallTimeOf(time), timed: !time.isDate, zone };

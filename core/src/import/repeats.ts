@@ -8,6 +8,8 @@ const YEAR_MS = 365 * DAY_MS;
 const LOOKBACK_MS = 28 * DAY_MS;
 /** The dates that all the rules of one file may try. */
 const MAX_STEPS = 50_000;
+/** ical.js walks through an interval day by day. */
+const MAX_INTERVAL = 1000;
 
 export type RepeatExpander = (rule: string, first: WallTime, zone: Zone) => WallTime[];
 
@@ -18,6 +20,7 @@ export function repeatExpander(today: PlainDate): RepeatExpander {
   return (text, first, zone) => {
     const rule = ICAL.Recur.fromString(text);
     if (/^(SECOND|MINUTE)LY$/.test(rule.freq) && !rule.isFinite()) refuse(TOO_MANY_DUTIES);
+    if (rule.interval > MAX_INTERVAL) throw new RangeError('The interval is too long.');
     const { until } = rule;
     const untilZone = until?.zone === ICAL.Timezone.utcTimezone ? UTC : zone;
     const lastEpoch = until ? untilZone(wallTimeOf(until)) + (until.isDate ? DAY_MS - 1 : 0) : Infinity;

@@ -73,7 +73,7 @@ export function rosterColumnsUnder(header: TableRow, body: readonly TableRow[]):
   const sample = body.slice(0, SAMPLE_ROWS);
   const holding = (test: (cell: string) => boolean) => (column: number) =>
     sample.some((row) => test(cellAt(row, column)));
-  const holdsTimes = holding((cell) => NUMBER.test(cell) || minutesOf(momentIn(cell).time) !== undefined);
+  const holdsTimes = holding((cell) => cell !== '0' && (NUMBER.test(cell) || minutesOf(momentIn(cell).time) !== undefined));
   const breaks = columnsHeaded(header, BREAK);
   const endHeaded = columnsHeaded(header, END, OTHER);
   const ends = endHeaded.filter(holdsTimes);

@@ -15,29 +15,23 @@ export interface TitleGroup {
 const OFF =
   /\b(off|rest|restday|leave|holidays?|vacation|sick|free|rd|a\/l|al|(dienst)?frei|freier tag|ruhe(tag|zeit)?|\w*urlaub|krank|(rooster)?vrij|vrije dag|rust(dag)?|verlof|vakantie|ziek|repos)\b|\bcong[^\w\s]/i;
 const WORK_ALL_THE_SAME =
-  /\b(sign|book|drop|kick|one)\w*[- ]?off\b|\b(rest ?day|rd|day off) work|\b(bank|public) holiday/gi;
+  /\b(sign|book|drop|kick|one)\w*[- ]?off\b|\b(rest ?day|rd|day off) work|\b(bank|public) holiday|\b\w+ (relief|cover)\b/gi;
 
 export function saysOff(title: string): boolean {
   return OFF.test(title.replace(WORK_ALL_THE_SAME, ''));
 }
 
 const stemOf = (name: string | null): string =>
-  (name ?? '').replace(/\d+([/:.-]\d+)*/g, '…').replace(/…( ?…)+/g, '…');
+  (name ?? '').replace(/\d+([/:.-]\d+)*/g, '#').replace(/#( ?#)+/g, '#');
+
+function labelOf(duties: readonly RosterDuty[]): string {
+  const { name } = duties[0]!;
+  return duties.every((duty) => duty.name === name) ? (name ?? 'No title') : `${name} and similar`;
+}
 
 /** The largest group first. */
 export function titleGroups(duties: readonly RosterDuty[]): TitleGroup[] {
   return [...groupedBy(duties, ({ name }) => stemOf(name).toLowerCase())]
-    .map(([stem, members]) => {
-      const { name } = members[0]!;
-      const label = members.every((duty) => duty.name === name)
-        ? name
-        : stemOf(name).replace(/^…$/, 'Numbered duties');
-      return {
-        key: String(checksumOf(stem)),
-        label: label ?? 'No title',
-        duties: members,
-        off: saysOff(stem),
-      };
-    })
+    .map(([stem, members]) => ({ key: String(checksumOf(stem)), label: labelOf(members), duties: members, off: saysOff(stem) }))
     .sort((a, b) => b.duties.length - a.duties.length);
 }

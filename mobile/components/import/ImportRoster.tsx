@@ -26,8 +26,8 @@ import { useTitleChoices, type TitleChoices } from './useTitleChoices';
 const SUMMARY_WORDS = {
   new: 'new',
   changed: 'changed',
-  removed: 'no longer listed',
-  same: 'already in your diary',
+  removed: 'gone',
+  same: 'in your diary',
 };
 
 function summaryOf(changes: readonly DutyChange[]): string {

@@ -10,7 +10,7 @@ import { TickRow } from '@/components/ui/TickRow';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { Txt } from '@/components/ui/Txt';
 import { kgFieldText } from '@/components/weight/weightText';
-import { useWeighings } from '@/context/DiaryContext';
+import { useLoadStatus, useWeighings } from '@/context/DiaryContext';
 import { newId } from '@/storage/newId';
 import { saving } from '@/sync/steps';
 import { countText, dateText } from '@/utils/format';
@@ -33,6 +33,7 @@ function WeightChangeRow({ change: { date, kg, status, logged }, ...tick }: Weig
 function WeightsPreview({ list, step }: { list: WeightList; step: PreviewStep }): ReactNode {
   const { commit } = useEntryActions();
   const changes = planWeights(list.weights, useWeighings());
+  const isLoading = useLoadStatus('weights') === 'loading';
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const isTicked = ({ date, status }: WeightChange): boolean => ticks[date] ?? status === 'new';
   const tick = (some: readonly WeightChange[], ticked: boolean): void =>
@@ -63,7 +64,7 @@ function WeightsPreview({ list, step }: { list: WeightList; step: PreviewStep })
       footer={
         <Button
           label={accepted.length > 0 ? `Import ${weights}` : 'Nothing to import'}
-          disabled={accepted.length === 0}
+          busy={isLoading} disabled={accepted.length === 0}
           onPress={save}
         />
       }
