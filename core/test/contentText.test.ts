@@ -74,6 +74,7 @@ describe('links', () => {
     ['See www.example.org.', 'https://www.example.org'],
     ['(see example.co.uk/help?n=01234567)', 'https://example.co.uk/help?n=01234567'],
     ['See ärzte-nord.de, too', 'https://ärzte-nord.de'],
+    ['Intranet.City-bus.de has more', 'https://Intranet.City-bus.de'],
     ['[our page](www.example.org)', 'https://www.example.org'],
   ])('%j opens %s', (line, target) => expect(targets(line)).toEqual([target]));
 
@@ -89,7 +90,7 @@ describe('links', () => {
     'IBAN DE02 1203 0000 0000 2020 51, order A0123456789',
     'Fax: 030 1234 5679',
     'Write to 01234567@www.example.org or see https://www.example.org/01234567',
-    'Take a break.It helps, e.g.at noon. See plan.pdf',
+    'Take a break.It helps, e.g.at noon. See plan.pdf or example.com.au',
   ])('%j is left alone', (line) => expect(withLinks(line)).toBe(line));
 });
 

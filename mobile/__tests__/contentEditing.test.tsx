@@ -105,7 +105,7 @@ test('signing out asks before it deletes an unsent text', async () => {
   await type('Text', 'Mine.');
   await startApp('/settings');
   await tap('Sign out');
-  expect(screen.getByText('Lose 1 change?')).toBeOnTheScreen();
+  expect(screen.getByText('1 change not sent yet')).toBeOnTheScreen();
 });
 
 test('discarded text is not kept', async () => {

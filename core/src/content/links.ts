@@ -12,7 +12,7 @@ const SETTLED = either(
 
 /** Without `www.`, only the commonest endings count, as a space is often missing after a full stop. */
 const WEB_ADDRESS = inTurn(
-  /(?:\b|(?=[à-ÿ]))(?:[Ww]{3}(?:\.[\wà-ÿ-]{1,63}){2,8}|(?:[a-zà-ÿ\d-]{2,63}\.){1,8}(?:com|org|net|info|eu|de|ch|uk))\b/,
+  /(?:\b|(?=[À-ÿ]))(?:[Ww]{3}(?:\.[\wÀ-ÿ-]{1,63}){2,8}|(?:[\wÀ-ÿ-]{1,63}\.){1,8}(?:com|org|net|info|eu|de|ch|uk))(?![.-]?[\wÀ-ÿ])/,
   /(?:[/?#](?:[^\s<>()[\]|*]*[\w/=#-])?)?/,
 );
 

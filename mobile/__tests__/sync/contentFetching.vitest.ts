@@ -84,6 +84,16 @@ test('a list that fails spoils no other, and comes by itself later', async () =>
   expect(listed(phone, 'tip')).toHaveLength(1);
 });
 
+test('a server without the tags is called too old', async () => {
+  const { api, phone } = await phoneWithArchive();
+  api.refuse('GET /content/tags', { status: 404, code: 'not_found' });
+  await phone.diary.content.refresh();
+  expect([phone.state.mismatch, listed(phone).length]).toEqual([
+    expect.stringContaining('older than this app'),
+    150,
+  ]);
+});
+
 test('an item beyond this app’s limits, or with fields that it does not know or get, is still listed', async () => {
   const { api, phone } = await phoneWithArchive();
   const tip = publish(api, 'tip', 'Long');

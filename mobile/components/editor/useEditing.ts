@@ -19,7 +19,8 @@ export interface EditingForm {
 
 /** The editor's form, which is stored on the device at every keystroke. */
 export function useEditing(start: Editing): EditingForm {
-  const unsent = useUnsentTexts();
+  // Held from the start, so that a last render after a sign-out cannot store the text under another name.
+  const [unsent] = useState(useUnsentTexts());
   const form = useForm(start.typed);
   const [basis, setBasis] = useState(start);
   const [isKept, setIsKept] = useState(true);

@@ -11,6 +11,7 @@ import { sameValue } from '../sameValue';
 import { SerialQueue } from '../serialQueue';
 
 const WAITS = { firstMs: 5000, longestMs: 300_000 };
+const EDITS_REMEMBERED = 10;
 
 type Items = readonly Content[];
 
@@ -35,8 +36,8 @@ export class ContentFeed {
   /** Its own queue, so that a long newsletter never holds up a diary write. */
   private readonly queue = new SerialQueue();
   private readonly backoff: Backoff;
-  /** Edits that got no answer, and so may or may not be on the server. */
-  private readonly unanswered: ContentEdit[] = [];
+  /** The latest edits from here. The server may have one without the form having heard so. */
+  private sent: ContentEdit[] = [];
 
   constructor(
     private readonly copy: LocalCopy,
@@ -85,7 +86,7 @@ export class ContentFeed {
       let item = await this.send(edit);
       const met = item;
       // The editor's own earlier try is no colleague's change to ask about.
-      if (met && !isResultOf(edit, met) && this.unanswered.some((earlier) => isResultOf(earlier, met)))
+      if (met && !isResultOf(edit, met) && this.sent.some((earlier) => isResultOf(earlier, met)))
         item = await this.send({ ...edit, updatedAt: met.updatedAt });
       await this.replace(edit.id, item);
       return item ? { kind: isResultOf(edit, item) ? 'saved' : 'changed', item } : { kind: 'deleted' };
@@ -99,11 +100,9 @@ export class ContentFeed {
     });
   }
 
-  private async send(edit: ContentEdit): Promise<Content | null> {
-    this.unanswered.push(edit);
-    const item = await this.connection.call((api) => api.saveContent(edit));
-    this.unanswered.pop();
-    return item;
+  private send(edit: ContentEdit): Promise<Content | null> {
+    this.sent = [...this.sent, edit].slice(-EDITS_REMEMBERED);
+    return this.connection.call((api) => api.saveContent(edit));
   }
 
   private async update(type: ContentType, tag: string | undefined): Promise<void> {

@@ -1,9 +1,8 @@
-import type { ContentTags } from '@driver-health/core/content/copies';
 import { Backoff } from '../backoff';
 import type { ContentFeed } from './contentFeed';
 import { reachNetwork, type Connection } from '../connection';
 import { Signal } from '../observable';
-import type { Cancel, NewsletterNotice, Platform, StreamListener } from '../platform';
+import type { Cancel, NewsletterNotice, Platform } from '../platform';
 
 const WAITS = { firstMs: 2000, longestMs: 120_000 };
 
@@ -28,7 +27,7 @@ export class NewsletterStream {
     const network = await reachNetwork(this.platform).catch(() => this.backoff.failed());
     if (!network || this.connection.isClosed) return;
     this.close();
-    const listener: StreamListener & { onContent(tags: ContentTags): void } = {
+    this.closeStream = network.openStream(this.connection.token, {
       onOpen: () => this.backoff.reset(),
       onContent: (tags) => void this.content.refresh(tags),
       // The tags that hold the issue come just before it.
@@ -38,8 +37,7 @@ export class NewsletterStream {
         // An ordinary call finds out whether that 401 was our server's, and signs out if so.
         if (status === 401) void this.content.refresh();
       },
-    };
-    this.closeStream = network.openStream(this.connection.token, listener);
+    });
   }
 
   close(): void {

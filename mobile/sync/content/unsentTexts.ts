@@ -1,4 +1,4 @@
-// What an editor has typed and the server does not have yet. Like the outbox, it outlasts all but a sign-out.
+// What an editor has typed and the server does not have yet. It stays on the device as long as the outbox does.
 import type { Editing } from '@driver-health/core/content/editing';
 import { unsentTextPrefix } from '../../storage/keys';
 import { parseLoosely, type KeyValueStore } from '../../storage/keyValueStore';
