@@ -71,3 +71,28 @@ test('kcal can be typed by hand, within their limits', async ({ page, driver }) 
   await tap(page, 'Undo');
   await expect(figure(page, 'Expenditure: 150 kcal')).toBeVisible();
 });
+
+test('a typed duration is read, and kcal typed once do not replace the calculation', async ({
+  page,
+  newDriver,
+}) => {
+  const driver = await newDriver();
+  await driver.api.add('/activities', { ...ride, type: 'Walking', met: null, kcal: 100 });
+  await signIn(page, driver);
+  await tap(page, 'Add activity');
+  await fillIn(page, { 'Search activities': 'walked for an hour and a half' });
+  await tap(page, /^Add Walking, 1 h 30/);
+  await expect
+    .poll(() => driver.api.get('/activities'))
+    .toContainEqual(expect.objectContaining({ met: 3.5, minutes: 90, kcal: 420 }));
+});
+
+test('the usual activity takes 1 tap on Today', async ({ page, newDriver }) => {
+  const driver = await newDriver();
+  await driver.api.add('/activities', ride);
+  await driver.api.add('/activities', { ...ride, doneAt: '2025-03-10T17:00:00+01:00' });
+  await signIn(page, driver);
+  await tap(page, 'Log Cycling, 45 min');
+  await expect(control(page, /^Cycling, .*45 min, 408 kcal/)).toBeVisible();
+  await expect(control(page, 'Log Cycling, 45 min')).toBeHidden();
+});

@@ -3,7 +3,7 @@ import { unitOf } from '../drinks';
 import { UNIT_GRAMS, wordSet } from '../matching/wordLists';
 import { termsIn } from '../matching/words';
 import type { Item } from './items';
-import { isCalled, isHeap, isPiece, portionNamed, standInPortion } from './portions';
+import { isCalled, isHeap, isPiece, isSpeltOut, portionNamed, standInPortion } from './portions';
 import { isPlural } from './tokens';
 
 /** What an item's words say of its amount, whatever the food. */
@@ -50,7 +50,12 @@ const CONTAINERS = wordSet('bag box tub jar can bottle bowl plate bunch punnet')
 const SMALLEST_CONTAINED_GRAMS = 25;
 
 export function saidAmountOf({ tokens, name }: Item): SaidAmount {
-  const said: SaidAmount = { isPlural: false, terms: tokens.map(({ term }) => term) };
+  const said: SaidAmount = {
+    isPlural: false,
+    terms: tokens.map((token) =>
+      token.kind === 'number' && name.includes(token) ? token.spelling : token.term,
+    ),
+  };
   let number: number | undefined;
   let isInBrackets = false;
   for (const token of tokens) {
@@ -142,7 +147,8 @@ function unsized(said: SaidAmount, food: Food, usual: Portion, usualGrams: numbe
       food.portions,
       said.terms.slice(-1).filter((term) => !nameTerms.includes(term)),
     );
-  if (named && named !== usual) return times(1, named);
+  const portion = named || food.portions.find((other) => isSpeltOut(other, said.terms));
+  if (portion && portion !== usual) return times(1, portion);
   if (usualGrams) return weight(usualGrams, food.portions);
   return times(said.isPlural && isPiece(usual) && usual.grams <= SMALL_PIECE_GRAMS ? 2 : 1, usual);
 }

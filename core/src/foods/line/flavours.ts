@@ -19,18 +19,17 @@ interface DishKind {
   plain?: string;
 }
 
+const CURRIES = 'curry korma masala madras balti bhuna jalfrezi vindaloo dhansak dopiaza rogan-josh';
 const GRAINS = 'oat buckwheat spelt rye bran protein';
 const SAVOURY = {
   groups: ['protein', 'vegetable', 'topping'],
   words: wordSet(
-    'salad stuffing tikka barbecue chilli coleslaw avocado cranberry pineapple caesar cajun fajita ale swiss crunch teriyaki shawarma',
+    'salad stuffing tikka barbecue chilli coleslaw avocado cranberry pineapple caesar fajita ale swiss crunch teriyaki shawarma',
   ),
 } as const;
 const SWEET = {
   groups: ['fruit'],
-  words: wordSet(
-    `${GRAINS} chocolate vanilla caramel toffee fudge mint ginger cinnamon rhubarb pumpkin honey matcha spice chip`,
-  ),
+  words: wordSet(`${GRAINS} chocolate caramel toffee fudge mint rhubarb pumpkin honey matcha spice chip`),
 } as const;
 
 export const FILLED_BREADS = wordSet('sandwich toasty panini baguette sub wrap roll bap barm cob bagel melt');
@@ -45,11 +44,11 @@ const DISH_KINDS: readonly DishKind[] = [
   },
   { ...SAVOURY, dishes: wordSet('pasta pasta-bake'), takesAnd: true },
   { ...SAVOURY, groups: ['protein'], dishes: wordSet('spaghetti skewer') },
-  { ...SAVOURY, dishes: wordSet('pho kofta nigiri sashimi brisket dip'), isAlike: true },
+  { ...SAVOURY, dishes: wordSet('pho kofta nigiri sashimi brisket dip pate'), isAlike: true },
   {
     ...SAVOURY,
     dishes: wordSet(`
-      curry korma masala madras balti bhuna jalfrezi vindaloo biryani stew casserole lasagne taco burrito fajita
+      biryani stew casserole lasagne taco burrito fajita
       enchilada quesadilla kebab burger ravioli tortellini chow-mein pad-thai ramen paella ceviche gyoza pot-noodle
     `),
     takesAnd: true,
@@ -69,6 +68,7 @@ const DISH_KINDS: readonly DishKind[] = [
     `),
     isAlike: true,
   },
+  { ...SAVOURY, dishes: wordSet(CURRIES), plain: 'curry', takesAnd: true, isAlike: true },
   { ...SWEET, dishes: wordSet('bar'), plain: 'cereal bar', isAlike: true },
   {
     groups: [],
@@ -113,7 +113,8 @@ export function flavouredNames(tokens: readonly Token[], exact: readonly Name[],
     if (tokens[at]?.kind !== 'food') return false;
     if (words.has(tokens[at].term)) return true;
     return exact.some(
-      ({ from, to, cost, meaning }) => from <= at && at < to && cost <= 0 && groups.includes(meaning.group!),
+      ({ from, to, cost, meaning }) =>
+        from <= at && at < to && cost < COST && groups.includes(meaning.group!),
     );
   }
 

@@ -47,6 +47,7 @@ const DESCRIBERS = `
   decaf mild mature soft hard crispy crunchy smooth chunky creamy sweet salty baby wild skinless boneless seedless
   pickled pulled wilted craft cube chunk strip mix ground marinated seasoned chargrilled charred seared glazed
   tiger squeezed freshly cool stirred sprinkle
+  readymeal multiseed mediterranean mexican grown base based
   saute creamed barbecue dish heaped level full instant ready pure still sparkling fizzy draught filled deep hand assorted various buttered
   english irish scottish british german french italian indian chinese thai greek brunch starter
 `;
@@ -65,7 +66,7 @@ const WORDS_BY_KIND: [WordKind, Iterable<string>][] = [
   ['describer', [...DESCRIBING_WORDS, ...wordSet(DESCRIBERS), ...SOURCES]],
   ['aside', wordSet('my our side work morning night home')],
   ['changer', [...LIGHTER, ...wordSet('raw dry dried vegan vegetarian battered breaded')]],
-  ['measure', [...MEASURE_WORDS, ...wordSet('sip bite')]],
+  ['measure', [...MEASURE_WORDS, ...wordSet('sip bite tube')]],
   ['size', wordSet('small medium large double mini thick thin whole few sharing')],
   ['unit', [...UNIT_GRAMS.keys(), 'kcal']],
   ['article', wordSet('a an another ein eine einen einem einer')],
@@ -82,6 +83,9 @@ for (const [kind, words] of WORDS_BY_KIND) for (const word of words) KIND_BY_TER
 /** Foods that share their term with a describing word. */
 export const FOOD_SPELLINGS = wordSet('sweets sweeties greens mash crunchie crunchies taytos');
 
+/** Before another food, these only season it: "garlic potatoes". */
+export const SEASONINGS = wordSet('garlic herb lemon ginger cinnamon rosemary thyme cajun vanilla sesame');
+
 /** Two words that are read as one. */
 export const WORD_PAIRS: ReadonlyMap<string, string> = new Map(
   Object.entries({
@@ -89,15 +93,17 @@ export const WORD_PAIRS: ReadonlyMap<string, string> = new Map(
     whole: 'full fat',
     wholemeal: 'whole meal,whole wheat,whole grain',
     takeaway: 'take out,take away',
+    readymeal: 'ready meal,microwave meal',
     organic: 'free range',
     teaspoon: 'tea spoon',
-    tablespoon: 'table spoon,dessert spoon',
+    tablespoon: 'table spoon,dessert spoon,desert spoon',
     handful: 'hand full',
     large: 'extra large,king size,lot of,load of,grab bag',
     small: 'bit of',
     mini: 'fun size,bite size,snack size',
     splash: 'drop of',
     slice: 'round of',
+    lb: 'pound of',
     oz: 'fl oz',
     _alcohol: 'non alcoholic',
     then: 'followed by,down with',

@@ -10,6 +10,12 @@ import { tokensIn, type Token } from './tokens';
 /** These say where a meal came from, and little of what it was. */
 const VAGUE = wordSet('deal tapa buffet takeaway');
 const CHAINS = wordSet('kfc subway nando domino mcdonald');
+const LIKE_CHANGERS = [
+  LIGHTER,
+  wordSet('raw dry'),
+  wordSet('dried dry'),
+  wordSet('vegan vegetarian vegetable'),
+];
 /** Below this many kcal per 100 g, a lighter kind makes no odds. */
 const LIGHT_KCAL = 15;
 
@@ -28,18 +34,14 @@ export function accountsFor(food: Food, words: readonly Token[]): boolean {
   return words.every(({ term }) => {
     if (term === 'raw' && (entry?.group === 'fruit' || entry?.group === 'vegetable')) return true;
     if (LIGHTER.has(term)) return food.kcalPer100g < LIGHT_KCAL || known.some((other) => LIGHTER.has(other));
-    return term === 'wedge' || known.includes(term);
+    return term === 'wedge' || (term === 'dry' && entry?.group === 'bread') || known.includes(term);
   });
 }
 
 /** The kind of a food that a word beside it asks for: "Heineken zero", "raw chicken". */
 function changedMeaning({ name, meaning }: Item, changer: string, lexicon: Lexicon): Meaning | undefined {
   const names = [name, tokensIn(meaning?.food?.name.split(',')[0] ?? '')];
-  const changers = LIGHTER.has(changer)
-    ? [changer, ...LIGHTER]
-    : changer === 'raw' || changer === 'dried'
-      ? [changer, 'dry']
-      : [changer];
+  const changers = [changer, ...(LIKE_CHANGERS.find((alike) => alike.has(changer)) ?? [])];
   for (const word of changers) {
     for (const words of names) {
       const changed = namedBy([word, ...words.filter(isNamePart).map(({ term }) => term)], lexicon);

@@ -77,6 +77,7 @@ function hasAmountOfItsOwn({ from, meaning }: Name, tokens: readonly Token[]): b
   let at = from - 1;
   while (['glue', 'size', 'describer'].includes(tokens[at]?.kind ?? '')) at--;
   const before = tokens[at];
+  if (before?.kind === 'article') return tokens[at - 1]?.kind === 'number';
   if (before?.kind === 'measure')
     return !isHeap({ name: before.term }) && !portionNamed(food.portions, [before.term]);
   return before?.kind === 'unit' || (before?.kind === 'number' && Number(before.term) > 1);

@@ -1,4 +1,4 @@
-import { isSeparator, type Token } from './tokens';
+import { isPlural, isSeparator, type Token } from './tokens';
 
 /** A name in the form under which it is looked up. */
 export interface Phrase {
@@ -7,6 +7,9 @@ export interface Phrase {
   /** Their order as said, by their places in the key, with `+` for a link and `,` for a break: "1+0". */
   shape: string;
 }
+
+/** Begins the shape of two words such as "crisps sandwich", which is no crisp sandwich. */
+const PLURAL_FIRST = '*';
 
 export function isNamePart(token: Token): boolean {
   return token.kind !== 'glue' && !isSeparator(token);
@@ -21,7 +24,7 @@ export function phraseOf(tokens: readonly Token[]): Phrase {
     .filter(isNamePart)
     .map(({ term }) => term)
     .sort();
-  let shape = '';
+  let shape = tokens.length === 2 && isPlural(tokens[0]!) ? PLURAL_FIRST : '';
   for (const { kind, term } of tokens) {
     if (kind === 'link' || kind === 'break') shape += kind === 'link' ? '+' : ',';
     else if (kind !== 'glue') shape += terms.indexOf(term).toString(36);
@@ -45,7 +48,7 @@ export function shorterNames(tokens: readonly Token[]): Token[][] {
 }
 
 function orderIn(shape: string): string {
-  return shape.replace(/[+,]/g, '');
+  return shape.replace(/[*+,]/g, '');
 }
 
 /**
@@ -58,7 +61,7 @@ export function fitOf(said: string, name: string, isCommon: boolean): 'same' | '
   const isInOrder = orderIn(said) === orderIn(name);
   if (!name.includes('+')) {
     if (said.includes('+')) return 'apart';
-    return isInOrder && !hasBreak ? 'close' : 'loose';
+    return isInOrder && !hasBreak && !said.startsWith(PLURAL_FIRST) ? 'close' : 'loose';
   }
   // "Fish, chips" is the dish, but "chicken, rice" are two foods.
   if (hasBreak) return isInOrder && (isCommon || said.includes('+')) ? 'close' : 'loose';

@@ -97,6 +97,11 @@ export function isCalled(portion: Portion, term: string): boolean {
   return termsOf(portion).includes(term);
 }
 
+/** "Half a chicken" says all of the portion "half chicken". */
+export function isSpeltOut(portion: Portion, terms: readonly string[]): boolean {
+  return termsOf(portion).length > 1 && termsOf(portion).every((term) => terms.includes(term));
+}
+
 /** A measure that the food does not list: one like it that it does, or else what that measure usually holds. */
 export function standInPortion(
   portions: readonly Portion[],

@@ -1,7 +1,6 @@
 import { LIMITS } from '../../limits';
 import { roundHalfUp } from '../../numbers';
 import type { Food } from '../../records';
-import { termOf } from '../matching/words';
 import { amountOf, saidAmountOf, weight, type Amount, type SaidAmount } from './amounts';
 import { foodChoice, kcalChoice } from './choices';
 import { MEAL_WORDS } from './grammar';
@@ -11,7 +10,7 @@ import { namesIn } from './names';
 import { lexiconOf } from './pantry';
 import { portionNamed } from './portions';
 import { withSpellingMended } from './spelling';
-import { isAmount, isSeparator, tokensIn, type Token } from './tokens';
+import { isAmount, isSeparator, tokenOf, tokensIn, type Token } from './tokens';
 import type { FoodChoice, LineRow, Pantry } from './types';
 
 const MILK_ON_CEREAL_GRAMS = 150;
@@ -43,7 +42,7 @@ function tellingWords({ tokens, name }: Item): Token[] {
 
 function keyOf(item: Item): string {
   const words = tellingWords(item).filter(({ kind }) => kind !== 'glue');
-  return words.map(({ spelling }) => termOf(spelling).replace('_', 'no ')).join(' ');
+  return words.map(({ spelling }) => tokenOf(spelling, 0, 0).term.replace('_', 'no ')).join(' ');
 }
 
 /** What comes with another food takes its amount from it: milk in a tea, butter on two crumpets. */

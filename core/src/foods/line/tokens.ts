@@ -1,5 +1,5 @@
 import { folded, termOf } from '../matching/words';
-import { FOOD_SPELLINGS, KIND_BY_TERM, MEAL_WORDS, WORD_PAIRS, type WordKind } from './grammar';
+import { FOOD_SPELLINGS, KIND_BY_TERM, MEAL_WORDS, SEASONINGS, WORD_PAIRS, type WordKind } from './grammar';
 import { joinedNumber, numberIn } from './numberWords';
 
 /** A word of a line, or a few that are read as one, with its place in the text. */
@@ -29,7 +29,8 @@ export function tokenOf(spelling: string, start: number, end: number): Token {
   if (BREAKS.includes(spelling)) return { start, end, spelling, term: spelling, kind: 'break' };
   const value = numberIn(spelling);
   if (value !== undefined) return { start, end, spelling, term: String(value), kind: 'number' };
-  const term = termOf(spelling);
+  // Two chocolates are not two bars.
+  const term = spelling === 'chocolates' ? spelling : termOf(spelling);
   if (FOOD_SPELLINGS.has(spelling)) return { start, end, spelling, term, kind: 'food' };
   const isClockTime = spelling < 'A' && /\d[:ap]/.test(spelling);
   return { start, end, spelling, term, kind: isClockTime ? 'aside' : kindOf(term) };
@@ -37,6 +38,7 @@ export function tokenOf(spelling: string, start: number, end: number): Token {
 
 function numberFromBoth(first: Token, second: Token): string | undefined {
   const [a, b] = [Number(first.term), Number(second.term)];
+  if (first.spelling.endsWith('.')) return first.spelling + second.term;
   if (/^(third|quarter|hal)/.test(second.spelling)) return String(a * b);
   return second.spelling === '100' ? undefined : joinedNumber(a, b)?.toString();
 }
@@ -56,6 +58,7 @@ function wordFromBoth(first: Token, second: Token): string | undefined {
   if (first.term === 'at' && second.kind === 'number') return 'at';
   if (first.spelling === 'half' && second.term === 'fat') return 'light';
   if (first.kind !== 'number') return WORD_PAIRS.get(`${first.term} ${second.term}`);
+  if (second.term === 'point') return `${first.term}.`;
   if (second.term === 'percent') return `${first.term}%`;
   if (second.term === 'inch') return Number(first.term) >= LARGE_INCHES ? 'large' : 'whole';
   return second.kind === 'number' ? numberFromBoth(first, second) : undefined;
@@ -86,6 +89,7 @@ export function tokensIn(text: string): Token[] {
     const both = previous && wordFromBoth(previous, token);
     if (both) tokens[tokens.length - 1] = tokenOf(both, previous.start, token.end);
     else tokens.push(token);
+    if (token.kind === 'food' && previous && SEASONINGS.has(previous.spelling)) previous.kind = 'describer';
     if (token.kind === 'number') joinAcrossAnd(tokens);
   }
   return tokens;
