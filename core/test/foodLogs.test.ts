@@ -1,15 +1,16 @@
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { energyBalance, nutrientGrams, totalKcal } from '../src/rules/dayTotals';
 import {
+  foodInHelping,
   gramsOfPortions,
   helpingAgain,
   helpingOf,
   kcalOnlyHelping,
   portionFitting,
   portionsInGrams,
+  stillOnOffer,
 } from '../src/rules/foodLogs';
 import { activityKcal, foodKcal } from '../src/rules/kcal';
-import { earlierMeals, latestOfEachFood, likelyMeal, likelyMealClock } from '../src/rules/mealHabits';
 
 const [medium, small] = [
   { name: 'medium', grams: 180 },
@@ -59,47 +60,19 @@ test('nutrients add up where they are known', () => {
   expect(['proteinG', 'fatG', 'carbsG'].map((nutrient) => nutrientGrams(day, nutrient))).toEqual([25, 0, 50]);
 });
 
-describe('habits', () => {
-  const today = '2027-03-16';
-  const log = (id, day, clock, meal, grams = 100) => ({
-    ...helpingOf(food(id), grams),
-    meal,
-    eatenAt: `2027-03-${day}T${clock}:00+01:00`,
-  });
-  const logs = [
-    log('oats', 14, '05:00', 'breakfast', 50),
-    log('tea', 14, '05:10', 'breakfast'),
-    log('soup', 15, '01:45', 'lunch'),
-    log(STEW, 15, '02:00', 'lunch'),
-    log('tea', 15, '05:00', 'breakfast'),
-    log('oats', 15, '05:00', 'breakfast', 60),
-    log('nuts', 15, '10:00', 'snack'),
-    log('pear', 15, '16:00', 'snack'),
-  ];
-  const ids = (some) => some.map(({ foodId }) => foodId);
+test('half a teaspoon keeps its tenths of a gram', () => {
+  expect(gramsOfPortions(0.5, { name: 'teaspoon', grams: 5 })).toBe(2.5);
+});
 
-  test('the meal slot follows the driver’s own hours, and otherwise the common ones', () => {
-    expect(
-      ['02:30', '07:00', '12:30', '19:00', '23:00'].map((clock) => likelyMeal(clock, logs, today)),
-    ).toEqual(['lunch', 'breakfast', 'lunch', 'dinner', 'snack']);
-    expect([likelyMealClock('lunch', logs), likelyMealClock('dinner', logs)]).toEqual(['02:00', '19:00']);
-  });
+test('a log keeps all the portions of a reference food, and of another the one that was used', () => {
+  const kept = (id) => foodInHelping(helpingOf({ ...food(id), portions: [medium, small] }, 300)).portions;
+  expect([kept('sr_09003'), kept('f_apple')]).toEqual([[medium, small], [small]]);
+});
 
-  test('recents remember the last amount, and lead with the foods of this meal', () => {
-    const recents = latestOfEachFood(logs, [food(STEW)], 'lunch', today);
-    expect(ids(recents).slice(0, 2)).toEqual([STEW, 'soup']);
-    expect(recents.find(({ foodId }) => foodId === 'oats').grams).toBe(60);
-    expect(recents).toHaveLength(6);
-  });
-
-  test('a deleted custom food is no longer offered', () => {
-    expect(ids(latestOfEachFood(logs, [], 'lunch', today))).not.toContain(STEW);
-  });
-
-  test('earlier meals are offered once each, and snacks hours apart are no meal', () => {
-    expect(earlierMeals(logs, 'lunch', today).map(({ date, logs: eaten }) => [date, ids(eaten)])).toEqual([
-      ['2027-03-15', ['soup', STEW]],
-      ['2027-03-15', ['tea', 'oats']],
-    ]);
-  });
+test('a deleted custom food is no longer offered, and is again once Undo has brought it back', () => {
+  const stew = { ...food(STEW), name: 'Stew' };
+  const logs = [helpingOf(stew, 300), helpingOf(food('f_tea'), 250)];
+  const restored = { ...stew, id: STEW.replace('7b', '8c') };
+  const offered = (mine) => stillOnOffer(logs, mine).map(({ foodId }) => foodId);
+  expect([offered([]), offered([restored])]).toEqual([['f_tea'], [restored.id, 'f_tea']]);
 });

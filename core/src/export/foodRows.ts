@@ -19,7 +19,8 @@ export function ownFoodRow(food: OwnFood): Row {
 
 /** Nothing was eaten, so it has no kcal that a sum of the column would count. */
 function keptHelping(helping: Helping): Row {
-  return { name: helping.foodName, grams: helping.grams, ...per100g(helping) };
+  const { foodName, grams, kcal } = helping;
+  return { name: grams === null ? `${foodName} (${kcal} kcal)` : foodName, grams, ...per100g(helping) };
 }
 
 export function mealRows({ name, parts, servings, cookedGrams }: NamedMeal): Row[] {

@@ -1,9 +1,10 @@
 import type { MealSlot } from '../choices';
 import type { FoodLog } from '../records';
+import { diaryDayOf, type DayRules } from '../rules/diaryDay';
 import { favourites } from '../rules/favourites';
 import { foodKey, type Helping } from '../rules/foodLogs';
-import type { PlainDate } from '../time/dates';
-import { minutesFromTo, type Instant } from '../time/instants';
+import { daysFromTo, plusDays, type PlainDate } from '../time/dates';
+import { clockOf, dateOf, editedInstant, minutesFromTo, type Instant } from '../time/instants';
 
 /** Foods logged no further apart than this were eaten together. */
 export const SITTING_MINUTES = 30;
@@ -32,11 +33,27 @@ export function menuKey(helpings: readonly Helping[]): string {
   return helpings.map(foodKey).sort().join();
 }
 
-/** Different meals of several foods, to log again: this slot's first, the usual and the latest leading. */
-export function earlierMeals(logs: readonly FoodLog[], meal: MealSlot, today: PlainDate): Sitting[] {
-  const meals = sittingsIn(logs).filter((sitting) => sitting.logs.length > 1);
-  return favourites(meals, today, {
+/** Different meals of several foods, to log again as `meal` on `day`: that slot's first. */
+export function earlierMeals(
+  meal: MealSlot,
+  day: PlainDate,
+  { logs, rules }: { logs: readonly FoodLog[]; rules: DayRules },
+): Sitting[] {
+  const others = logs.filter((log) => log.meal !== meal || diaryDayOf(log.eatenAt, rules) !== day);
+  const meals = sittingsIn(others).filter((sitting) => sitting.logs.length > 1);
+  return favourites(meals, day, {
     keyOf: (sitting) => `${sitting.meal} ${menuKey(sitting.logs)}`,
     timeOf: (sitting) => sitting.eatenAt,
   }).sort((a, b) => Number(b.meal === meal) - Number(a.meal === meal));
+}
+
+/** A meal's entries, with the first moved to `start`. If only its date changes, each keeps its own time of day. */
+export function retimed(logs: readonly FoodLog[], start: Instant): FoodLog[] {
+  const was = logs[0]!.eatenAt;
+  if (clockOf(was) !== clockOf(start)) return logs.map((log) => ({ ...log, eatenAt: start }));
+  const days = daysFromTo(dateOf(was), dateOf(start));
+  return logs.map((log) => ({
+    ...log,
+    eatenAt: editedInstant(log.eatenAt, plusDays(dateOf(log.eatenAt), days), clockOf(log.eatenAt)),
+  }));
 }

@@ -1,4 +1,5 @@
 import type { MealSlot } from '../choices';
+import { meanOf } from '../numbers';
 import { foodKey, type Helping } from '../rules/foodLogs';
 import { minutesFromTo, type Instant } from '../time/instants';
 import { isDish } from './dishes';
@@ -61,4 +62,21 @@ export function inKeptPlaces(offers: readonly Usual[], shown: readonly Usual[]):
   const places = shown.slice(0, offers.length).map(({ key }) => offers.find((offer) => offer.key === key));
   const newcomers = offers.filter((offer) => !places.includes(offer));
   return offers.map((_, place) => places[place] ?? newcomers.shift()!);
+}
+
+/** Saved meals and dishes, by how likely their foods are. One just saved leads, so that it is seen. */
+export function likelyMealsFirst(
+  meals: readonly NamedMeal[],
+  likely: readonly Helping[],
+  now: Instant,
+): NamedMeal[] {
+  const chances = new Map(likely.map((helping, rank) => [foodKey(helping), 1 / (rank + 2)]));
+  const chanceOf = (meal: NamedMeal): number =>
+    minutesFromTo(meal.editedAt, now) <= SITTING_MINUTES
+      ? 1
+      : (meanOf(isDish(meal) ? [meal.id] : meal.parts.map(foodKey), (key) => chances.get(key) ?? 0) ?? 0);
+  return meals
+    .map((meal) => ({ meal, chance: chanceOf(meal) }))
+    .sort((a, b) => b.chance - a.chance)
+    .map(({ meal }) => meal);
 }

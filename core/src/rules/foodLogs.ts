@@ -85,11 +85,11 @@ export function helpingAgain(eaten: Helping, mine: readonly Food[]): Helping {
 }
 
 /** The logs as they would be logged today, without those of a deleted custom food or dish. */
-export function stillOnOffer(logs: readonly FoodLog[], mine: readonly Food[]): FoodLog[] {
+export function stillOnOffer<T extends Helping>(logs: readonly T[], mine: readonly Food[]): T[] {
   return logs.flatMap((log) => {
-    if (!isOwnFoodId(log.foodId)) return log;
+    if (!isOwnFoodId(log.foodId)) return [log];
     const own = ownFoodIn(log, mine);
-    return own ? { ...log, ...helpingAgain(log, [own]) } : [];
+    return own ? [{ ...log, ...helpingAgain(log, [own]) }] : [];
   });
 }
 

@@ -16,12 +16,14 @@ interface FoldingCardProps {
   /** A control before the add button. */
   action?: ReactNode;
   onAdd: PressHandler;
+  /** Shows whether the card is open or not. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A day's entries of one kind, folded to one line. */
 export function FoldingCard(props: FoldingCardProps): ReactNode {
-  const { title, summary, startsOpen = false, action, onAdd, children } = props;
+  const { title, summary, startsOpen = false, action, onAdd, footer, children } = props;
   const [open, setOpen] = useState(startsOpen);
   const titles = (
     <Fill style={styles.titles}>
@@ -49,6 +51,7 @@ export function FoldingCard(props: FoldingCardProps): ReactNode {
         <IconButton icon="add-circle-outline" size={30} label={`Add to ${title}`} onPress={onAdd} />
       </View>
       {open && summary !== undefined && children}
+      {footer}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import type { PressHandler } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
@@ -15,6 +15,37 @@ export function ListHeading({ children }: { children: string }): ReactNode {
   );
 }
 
+const MORE_ROWS = 20;
+
+interface ListSectionProps<T> {
+  title: string;
+  /** Leaves the heading out. */
+  bare?: boolean;
+  items: readonly T[];
+  shown: number;
+  children(item: T, index: number): ReactNode;
+}
+
+/** The first few rows under a heading, and more on request. Nothing at all without rows. */
+export function ListSection<T>({ title, bare, items, shown, children }: ListSectionProps<T>): ReactNode {
+  const [more, setMore] = useState(0);
+  if (items.length === 0) return null;
+  return (
+    <>
+      {!bare && <ListHeading>{title}</ListHeading>}
+      {items.slice(0, shown + more).map(children)}
+      {items.length > shown + more && (
+        <Button
+          kind="link"
+          label="Show more"
+          spoken={`Show more: ${title}`}
+          onPress={() => setMore(more + MORE_ROWS)}
+        />
+      )}
+    </>
+  );
+}
+
 const DOUBLE_TAP_MS = 500;
 
 /** Logs its row at once, as it stands. The list may stay open, so the button sits out a double tap itself. */
@@ -24,14 +55,7 @@ export function AddNowButton({ label, onPress }: { label: string; onPress: Press
   return <IconButton key={label} icon="add-circle" size={34} label={label} onPress={press} />;
 }
 
-interface SearchBoxProps {
-  label: string;
-  value: string;
-  onChangeText(text: string): void;
-  autoFocus?: boolean;
-}
-
-export function SearchBox(box: SearchBoxProps): ReactNode {
+export function SearchBox(box: FieldProps): ReactNode {
   return (
     <Field
       bare
@@ -43,7 +67,7 @@ export function SearchBox(box: SearchBoxProps): ReactNode {
       autoCorrect={false}
       leading={
         <View style={styles.lens}>
-          <Icon name="search" />
+          <Icon name="search" tone="accent" />
         </View>
       }
       trailing={

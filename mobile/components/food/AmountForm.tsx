@@ -1,4 +1,5 @@
-import { readDecimal, readWhole } from '@driver-health/core/input/numbers';
+import { unitOf } from '@driver-health/core/foods/drinks';
+import { readCount, readGrams } from '@driver-health/core/input/numbers';
 import { LIMITS } from '@driver-health/core/limits';
 import { roundHalfUp } from '@driver-health/core/numbers';
 import type { Food, Portion } from '@driver-health/core/records';
@@ -15,6 +16,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Figures } from '@/components/ui/Figures';
 import { Column, Inline } from '@/components/ui/Layout';
+import { Banner } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { useForm } from '@/components/ui/useForm';
 import { kcalText, oneDecimal } from '@/utils/format';
@@ -28,28 +30,28 @@ interface AmountDraft extends Record<string, unknown> {
   portion: Portion | null;
 }
 
-/** How much of a food. Grams are what is stored; a portion only fills them in. */
-export function AmountForm({
-  food,
-  grams: offered,
-  host,
-}: {
+interface AmountFormProps {
   food: Food;
   grams: number;
+  /** Why the amount that was typed in the search is not the one offered. */
+  problem?: string | null;
   host: HelpingHost;
-}): ReactNode {
+}
+
+/** How much of a food. Grams are what is stored; a portion only fills them in. */
+export function AmountForm({ food, grams: offered, problem, host }: AmountFormProps): ReactNode {
+  const unit = unitOf(food.id);
   const form = useForm<AmountDraft>({ grams: String(offered), count: null, portion: null });
   const { draft } = form;
-  const grams = readWhole(draft.grams, LIMITS.grams);
+  const grams = readGrams(draft.grams);
   const portion = draft.portion ?? portionFitting(offered, food.portions) ?? food.portions[0];
   const countText =
     draft.count ?? (portion && grams.value ? String(portionsInGrams(grams.value, portion)) : '');
-  const count =
-    draft.count === null ? { value: Number(countText) } : readDecimal(draft.count, LIMITS.portions);
+  const count = draft.count === null ? { value: Number(countText) } : readCount(draft.count, LIMITS.portions);
   const helping = grams.value === undefined ? null : helpingOf(food, grams.value);
 
   function setPortions(text: string, of: Portion): void {
-    const { value } = readDecimal(text, LIMITS.portions);
+    const { value } = readCount(text, LIMITS.portions);
     form.set({ count: text, portion: of, ...(value && { grams: String(gramsOfPortions(value, of)) }) });
   }
   function step(direction: 1 | -1, of: Portion): void {
@@ -65,19 +67,18 @@ export function AmountForm({
       host={host}
       typed={form.changed}
       tried={form.tried}
-      submit={(eatenAt) => {
-        const values = form.submit({ grams, count, eatenAt });
-        return values && { helping: helpingOf(food, values.grams), eatenAt: values.eatenAt };
-      }}
+      helping={helping}
+      check={(time) => form.submit({ grams, count, time }) !== null}
     >
       <Column gap="xs">
         <Txt variant="heading" centered>
           {food.name}
         </Txt>
         <Txt variant="caption" centered>
-          {`${kcalText(food.kcalPer100g)} per 100 g${food.estimate ? ' · an estimate' : ''}`}
+          {`${kcalText(food.kcalPer100g)} per 100 ${unit}${food.estimate ? ' · an estimate' : ''}`}
         </Txt>
       </Column>
+      {problem && <Banner tone="caution" text={problem} />}
       <Figures
         washed
         figures={[
@@ -94,8 +95,8 @@ export function AmountForm({
             <Chip
               key={index}
               label={option.name}
-              detail={`${roundHalfUp(option.grams)} g`}
-              selected={option === portion}
+              detail={`${roundHalfUp(option.grams, 1)} ${unit}`}
+              selected={option.name === portion?.name}
               onPress={() => setPortions('1', option)}
             />
           ))}
@@ -117,8 +118,8 @@ export function AmountForm({
         <Field
           numeric
           flex={2}
-          label="Grams"
-          unit="g"
+          label={unit === 'g' ? 'Grams' : 'Millilitres'}
+          unit={unit}
           {...form.field('grams', grams)}
           onChangeText={(text) => form.set({ grams: text, count: null })}
         />

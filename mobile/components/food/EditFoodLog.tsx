@@ -7,12 +7,12 @@ import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useEntryInEdit } from '@/components/entries/useEntryInEdit';
 import { useEntryTime } from '@/components/entries/useEntryTime';
 import { useSearchTables } from '@/components/entries/useSearchTables';
-import { useOwnFoods } from '@/context/DiaryContext';
 import { removing, saving } from '@/sync/steps';
 import { AmountForm } from './AmountForm';
 import type { HelpingHost } from './HelpingForm';
 import { KcalOnlyForm } from './KcalOnlyForm';
 import { knownFood } from './suggestions';
+import { useMyFoods } from './useRoutine';
 
 const TITLE = 'Edit food';
 
@@ -26,16 +26,21 @@ function LogForm({ log }: { log: FoodLog }): ReactNode {
   const [meal, setMeal] = useState(log.meal);
   const time = useEntryTime({ day: useDateParam(), original: log.eatenAt });
   // The figures are the log's own; only the portion chips come from the food as it is today.
-  const food = foodInHelping(log, knownFood(log.foodId, useOwnFoods(), useSearchTables())?.portions);
+  const food = foodInHelping(log, knownFood(log, useMyFoods(), useSearchTables())?.portions);
 
   const host: HelpingHost = {
     title: TITLE,
-    sitting: { meal, setMeal, time },
+    when: { meal, setMeal, time },
     unsaved: time.changed || meal !== log.meal,
-    onSave: (helping, eatenAt) =>
-      commit(saving('food-logs', [{ ...helping, id: log.id, foodId: log.foodId, meal, eatenAt }]), {
-        text: `Saved ${helping.foodName}${time.elsewhere}`,
-      }),
+    onSave: (helping) =>
+      commit(
+        saving('food-logs', [
+          { ...helping, id: log.id, foodId: log.foodId, meal, eatenAt: time.instant.value! },
+        ]),
+        {
+          text: `Saved ${helping.foodName}${time.elsewhere}`,
+        },
+      ),
     onDelete: () => commit(removing('food-logs', [log]), { text: `Deleted ${log.foodName}` }),
   };
   if (food && log.grams !== null) return <AmountForm food={food} grams={log.grams} host={host} />;

@@ -1,81 +1,77 @@
-import { LIMITS, limitMessage } from '@driver-health/core/limits';
-import type { Food, OwnFood } from '@driver-health/core/records';
-import { useDeferredValue, type ReactNode } from 'react';
-import { ListHeading } from '@/components/entries/PickList';
-import type { SearchTables } from '@/components/entries/useSearchTables';
+import { foodKey, type Helping } from '@driver-health/core/rules/foodLogs';
+import type { ReactNode } from 'react';
+import { ListSection } from '@/components/entries/PickList';
 import { EmptyNote } from '@/components/ui/Notice';
+import { OwnEntryChips } from './OwnEntryChips';
 import { SuggestionRow, type SuggestionHandlers } from './SuggestionRow';
-import { foundSuggestion, findOnDevice, type FoodSuggestion } from './suggestions';
+import type { FoodLookup, FoodSuggestion } from './suggestions';
 import { useServerFoods } from './useServerFoods';
 
-/** As many rows as fit above a keyboard are drawn with the keystroke; the rest follow without holding up the next. */
-const FIRST_ROWS = 6;
+/** As many rows as fit above a keyboard. More would slow every keystroke. */
+const FIRST_ROWS = 5;
 
 interface FoodResultsProps extends SuggestionHandlers {
   query: string;
-  searchTables: SearchTables;
-  ownFoods: readonly OwnFood[];
-  recents: readonly FoodSuggestion[];
+  lookup: FoodLookup;
+  /** Whether saved meals of that name are shown above. */
+  underMeals?: boolean;
 }
 
+/** The foods that a search finds, with poor matches under a heading of their own. */
 export function FoodResults(props: FoodResultsProps): ReactNode {
-  const { query, searchTables, ownFoods, recents, onOpen, onAdd } = props;
-  const settled = useDeferredValue(query, '') === query;
-  if (query.length > LIMITS.foodQuery.max)
-    return <EmptyNote icon="search" title={limitMessage(LIMITS.foodQuery)} />;
-
-  const foods = findOnDevice(query, ownFoods, recents, searchTables);
-  const kcalOnly = recents.filter(
-    ({ food, helping }) => !food && helping.foodName.toLowerCase().includes(query.toLowerCase()),
-  );
+  const { query, lookup, underMeals, onOpen } = props;
+  const isNamed = ({ foodName }: Helping): boolean => foodName.toLowerCase().includes(query.toLowerCase());
+  const found: FoodSuggestion[] = [
+    ...lookup.kcalOnly.filter(isNamed).map((helping) => ({ food: null, helping })),
+    ...lookup.tables.findChoices(query, lookup.pantry),
+  ];
+  const sure = found.filter(({ isGuess }) => !isGuess);
+  const guesses = sure.length < FIRST_ROWS ? found.filter(({ isGuess }) => isGuess) : [];
   return (
     <>
-      {kcalOnly.map((suggestion, index) => (
-        <SuggestionRow
-          key={index}
-          suggestion={suggestion}
-          divided={index > 0}
-          onOpen={onOpen}
-          onAdd={onAdd}
+      <ListSection bare={!underMeals} title="Foods" items={sure} shown={FIRST_ROWS}>
+        {rowsFor(props)}
+      </ListSection>
+      <ListSection
+        title={sure.length > 0 ? 'Less alike' : 'No good match. The nearest'}
+        items={guesses}
+        shown={FIRST_ROWS - sure.length}
+      >
+        {rowsFor(props)}
+      </ListSection>
+      {found.length === 0 && !underMeals && (
+        <EmptyNote
+          icon="search"
+          title="No everyday food found"
+          text="Create it as a custom food, or log its kcal only."
         />
-      ))}
-      {foods.slice(0, settled ? undefined : FIRST_ROWS).map((food, index) => (
-        <FoundRow key={index} {...props} food={food} divided={kcalOnly.length + index > 0} />
-      ))}
-      <FurtherResults {...props} local={foods} noneYet={kcalOnly.length + foods.length === 0} />
+      )}
+      <OwnEntryChips name={query} onOpen={onOpen} />
+      <FurtherResults {...props} local={found} />
     </>
   );
+}
+
+function rowsFor({
+  onOpen,
+  onAdd,
+}: SuggestionHandlers): (suggestion: FoodSuggestion, index: number) => ReactNode {
+  return function row(suggestion, index) {
+    return (
+      <SuggestionRow key={index} suggestion={suggestion} divided={index > 0} onOpen={onOpen} onAdd={onAdd} />
+    );
+  };
 }
 
 /** The server's rows only ever go beneath, so a late answer moves nothing under the thumb. */
-function FurtherResults({
-  local,
-  noneYet,
-  ...props
-}: FoodResultsProps & { local: readonly Food[]; noneYet: boolean }): ReactNode {
-  const further = useServerFoods(props.query).filter(({ id }) => !local.some((food) => food.id === id));
-  if (further.length === 0) {
-    const text = 'Create it as a custom food, or log its kcal only.';
-    return noneYet && <EmptyNote icon="search" title="No food found" text={text} />;
-  }
+function FurtherResults(props: FoodResultsProps & { local: readonly FoodSuggestion[] }): ReactNode {
+  const { query, lookup, local } = props;
+  const further = useServerFoods(query)
+    .filter(({ id }) => !local.some(({ helping }) => foodKey(helping) === id))
+    .map((food) => lookup.tables.choiceFor(query, food));
   return (
-    <>
-      <ListHeading>More foods</ListHeading>
-      {further.map((food, index) => (
-        <FoundRow key={index} {...props} food={food} divided={index > 0} />
-      ))}
-    </>
-  );
-}
-
-function FoundRow(props: FoodResultsProps & { food: Food; divided: boolean }): ReactNode {
-  const { food, query, recents, searchTables, divided, onOpen, onAdd } = props;
-  return (
-    <SuggestionRow
-      suggestion={foundSuggestion(food, query, recents, searchTables)}
-      divided={divided}
-      onOpen={onOpen}
-      onAdd={onAdd}
-    />
+    <ListSection title="More foods" items={further} shown={FIRST_ROWS}>
+      {rowsFor(props)}
+    </ListSection>
   );
 }

@@ -1,110 +1,122 @@
-import type { OwnFood } from '@driver-health/core/records';
-import { totalKcal } from '@driver-health/core/rules/dayTotals';
-import { useRouter } from 'expo-router';
+import type { MealSlot } from '@driver-health/core/choices';
+import type { NamedMeal } from '@driver-health/core/meals/records';
+import type { Routine } from '@driver-health/core/meals/routine';
+import { earlierMeals, type Sitting } from '@driver-health/core/meals/sittings';
+import { likelyMealsFirst } from '@driver-health/core/meals/usuals';
+import type { FoodLog } from '@driver-health/core/records';
+import { diaryDayOf } from '@driver-health/core/rules/diaryDay';
+import { foodKey, stillOnOffer, type Helping } from '@driver-health/core/rules/foodLogs';
+import type { PlainDate } from '@driver-health/core/time/dates';
+import { clockOf } from '@driver-health/core/time/instants';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { AddNowButton, ListHeading } from '@/components/entries/PickList';
-import { Button, IconButton } from '@/components/ui/Button';
-import { EmptyNote } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { kcalText } from '@/utils/format';
+import { ListSection } from '@/components/entries/PickList';
+import { useSearchTables } from '@/components/entries/useSearchTables';
+import { Chip } from '@/components/ui/Chip';
+import { useOwnFoods, useRecords } from '@/context/DiaryContext';
+import { dayText } from '@/utils/format';
+import { thisMinute } from '@/utils/useNow';
+import { MealRow, type MealHandlers, type MealSuggestion } from './MealRow';
+import { OwnEntryChips } from './OwnEntryChips';
 import { SuggestionRow, type SuggestionHandlers } from './SuggestionRow';
-import { usualSuggestion, type FoodSuggestion } from './suggestions';
+import { suggestionAgain, usualSuggestion, type FoodSuggestion } from './suggestions';
+import { useMyFoods } from './useRoutine';
+import { SLOT_NAMES } from './words';
 
-export interface MealSuggestion {
-  title: string;
-  suggestions: FoodSuggestion[];
+const RECENT_ROWS = 6;
+
+interface FoodSectionsProps extends SuggestionHandlers, MealHandlers {
+  likely: readonly FoodLog[];
+  routine: Routine;
+  slot: MealSlot;
+  day: PlainDate;
+  today: PlainDate;
+  /** What has been added since the list opened. */
+  added: readonly Helping[];
 }
 
-interface FoodSectionsProps extends SuggestionHandlers {
-  recents: readonly FoodSuggestion[];
-  meals: readonly MealSuggestion[];
-  ownFoods: readonly OwnFood[];
-}
+/** What Add food shows before a search: pins, recents, meals and the driver's own foods. */
+export function FoodSections(props: FoodSectionsProps): ReactNode {
+  const { likely, routine, slot, day, today, added, onOpen, onAdd, onOpenMeal, onAddMeal } = props;
+  const tables = useSearchTables();
+  const mine = useMyFoods();
+  const ownFoods = useOwnFoods();
+  const pins = useRecords('pins');
+  const [openedAt] = useState(thisMinute);
+  const meals = likelyMealsFirst(useRecords('meals'), likely, openedAt);
+  const earlier = earlierMeals(slot, day, routine);
 
-/** What Add Food shows before a search: recents, earlier meals and the driver's own foods. */
-export function FoodSections({ recents, meals, ownFoods, onOpen, onAdd }: FoodSectionsProps): ReactNode {
-  const router = useRouter();
-  if (recents.length + ownFoods.length === 0) {
-    return (
-      <EmptyNote
-        icon="restaurant-outline"
-        title="Search for what you ate"
-        text="Try “apple” or “2 slices toast”. What you log will wait here, one tap away."
-      />
-    );
-  }
-  const byName = [...ownFoods].sort((a, b) => a.name.localeCompare(b.name));
-  return (
-    <>
-      <Section title="Recent" items={recents} shown={6}>
-        {(suggestion, index) => (
-          <SuggestionRow
-            key={index}
-            suggestion={suggestion}
-            divided={index > 0}
-            onOpen={onOpen}
-            onAdd={onAdd}
-          />
-        )}
-      </Section>
-      <Section title="Earlier meals" items={meals} shown={2}>
-        {({ title, suggestions }, index) => (
-          <Row
-            key={index}
-            divided={index > 0}
-            title={`${title} · ${kcalText(totalKcal(suggestions.map(({ helping }) => helping)))}`}
-            detail={suggestions.map(({ helping }) => helping.foodName).join(' + ')}
-            trailing={<AddNowButton label={`Repeat ${title}`} onPress={() => onAdd(suggestions)} />}
-          />
-        )}
-      </Section>
-      <Section title="Custom foods" items={byName} shown={4}>
-        {(food, index) => (
-          <SuggestionRow
-            key={food.id}
-            suggestion={usualSuggestion(food)}
-            divided={index > 0}
-            onOpen={onOpen}
-            onAdd={onAdd}
-          >
-            <IconButton
-              icon="pencil"
-              tone="quiet"
-              size={20}
-              label={`Edit ${food.name}`}
-              onPress={() => router.navigate({ pathname: '/own-food', params: { id: food.id } })}
-            />
-          </SuggestionRow>
-        )}
-      </Section>
-    </>
+  const foodRow = (suggestion: FoodSuggestion, index: number): ReactNode => (
+    <SuggestionRow
+      key={index}
+      suggestion={suggestion}
+      divided={index > 0}
+      added={added.filter((log) => foodKey(log) === foodKey(suggestion.helping)).length}
+      onOpen={onOpen}
+      onAdd={onAdd}
+    />
   );
-}
+  const mealRow = (meal: MealSuggestion, index: number): ReactNode => (
+    <MealRow
+      key={index}
+      meal={meal}
+      mine={mine}
+      divided={index > 0}
+      onOpenMeal={onOpenMeal}
+      onAddMeal={onAddMeal}
+    />
+  );
+  const row = (item: Helping | NamedMeal, index: number): ReactNode => {
+    if (!('parts' in item)) return foodRow(suggestionAgain(item, mine, tables), index);
+    const dish = mine.find(({ id }) => id === item.id);
+    return dish ? foodRow(usualSuggestion(dish), index) : mealRow(item, index);
+  };
+  const earlierRow = ({ meal, eatenAt, logs }: Sitting, index: number): ReactNode => {
+    const name = `${SLOT_NAMES[meal]}, ${dayText(diaryDayOf(eatenAt, routine.rules), today)} ${clockOf(eatenAt)}`;
+    return mealRow({ name, parts: logs, slot: meal }, index);
+  };
 
-const MORE_ROWS = 20;
-
-interface SectionProps<T> {
-  title: string;
-  items: readonly T[];
-  shown: number;
-  children(item: T, index: number): ReactNode;
-}
-
-function Section<T>({ title, items, shown, children }: SectionProps<T>): ReactNode {
-  const [limit, setLimit] = useState(shown);
-  if (items.length === 0) return null;
+  const pinnedFoods = stillOnOffer(
+    pins.flatMap(({ helping }) => helping ?? []),
+    mine,
+  );
+  const pinned = new Set([...pinnedFoods.map(foodKey), ...pins.map(({ mealId }) => mealId)]);
+  const recents = likely.filter((log) => !pinned.has(foodKey(log)));
+  const onShow = new Set([...pinned, ...recents.slice(0, RECENT_ROWS).map(foodKey)]);
+  const common = (likely.length < RECENT_ROWS && tables ? tables.COMMON_FOODS : []).filter(
+    ({ id }) => !onShow.has(id),
+  );
+  const chips = (
+    <OwnEntryChips name="" onOpen={onOpen}>
+      <Chip label="New meal" spoken="New meal or dish" onPress={() => router.navigate('/saved-meal')} />
+    </OwnEntryChips>
+  );
   return (
     <>
-      <ListHeading>{title}</ListHeading>
-      {items.slice(0, limit).map(children)}
-      {items.length > limit && (
-        <Button
-          kind="link"
-          label="Show more"
-          spoken={`Show more: ${title}`}
-          onPress={() => setLimit(limit + MORE_ROWS)}
-        />
-      )}
+      <ListSection
+        title="Pinned"
+        items={[...meals.filter(({ id }) => pinned.has(id)), ...pinnedFoods]}
+        shown={8}
+      >
+        {row}
+      </ListSection>
+      <ListSection title="My meals" items={meals.filter(({ id }) => !pinned.has(id))} shown={3}>
+        {row}
+      </ListSection>
+      <ListSection title="Recent" items={recents} shown={RECENT_ROWS}>
+        {row}
+      </ListSection>
+      {recents.length > 0 && chips}
+      <ListSection title="Earlier meals" items={earlier} shown={2}>
+        {earlierRow}
+      </ListSection>
+      <ListSection title="Custom foods" items={ownFoods.filter(({ id }) => !onShow.has(id))} shown={4}>
+        {(food, index) => foodRow(usualSuggestion(food), index)}
+      </ListSection>
+      <ListSection title="Common foods" items={common} shown={common.length}>
+        {(food, index) => foodRow(usualSuggestion(food), index)}
+      </ListSection>
+      {recents.length === 0 && chips}
     </>
   );
 }

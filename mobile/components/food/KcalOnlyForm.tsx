@@ -19,12 +19,8 @@ export function KcalOnlyForm(props: { name: string; kcal?: number; host: Helping
       host={props.host}
       typed={form.changed}
       tried={form.tried}
-      submit={(eatenAt) => {
-        const values = form.submit({ name, kcal, eatenAt });
-        return (
-          values && { helping: kcalOnlyHelping(values.name ?? UNNAMED, values.kcal), eatenAt: values.eatenAt }
-        );
-      }}
+      helping={kcal.value && !name.error ? kcalOnlyHelping(name.value ?? UNNAMED, kcal.value) : null}
+      check={(time) => form.submit({ name, kcal, time }) !== null}
     >
       <Field
         numeric

@@ -1,48 +1,44 @@
 import type { MealSlot } from '@driver-health/core/choices';
+import { likelyFoods } from '@driver-health/core/meals/habits';
+import type { Routine } from '@driver-health/core/meals/routine';
 import type { FoodLog } from '@driver-health/core/records';
-import { earlierMeals, foodKey, latestOfEachFood } from '@driver-health/core/rules/mealHabits';
-import type { PlainDate } from '@driver-health/core/time/dates';
-import type { SearchTables } from '@/components/entries/useSearchTables';
-import { useOwnFoods } from '@/context/DiaryContext';
-import { dayText } from '@/utils/format';
-import type { MealSuggestion } from './FoodSections';
-import { suggestionAgain, type FoodSuggestion } from './suggestions';
-import { SLOT_NAMES } from './words';
+import { foodInHelping, helpingAgain } from '@driver-health/core/rules/foodLogs';
+import type { Instant } from '@driver-health/core/time/instants';
+import { useEffect, useMemo } from 'react';
+import { useSearchTables } from '@/components/entries/useSearchTables';
+import { useRecords } from '@/context/DiaryContext';
+import { knownFood, type FoodLookup } from './suggestions';
+import { useMyFoods } from './useRoutine';
 
-interface HabitSources {
-  logs: readonly FoodLog[];
-  /** Ids logged since the screen opened. They join the end of the list, so that no row moves. */
-  justLogged: readonly string[];
-  meal: MealSlot;
-  /** The date being logged to, whose own meal is not offered again. */
-  date: PlainDate;
-  today: PlainDate;
-  searchTables: SearchTables | null;
+/** Once the sheet is drawn, a search that nobody sees builds the indexes for the first real one. */
+const WARM_UP_QUERY = '2 eggs';
+const WARM_UP_DELAY_MS = 150;
+
+interface FoodHabits {
+  /** The latest log of each food, the likeliest first. */
+  likely: readonly FoodLog[];
+  /** Null until the tables have loaded. */
+  lookup: FoodLookup | null;
 }
 
-export function useFoodHabits({ logs, justLogged, meal, date, today, searchTables }: HabitSources): {
-  recents: FoodSuggestion[];
-  meals: MealSuggestion[];
-} {
-  const ownFoods = useOwnFoods();
-  const before = logs.filter(({ id }) => !justLogged.includes(id));
-  const known = latestOfEachFood(before, ownFoods, meal, today);
-  const added = latestOfEachFood(
-    logs.filter(
-      (log) => justLogged.includes(log.id) && !known.some((other) => foodKey(other) === foodKey(log)),
-    ),
-    ownFoods,
-    meal,
-    today,
-  );
-  const suggestion = (log: FoodLog): FoodSuggestion => suggestionAgain(log, ownFoods, searchTables);
-  return {
-    recents: [...known, ...added].map(suggestion),
-    meals: earlierMeals(before, meal, today)
-      .filter((earlier) => earlier.meal !== meal || earlier.date !== date)
-      .map((earlier) => ({
-        title: `${SLOT_NAMES[earlier.meal]}, ${dayText(earlier.date, today)}`,
-        suggestions: earlier.logs.map(suggestion),
-      })),
-  };
+export function useFoodHabits(routine: Routine, at: Instant, meal?: MealSlot): FoodHabits {
+  const tables = useSearchTables();
+  const own = useMyFoods();
+  const words = useRecords('food-words');
+  const likely = useMemo(() => likelyFoods(at, routine, meal), [at, routine, meal]);
+  const lookup = useMemo(() => {
+    if (!tables) return null;
+    const recent = likely.flatMap((log) => knownFood(log, own, tables) ?? foodInHelping(log) ?? []);
+    const usualGrams = new Map(
+      likely.flatMap(({ foodId, grams }) => (foodId && grams ? [[foodId, grams]] : [])),
+    );
+    const kcalOnly = likely.filter(({ grams }) => grams === null).map((log) => helpingAgain(log, own));
+    return { tables, pantry: { own, recent, words, usualGrams }, kcalOnly };
+  }, [tables, own, likely, words]);
+
+  useEffect(() => {
+    const idle = setTimeout(() => lookup?.tables.findChoices(WARM_UP_QUERY, lookup.pantry), WARM_UP_DELAY_MS);
+    return () => clearTimeout(idle);
+  }, [lookup]);
+  return { likely, lookup };
 }

@@ -2,7 +2,12 @@ import { MEAL_SLOTS, type MealSlot } from '@driver-health/core/choices';
 import { unitOf } from '@driver-health/core/foods/drinks';
 import type { Nutrients } from '@driver-health/core/records';
 import { totalKcal } from '@driver-health/core/rules/dayTotals';
-import { portionFitting, portionsInGrams, type Helping } from '@driver-health/core/rules/foodLogs';
+import {
+  isOwnFoodId,
+  portionFitting,
+  portionsInGrams,
+  type Helping,
+} from '@driver-health/core/rules/foodLogs';
 import { countText, kcalText } from '@/utils/format';
 
 export const SLOT_NAMES: Record<MealSlot, string> = {
@@ -40,8 +45,17 @@ export function shortAmountText(helping: Helping): string {
   return amountWords(helping)[0]!;
 }
 
+export function helpingText(helping: Helping, isEstimate = false): string {
+  return `${amountText(helping)} · ${isEstimate ? 'about ' : ''}${kcalText(helping.kcal)}`;
+}
+
+/** `Egg + Cheese + Tea`: a table's food goes by its name up to the first comma. */
 export function namesText(helpings: readonly Helping[]): string {
-  return helpings.map(({ foodName }) => foodName).join(' + ');
+  return helpings
+    .map(({ foodId, foodName }) =>
+      foodId === null || isOwnFoodId(foodId) ? foodName : foodName.split(',')[0],
+    )
+    .join(' + ');
 }
 
 /** `3 foods, 540 kcal`. */

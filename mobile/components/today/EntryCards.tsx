@@ -6,6 +6,7 @@ import type { PlainDate } from '@driver-health/core/time/dates';
 import { clockOf } from '@driver-health/core/time/instants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { UsualActivity } from '@/components/activity/UsualActivity';
 import { FoldingCard } from '@/components/entries/FoldingCard';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { MealCard } from '@/components/food/MealCard';
@@ -59,6 +60,7 @@ export function EntryCards({ entries: { foodLogs, activities }, day, today }: En
       <FoldingCard
         startsOpen
         title="Activity"
+        footer={day === today && <UsualActivity done={activities} />}
         summary={activities.length > 0 ? `about ${kcalText(totalKcal(activities))}` : undefined}
         onAdd={() => router.navigate({ pathname: '/add-activity', params })}
       >

@@ -1,0 +1,1 @@
+export { EditSavedMeal as default } from '@/components/food/EditSavedMeal';
