@@ -81,6 +81,8 @@ export async function* recordPages(
 export async function tagOfList(db: Db, scope: Scope, range?: Range): Promise<string> {
   let sum = 0;
   for await (const page of recordPages(db, scope, range)) sum += listSum(JSON.parse(jsonArray(page)));
+  // One request can ask for the tags of many lists in a row.
+  await letOthersIn();
   return tagOfSum(sum);
 }
 
