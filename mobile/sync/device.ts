@@ -30,11 +30,11 @@ export function onChanceToSync(isCutOff: Observable<boolean>, wake: () => void):
     reachabilityShouldRun: () => isCutOff.get() && AppState.currentState !== 'background',
     useNativeReachability: false,
   });
-  let was: Partial<NetInfoState> = {};
+  let last: NetInfoState | undefined;
   const stopNetInfo = NetInfo.addEventListener((is) => {
-    const hasNetworkAgain = is.isConnected && was.isConnected === false;
-    if (hasNetworkAgain || (is.isInternetReachable && !was.isInternetReachable)) wake();
-    was = is;
+    const was = last ?? is;
+    last = is;
+    if ((is.isConnected && !was.isConnected) || (is.isInternetReachable && !was.isInternetReachable)) wake();
   });
   const probe = (): void => void (isCutOff.get() && NetInfo.refresh());
   const stopProbing = isCutOff.subscribe(probe);

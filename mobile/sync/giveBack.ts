@@ -65,21 +65,21 @@ export async function giveBack(
   ];
 }
 
-/** Gives the profile as the server has it afterwards. Fields that were changed there meanwhile become a question. */
+/** Gives the server's profile if it took this one. What it did not take is put under "Not saved". */
 export async function giveProfileBack(
   copy: LocalCopy,
   connection: Connection,
   profile: Profile,
   today: PlainDate,
-): Promise<Profile> {
+): Promise<Profile | undefined> {
   const { results } = await connection.callWithClock((api, sentAt) =>
     api.write([{ kind: 'whole-profile', profile }], sentAt),
   );
   const { stored, refusal } = results[0]!;
-  if (!stored) throw new Error(refusal?.message);
-  if (refusal?.fields) {
-    const change = { ...(pickFields(profile, refusal.fields) as ProfileChange), changedOn: today };
+  if (refusal) {
+    const fields = refusal.fields ?? Object.keys(profile.edits ?? {});
+    const change = { ...(pickFields(profile, fields) as ProfileChange), changedOn: today };
     await copy.enqueue(() => [{ write: { kind: 'profile', change, givenBack: true }, refusal }]);
   }
-  return stored as Profile;
+  return stored as Profile | undefined;
 }

@@ -97,7 +97,7 @@ export class Reconciler {
     const held = storedProfile(copy.state.get());
     if (isProfileAhead(held, profile)) {
       this.onLoss();
-      profile = await giveProfileBack(copy, connection, held, this.today());
+      profile = (await giveProfileBack(copy, connection, held, this.today())) ?? profile;
     }
     await copy.revisePages((pageSets) => afterReplacing(pageSets, 'profile', [profile]));
     await copy.noteAccount(profile);

@@ -47,7 +47,9 @@ const WORDS: Record<string, (value: never) => string | null> = {
 
 /** What a version of a record or profile holds in some fields, such as "300 g, 156 kcal". Texts stand as they are. */
 export function describeFields(version: object, fields: readonly string[]): string {
-  const words = fields.map((field) => {
+  // A meal carries its food's portions along, which say nothing beside the amount.
+  const telling = fields.includes('kcal') ? fields.filter((field) => field !== 'portions') : fields;
+  const words = telling.map((field) => {
     const value = (version as Record<string, unknown>)[field] ?? null;
     if (WORDS[field]) return WORDS[field](value as never);
     return typeof value === 'string' && !field.endsWith('Id') ? value : null;

@@ -10,7 +10,6 @@ export interface ApiRequest {
   body?: object;
   token?: string;
   timeoutMs?: number;
-  ifNoneMatch?: string;
 }
 
 export interface ApiReply {
@@ -54,7 +53,7 @@ export function readAnswer<T>(shape: z.ZodType<T>, body: unknown): T {
   return answer.data;
 }
 
-/** Resolves only with a success in the API's own shape. Without a shape, that is a 204. A 304 gives `undefined`. */
+/** Resolves only with a success in the API's own shape. Without a shape, that is a 204. */
 export async function exchange<T = void>(
   transport: Transport,
   request: ApiRequest,
@@ -63,8 +62,7 @@ export async function exchange<T = void>(
   const reply = await transport(request).catch(() => {
     throw unreachable();
   });
-  if ((!shape && reply.status === 204) || (request.ifNoneMatch && reply.status === 304))
-    return undefined as T;
+  if (!shape && reply.status === 204) return undefined as T;
   if (shape && reply.status < 300 && isOurs(reply.body, shape)) return readAnswer(shape, reply.body);
   throw failureOf(reply);
 }

@@ -12,7 +12,7 @@ const bearer = (token?: string): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
 export const transport: Transport = async (request) => {
-  const { method, path, query, body, token, ifNoneMatch, timeoutMs = TIMEOUT_MS } = request;
+  const { method, path, query, body, token, timeoutMs = TIMEOUT_MS } = request;
   const { status, data, headers } = await axios.request<unknown>({
     baseURL: serverAddress(),
     url: path,
@@ -23,7 +23,6 @@ export const transport: Transport = async (request) => {
     headers: {
       ...bearer(token),
       'Content-Type': body ? 'application/json' : false,
-      'If-None-Match': ifNoneMatch ?? false,
     },
     timeout: timeoutMs,
     validateStatus: null,

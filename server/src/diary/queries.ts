@@ -28,32 +28,25 @@ export function rowOf<C extends Collection>(collection: C, record: Stored<C>): D
   };
 }
 
-/** The records that touch a range, oldest first, each as JSON text. */
-export async function listRecords(
-  db: Db,
-  scope: Scope,
-  { from, to }: Partial<DateRange> = {},
-): Promise<string[]> {
-  let query = db
-    .selectFrom('diary')
-    .select('record')
-    .where('uid', '=', scope.uid)
-    .where('collection', '=', scope.collection)
-    .where('record', 'is not', null);
-  // The bound on `first_date` adds nothing to the meaning, but lets the index skip the years before.
-  if (from)
-    query = query.where('first_date', '>=', plusDays(from, -MAX_SPAN_DAYS)).where('last_date', '>=', from);
-  if (to) query = query.where('first_date', '<=', to);
-  const rows = await query.orderBy('sort_at').orderBy('id').execute();
-  return rows.map(({ record }) => record!);
-}
-
+/** The records that touch a range, oldest first. It reads them at once, so the range has to be bounded. */
 export async function readRecords<C extends Collection>(
   db: Db,
   scope: Scope<C>,
-  range?: DateRange,
+  { from, to }: DateRange,
 ): Promise<Stored<C>[]> {
-  return (await listRecords(db, scope, range)).map((json) => JSON.parse(json));
+  const rows = await db
+    .selectFrom('diary')
+    .select('record')
+    .where('uid', '=', scope.uid)
+    .where('collection', '=', scope.collection as Collection)
+    // This bound adds nothing to the meaning, but lets the index skip the years before.
+    .where('first_date', '>=', plusDays(from, -MAX_SPAN_DAYS))
+    .where('first_date', '<=', to)
+    .where('last_date', '>=', from)
+    .orderBy('sort_at')
+    .orderBy('id')
+    .execute();
+  return rows.map(({ record }) => JSON.parse(record!));
 }
 
 /** Of a collection without dates, the records that were edited last. */
