@@ -76,6 +76,11 @@ describe('the meal and its time', () => {
     expect(slots).toEqual(['lunch', 'breakfast', 'lunch', 'dinner', 'snack']);
   });
 
+  test('a meal that is under way goes on, but a snack holds up no lunch', () => {
+    const after = (meal) => likelyMeal(at(16, '12:30'), routine([...WEEK, ate(16, '12:20', meal, 'tea')]));
+    expect([after('dinner'), after('snack')]).toEqual(['dinner', 'lunch']);
+  });
+
   test.each([
     ['breakfast', '22:15', '07:00'],
     ['breakfast', '12:20', '07:00'],

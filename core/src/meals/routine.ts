@@ -15,7 +15,7 @@ import {
   type Clock,
   type Instant,
 } from '../time/instants';
-import { sittingsIn } from './sittings';
+import { SITTING_MINUTES, sittingsIn } from './sittings';
 
 /** How far back recents and habits look. */
 export const HABIT_DAYS = 60;
@@ -60,10 +60,12 @@ function onDaysLike(day: PlainDate, logs: readonly FoodLog[], { rules, kindOn }:
   return logs.filter((log) => kindOn(diaryDayOf(log.eatenAt, rules)) === kindOn(day));
 }
 
-/** The slot that this driver uses around that time, since a night worker may lunch at 02:00. */
+/** The meal under way, or else this driver's own for that time: a night worker may lunch at 02:00. */
 export function likelyMeal(at: Instant, routine: Routine): MealSlot {
   const clock = clockOf(at);
   const nearby = routine.logs.filter((log) => minutesApart(clockOf(log.eatenAt), clock) <= NEAR_MINUTES);
+  const underWay = nearby.findLast((log) => Math.abs(minutesFromTo(log.eatenAt, at)) <= SITTING_MINUTES);
+  if (underWay && underWay.meal !== 'snack') return underWay.meal;
   const alike = onDaysLike(diaryDayOf(at, routine.rules), nearby, routine);
   const [usual] = favourites(alike.length > 0 ? alike : nearby, dateOf(at), {
     keyOf: (log) => log.meal,

@@ -14,6 +14,7 @@ import { useFoodHabits } from './useFoodHabits';
 import { useLot } from './useLot';
 import { useMealParam } from './useLoggedMeal';
 import { useMyFoods, useRoutine } from './useRoutine';
+import { useSteadyHandler } from './useSteadyHandler';
 
 /** Holds the meal, the time and what has been added, which carry through the list and all of its steps. */
 export function AddFood(): ReactNode {
@@ -54,6 +55,8 @@ export function AddFood(): ReactNode {
     return lot.add(newLogs(helpings, { meal: slot, eatenAt }, mine), how);
   };
 
+  const onAdd = useSteadyHandler(add);
+
   function beginStep(ownMeal?: MealSlot): () => void {
     setMeal(chosenMeal ?? ownMeal);
     return () => {
@@ -68,7 +71,7 @@ export function AddFood(): ReactNode {
       routine={routine}
       when={{ meal, setMeal, time }}
       lot={lot}
-      onAdd={add}
+      onAdd={onAdd}
       beginStep={beginStep}
     />
   );

@@ -34,7 +34,9 @@ export function FoodPicker({ beginStep, ...sources }: FoodPickerProps): ReactNod
   }
   async function addFound(helping: Helping, close: boolean): Promise<void> {
     // Whatever is picked for words that had no good match is what they mean.
-    const guessed = line.parts.filter(({ row }) => !line.isMeal && row?.status === 'guess');
+    const found =
+      line.parts.length === 1 && lookup ? lookup.tables.findChoices(line.query, lookup.pantry) : [];
+    const guessed = found.length > 0 && found.every(({ isGuess }) => isGuess) ? line.parts : [];
     const learnt = learntFrom(
       guessed.map((part) => settledAs(part, helping)),
       lookup,

@@ -3,7 +3,7 @@ import type { NamedMeal } from '@driver-health/core/meals/records';
 import type { Routine } from '@driver-health/core/meals/routine';
 import { earlierMeals, type Sitting } from '@driver-health/core/meals/sittings';
 import { likelyMealsFirst } from '@driver-health/core/meals/usuals';
-import type { FoodLog } from '@driver-health/core/records';
+import type { Food, FoodLog } from '@driver-health/core/records';
 import { diaryDayOf } from '@driver-health/core/rules/diaryDay';
 import { foodKey, stillOnOffer, type Helping } from '@driver-health/core/rules/foodLogs';
 import type { PlainDate } from '@driver-health/core/time/dates';
@@ -11,7 +11,7 @@ import { clockOf } from '@driver-health/core/time/instants';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ListSection } from '@/components/entries/PickList';
-import { useSearchTables } from '@/components/entries/useSearchTables';
+import { useSearchTables, type SearchTables } from '@/components/entries/useSearchTables';
 import { Chip } from '@/components/ui/Chip';
 import { useOwnFoods, useRecords } from '@/context/DiaryContext';
 import { dayText } from '@/utils/format';
@@ -19,7 +19,7 @@ import { thisMinute } from '@/utils/useNow';
 import { MealRow, type MealHandlers, type MealSuggestion } from './MealRow';
 import { OwnEntryChips } from './OwnEntryChips';
 import { SuggestionRow, type SuggestionHandlers } from './SuggestionRow';
-import { suggestionAgain, usualSuggestion, type FoodSuggestion } from './suggestions';
+import { suggestionAgain, usualSuggestion } from './suggestions';
 import { useMyFoods } from './useRoutine';
 import { SLOT_NAMES } from './words';
 
@@ -42,16 +42,17 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
   const mine = useMyFoods();
   const ownFoods = useOwnFoods();
   const pins = useRecords('pins');
-  const [openedAt] = useState(thisMinute);
-  const meals = likelyMealsFirst(useRecords('meals'), likely, openedAt);
+  const meals = useLikelyMeals(likely);
   const earlier = earlierMeals(slot, day, routine);
 
-  const foodRow = (suggestion: FoodSuggestion, index: number): ReactNode => (
-    <SuggestionRow
+  const foodRow = (item: Helping | Food, index: number): ReactNode => (
+    <ListedFood
       key={index}
-      suggestion={suggestion}
+      item={item}
+      mine={mine}
+      tables={tables}
       divided={index > 0}
-      added={added.filter((log) => foodKey(log) === foodKey(suggestion.helping)).length}
+      added={added.filter((log) => foodKey(log) === ('name' in item ? item.id : foodKey(item))).length}
       onOpen={onOpen}
       onAdd={onAdd}
     />
@@ -67,9 +68,9 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
     />
   );
   const row = (item: Helping | NamedMeal, index: number): ReactNode => {
-    if (!('parts' in item)) return foodRow(suggestionAgain(item, mine, tables), index);
+    if (!('parts' in item)) return foodRow(item, index);
     const dish = mine.find(({ id }) => id === item.id);
-    return dish ? foodRow(usualSuggestion(dish), index) : mealRow(item, index);
+    return dish ? foodRow(dish, index) : mealRow(item, index);
   };
   const earlierRow = ({ meal, eatenAt, logs }: Sitting, index: number): ReactNode => {
     const name = `${SLOT_NAMES[meal]}, ${dayText(diaryDayOf(eatenAt, routine.rules), today)} ${clockOf(eatenAt)}`;
@@ -111,12 +112,33 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
         {earlierRow}
       </ListSection>
       <ListSection title="Custom foods" items={ownFoods.filter(({ id }) => !onShow.has(id))} shown={4}>
-        {(food, index) => foodRow(usualSuggestion(food), index)}
+        {foodRow}
       </ListSection>
       <ListSection title="Common foods" items={common} shown={common.length}>
-        {(food, index) => foodRow(usualSuggestion(food), index)}
+        {foodRow}
       </ListSection>
       {recents.length === 0 && chips}
     </>
   );
+}
+
+function useLikelyMeals(likely: readonly FoodLog[]): NamedMeal[] {
+  const [openedAt] = useState(thisMinute);
+  const meals = useRecords('meals');
+  return likelyMealsFirst(meals, likely, openedAt);
+}
+
+interface ListedFoodProps extends SuggestionHandlers {
+  /** Something eaten before, or a food at its usual portion. */
+  item: Helping | Food;
+  mine: readonly Food[];
+  tables: SearchTables | null;
+  divided: boolean;
+  added: number;
+}
+
+/** Its props stay the same, so that adding a food draws only that food's row again. */
+function ListedFood({ item, mine, tables, ...row }: ListedFoodProps): ReactNode {
+  const suggestion = 'name' in item ? usualSuggestion(item) : suggestionAgain(item, mine, tables);
+  return <SuggestionRow suggestion={suggestion} {...row} />;
 }

@@ -1,7 +1,8 @@
-import { likelyMeal } from '@driver-health/core/meals/routine';
+import { likelyMeal, type Routine } from '@driver-health/core/meals/routine';
 import { inKeptPlaces, usualsAt, type Usual } from '@driver-health/core/meals/usuals';
 import { totalKcal } from '@driver-health/core/rules/dayTotals';
 import { helpingAgain } from '@driver-health/core/rules/foodLogs';
+import type { Instant } from '@driver-health/core/time/instants';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDiaryToday } from '@/components/entries/useDiaryToday';
 import { useEntryActions } from '@/components/entries/useEntryActions';
@@ -22,12 +23,18 @@ const PLACES = 4;
 /** After a tap the offers stand still, so that a second tap cannot log what would move into the place. */
 const STILL_MS = 1200;
 
+/** A hook of its own, so that a tap does not rank the foods again. */
+function useUsuals(now: Instant, routine: Routine): Usual[] {
+  const meals = useRecords('meals');
+  return usualsAt(now, routine, meals, PLACES);
+}
+
 /** The likeliest foods or meals at this moment, each logged by one tap. */
 export function UsualFoods(): ReactNode {
   const { now, today } = useDiaryToday();
   const routine = useRoutine(today);
   const mine = useMyFoods();
-  const meals = useRecords('meals');
+  const likely = useUsuals(now, routine);
   const { commit } = useEntryActions();
   const [shown, setShown] = useState<readonly Usual[]>([]);
   const [tapped, setTapped] = useState<readonly string[]>([]);
@@ -37,7 +44,6 @@ export function UsualFoods(): ReactNode {
     return () => clearTimeout(timer);
   }, [tapped]);
 
-  const likely = usualsAt(now, routine, meals, PLACES);
   const offers = tapped.length > 0 ? shown : inKeptPlaces(likely, shown);
   if (offers.length === 0) return null;
 
@@ -46,7 +52,7 @@ export function UsualFoods(): ReactNode {
     const logs = newLogs(helpings, { meal: likelyMeal(now, routine), eatenAt: now }, mine);
     if (!(await commit(saving('food-logs', logs), { text: addedText(logs), stay: true }))) return;
     setShown(offers);
-    setTapped([...tapped, key]);
+    setTapped((others) => [...others, key]);
   }
 
   return (
