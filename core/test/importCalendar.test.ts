@@ -50,7 +50,14 @@ test('titles that differ in their numbers are one group, and work on a rest day 
     titleGroups(names.map((name) => ({ name, parts: [] }))).map(({ label, off }) =>
       off ? `(${label})` : label,
     ),
-  ).toEqual(['Dienst 4711 and similar', 'Dentist', 'Rest day working', '(Ruhe)', 'Freiburg', 'Sign off late']);
+  ).toEqual([
+    'Dienst 4711 and similar',
+    'Dentist',
+    'Rest day working',
+    '(Ruhe)',
+    'Freiburg',
+    'Sign off late',
+  ]);
 });
 
 test('a Windows zone is read from its definition, and named where there is none', () => {

@@ -82,6 +82,14 @@ describe('a table', () => {
     expect(dutiesIn(text, { columns: 'ask' }).question.about).toBe('columns');
   });
 
+  test.each([
+    'Date,Start,Duration\n2027-03-15,05:44,08:00',
+    'Date,Start,End,Planned start,Planned end\n2027-03-15,05:44,15:40,05:50,15:30',
+    'Date,Start,Off\n2027-03-15,4:00,0',
+  ])('no end is guessed in %j', (source) => {
+    expect(dutiesIn(source).question.about).toBe('columns');
+  });
+
   test('each skipped row has its line and its reason', () => {
     const rows = [
       'Date,Start,End,End date',
@@ -139,6 +147,16 @@ describe('pasted lines', () => {
     ['[09/03/2027, 18:02:11] Depot: Mon 15 Mar 0544-1530', '05:44-15:30'],
   ])('read %j', (line, duty) => {
     expect(dutiesIn(line)).toEqual([`2027-03-15 ${duty}`]);
+  });
+
+  test('may list several days each, but a span of days is not taken for one', () => {
+    expect(dutiesIn('Hi, Mon 15/3 0544-0930, 1400-1800, Tue off and Wed 4pm - midnight')).toEqual([
+      '2027-03-15 05:44-09:30 14:00-18:00',
+      '2027-03-17 16:00-00:00',
+    ]);
+    for (const days of ['15-19 Mar', 'Mon 15 Mar - Fri 19 Mar']) {
+      expect(dutiesIn(`${days} 0600-1400`).error).toMatch(/Not clear which date/);
+    }
   });
 
   test('a start past 24:00 is on the next date', () => {

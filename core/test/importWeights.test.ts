@@ -53,6 +53,8 @@ test.each([
   'type,unit,creationDate,startDate,value\nHKQuantityTypeIdentifierBodyMass,kg,2027-01-01,2026-10-26 00:30:00 +0900,91.2\nHKQuantityTypeIdentifierBodyMassIndex,count,2027-01-01,2026-10-27 07:00:00 +0900,31',
   `timestamp,weight grams\n${noon.toISOString()},91200`,
   `timestamp,weight_kg\n${noon / 1000},91.2`,
+  'Date Weight (lb)\n2026-10-26 201.1',
+  'Date,kg\nMon Oct 26 06:30:00 CET 2026,91.2',
   'Mon 26 Oct - 14st 5lb',
   '26.10.2026 91,2kg 24% fat',
   '26 Oct 7am 91.2 kg',

@@ -30,6 +30,9 @@ const TIMES = /time|hours|zeit|tijd|horaire/;
 const DATE = /dat(e|um)|\b(day|tag|dag|jour)\b/;
 /** Headings that only sound like a duty's date, start or end. */
 const OTHER = /week|woche|period|remind|location|place|\b(km|ort)\b/;
+/** The same duty twice, of which the driver must choose. */
+const VERSION = /plan|sched|actual|\b(ist|soll)\b/;
+export const DURATION = /dura|dauer|duur|length|hours|stunden|\b(hrs|uren)\b/;
 const ALL_DAY = /all day|ganzt|hele dag/;
 /** The likeliest first. */
 const NAMES = [
@@ -73,7 +76,9 @@ export function rosterColumnsUnder(header: TableRow, body: readonly TableRow[]):
   const sample = body.slice(0, SAMPLE_ROWS);
   const holding = (test: (cell: string) => boolean) => (column: number) =>
     sample.some((row) => test(cellAt(row, column)));
-  const holdsTimes = holding((cell) => cell !== '0' && (NUMBER.test(cell) || minutesOf(momentIn(cell).time) !== undefined));
+  const holdsTimes = holding(
+    (cell) => cell !== '0' && (NUMBER.test(cell) || minutesOf(momentIn(cell).time) !== undefined),
+  );
   const breaks = columnsHeaded(header, BREAK);
   const endHeaded = columnsHeaded(header, END, OTHER);
   const ends = endHeaded.filter(holdsTimes);
@@ -95,7 +100,7 @@ export function rosterColumnsUnder(header: TableRow, body: readonly TableRow[]):
       isBreak,
     }));
   });
-  if (!work?.length) return undefined;
+  if (!work?.length || (work.length > 1 && columnsHeaded(header, VERSION).length > 0)) return undefined;
 
   const timed = [...starts, ...ends, ...whole];
   const dateHeaded = columnsHeaded(header, DATE, OTHER).filter((column) => !endHeaded.includes(column));

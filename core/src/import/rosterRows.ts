@@ -2,19 +2,22 @@ import type { Roster, RosterSkip } from '../roster/roster';
 import { saysOff } from '../roster/titles';
 import type { PlainDate } from '../time/dates';
 import { dateOf } from '../time/instants';
+import { daysAcross, daysInSentence } from './dayRows';
 import { dutyName } from './dutyName';
 import { MAX_IMPORTED, refuse, TOO_MANY_DUTIES, type Answers } from './outcome';
 import {
   chosenRosterColumns,
+  DURATION,
   dutyInColumns,
   rosterColumnsUnder,
   withClockTimes,
   type RosterColumns,
 } from './rosterColumns';
-import { daysAcross, dutyInLine, type WrittenDuty } from './rosterLines';
+import { dutyInLine, type WrittenDuty } from './rosterLines';
 import { settleDates } from './settleDates';
 import {
   askForColumns,
+  columnsHeaded,
   filledCells,
   findHeader,
   headerAbove,
@@ -29,13 +32,15 @@ type Entry = WrittenDuty & { row: TableRow };
 
 /** Fewer lines than this, without headings, are news of single days rather than a whole roster. */
 const FEWEST_FOR_WHOLE = 5;
+/** From this share of unclear rows, the driver is asked for the columns. */
+const UNCLEAR_SHARE = 0.25;
 
 const hasTimes = (entry: Entry | undefined): boolean => entry !== undefined && entry.ranges?.length !== 0;
 
 function entriesOf(rows: readonly TableRow[], header?: TableRow, columns?: RosterColumns): Entry[] {
   let month: TitleMonth | undefined;
   let count = 0;
-  return (columns ? withClockTimes(rows, columns) : rows)
+  return (columns ? withClockTimes(rows, columns) : rows.flatMap(daysInSentence))
     .filter(({ text }) => text !== header?.text)
     .map((row) => {
       const isTitle = header !== undefined && row.line < header.line;
@@ -71,7 +76,7 @@ function sortOut(
     const skip = (reason: string, free = false): void =>
       void skipped.push({ ...skippedRow(row, reason), date, free });
     if (!date) return skip(own.error!);
-    if (!ranges) return skip('Not clear which times start and end it');
+    if (!ranges) return skip('Not clear which date, start and end are meant');
 
     const { value: parts, error } = partsOn(date, ranges);
     if (!parts) return skip(error);
@@ -101,7 +106,9 @@ export function rosterInRows(text: string, today: PlainDate, answers: Answers): 
 
   const entries = entriesOf(rows, header, chosen ?? known?.columns);
   const timed = entries.filter((entry) => entry.date && hasTimes(entry));
-  const unclear = timed.filter(({ ranges }) => !ranges).length * 4 >= timed.length;
+  // Two times under such headings may be a start and a length.
+  const namesLength = !known && columnsHeaded(header, DURATION).length > 0;
+  const unclear = namesLength || timed.filter(({ ranges }) => !ranges).length >= timed.length * UNCLEAR_SHARE;
   if (hasColumns && !chosen && (unclear || answers.columns === 'ask')) {
     askForColumns(header, body, {
       needed: ['date', 'start', 'end'],

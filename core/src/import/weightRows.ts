@@ -112,7 +112,7 @@ function mended(row: TableRow, header: TableRow | undefined): TableRow {
 }
 
 /** From the weight's heading, a row of units beneath it, or a line such as `#Units:kg`. */
-function unitAbove(preamble: readonly TableRow[], column: number | undefined): WeightUnit | undefined {
+function unitAbove(preamble: readonly TableRow[], column: number): WeightUnit | undefined {
   const cells = preamble.map((row) => cellAt(row, column)).reverse();
   const notes = preamble
     .map(({ text }) => text)
@@ -145,5 +145,5 @@ export function weighingsInRows(text: string, answers: Answers): WrittenWeighing
   const preamble = rows.filter(
     ({ line }) => line <= (header?.line ?? 0) + 1 && line < (dated[0]?.line ?? Infinity),
   );
-  return { entries, statedUnit: unitAbove(preamble, columns?.weight), hasColumns };
+  return { entries, statedUnit: unitAbove(preamble, columns?.weight ?? 0), hasColumns };
 }

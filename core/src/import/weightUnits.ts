@@ -29,7 +29,7 @@ export function unitNamedIn(text: string): WeightUnit | undefined {
   return words === '' ? undefined : UNIT_NAMES.find((unit) => UNITS[unit].words.test(words));
 }
 
-/** The figures in a text that could be a weight. One with a unit, such as `14 st 5`, rules out the others. */
+/** The figures in a text that could be a weight. Those with a unit, such as `14 st 5`, rule out the others. */
 export function weightsIn(text: string): WrittenWeight[] {
   const [, stones, pounds] = STONES_AND_POUNDS.exec(text) ?? [];
   if (pounds && numberOf(pounds) < STONE_POUNDS) {
@@ -38,8 +38,8 @@ export function weightsIn(text: string): WrittenWeight[] {
   const figures = [...text.matchAll(AMOUNT)]
     .filter(([, , , word]) => word !== '%')
     .map(([, minus = '', digits, word]) => ({ amount: numberOf(minus + digits), unit: unitNamedIn(word!) }));
-  const withUnit = figures.find(({ unit }) => unit);
-  return withUnit ? [withUnit] : figures;
+  const withUnit = figures.filter(({ unit }) => unit);
+  return withUnit.length > 0 ? withUnit : figures;
 }
 
 export function inKg(amount: number, unit: WeightUnit): number {

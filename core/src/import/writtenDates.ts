@@ -60,6 +60,7 @@ const SPELLINGS: [RegExp, string][] = [
   [new RegExp(`\\b(\\d{1,2})\\. ?(\\d{1,2})\\. (${FULL_YEAR})`), 'dmy'],
   [new RegExp(`^\\W*((?:19|20)\\d\\d)[- ]${MONTH}[- ](\\d{1,2})(?![\\d:])`, 'i'), 'ymd'],
   [new RegExp(`(?:^|[^\\w/:])${DAY}(?:\\.? ?|[-/]| of )${MONTH}${YEAR_AFTER_NAME}`, 'i'), 'dmyyy'],
+  [new RegExp(`^${MONTH} ${DAY}(?= [\\d:]{8} (?:\\S+ )?(${FULL_YEAR}))`, 'i'), 'mdy'],
   [new RegExp(`\\b${MONTH}[- ]?${DAY}(?!\\d|:\\d)${YEAR_AFTER_NAME}`, 'i'), 'mdyyy'],
   [/^(20\d\d)([01]\d)([0-3]\d)(?!\d)T?/, 'ymd'],
   [/^\W*([0-3]?\d)(\/)([0-3]?\d)(?![\d/])/, 'dsm'],

@@ -40,7 +40,10 @@ const DOUBTFUL_MINUTES = 15.5 * 60;
 /** The ranges in a line, such as `0544-1530` or `3:25pm to 12:34am`, and the line without them. */
 export function takeRanges(line: string): { ranges: WrittenRange[]; rest: string } {
   // A slash also stands in names, so only one between two times parts them.
-  const text = line.replace(/(\d\d[:.]?\d\d)\/(?=\d\d?[:.]?\d\d)/g, '$1 ');
+  const text = line
+    .replace(/(\d\d[:.]?\d\d)\/(?=\d\d?[:.]?\d\d)/g, '$1 ')
+    .replace(/\b(12 ?)?noon\b/i, '12pm')
+    .replace(/\b(12 ?)?midnight\b/i, '12am');
   const hasClocks = (text.match(LONE_TIMES[0]!)?.length ?? 0) >= 2;
   for (const pattern of RANGES) {
     const ranges: WrittenRange[] = [];

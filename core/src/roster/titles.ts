@@ -13,7 +13,7 @@ export interface TitleGroup {
 }
 
 const OFF =
-  /\b(off|rest|restday|leave|holidays?|vacation|sick|free|rd|a\/l|al|(dienst)?frei|freier tag|ruhe(tag|zeit)?|\w*urlaub|krank|(rooster)?vrij|vrije dag|rust(dag)?|verlof|vakantie|ziek|repos)\b|\bcong[^\w\s]/i;
+  /\b(off|rest|restday|leave|holidays?|vacation|sick|cancell?ed|free|rd|a\/l|al|(dienst)?frei|freier tag|ruhe(tag|zeit)?|\w*urlaub|krank|(rooster)?vrij|vrije dag|rust(dag)?|verlof|vakantie|ziek|repos)\b|\bcong[^\w\s]/i;
 const WORK_ALL_THE_SAME =
   /\b(sign|book|drop|kick|one)\w*[- ]?off\b|\b(rest ?day|rd|day off) work|\b(bank|public) holiday|\b\w+ (relief|cover)\b/gi;
 
@@ -32,6 +32,11 @@ function labelOf(duties: readonly RosterDuty[]): string {
 /** The largest group first. */
 export function titleGroups(duties: readonly RosterDuty[]): TitleGroup[] {
   return [...groupedBy(duties, ({ name }) => stemOf(name).toLowerCase())]
-    .map(([stem, members]) => ({ key: String(checksumOf(stem)), label: labelOf(members), duties: members, off: saysOff(stem) }))
+    .map(([stem, members]) => ({
+      key: String(checksumOf(stem)),
+      label: labelOf(members),
+      duties: members,
+      off: saysOff(stem),
+    }))
     .sort((a, b) => b.duties.length - a.duties.length);
 }

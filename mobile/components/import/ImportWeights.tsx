@@ -64,7 +64,8 @@ function WeightsPreview({ list, step }: { list: WeightList; step: PreviewStep })
       footer={
         <Button
           label={accepted.length > 0 ? `Import ${weights}` : 'Nothing to import'}
-          busy={isLoading} disabled={accepted.length === 0}
+          busy={isLoading}
+          disabled={accepted.length === 0}
           onPress={save}
         />
       }

@@ -1,12 +1,16 @@
 import type { RotaDay } from '@driver-health/core/roster/records';
 import type { Cycle } from '@driver-health/core/roster/rota';
+import { spansOn } from '@driver-health/core/shifts/blockTimes';
+import { kindOfDuty } from '@driver-health/core/shifts/dayKinds';
+import { extentOf } from '@driver-health/core/shifts/duties';
 import { plusDays, type PlainDate } from '@driver-health/core/time/dates';
+import { clockOf } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touch } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/metrics';
-import { themedSheet } from '@/context/AppearanceContext';
+import { themedSheet, usePalette } from '@/context/AppearanceContext';
 import { dateText } from '@/utils/format';
 
 export function rotaTimesText({ parts }: RotaDay): string {
@@ -22,19 +26,22 @@ interface DayCellProps {
 
 function DayCell({ day, index, date, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
-  const [first, last] = [day.parts[0], day.parts.at(-1)];
+  const palette = usePalette();
+  const duty = day.parts.length > 0 ? extentOf(spansOn('work', date, day.parts)) : undefined;
+  const kind = kindOfDuty(duty);
+  const tone = duty ? 'ink' : 'quiet';
   return (
     <Touch
       aria-label={`Day ${index + 1}, ${dateText(date)}: ${rotaTimesText(day)}`}
       style={styles.cell}
       onPress={() => onPress(index)}
     >
-      <View style={[styles.face, first && styles.working]}>
-        <Txt variant="tab" tone="quiet" centered>
+      <View style={[styles.face, kind !== 'off' && { backgroundColor: palette[`${kind}Wash`] }]}>
+        <Txt variant="tab" tone={tone} centered>
           {dateText(date, 'EEEEEE d')}
         </Txt>
-        <Txt variant="tab" tone={first ? 'accent' : 'quiet'} centered>
-          {first ? `${first.start}\n${last!.end}` : 'Off'}
+        <Txt variant="tab" tone={tone} centered>
+          {duty ? `${clockOf(duty.start)}\n${clockOf(duty.end)}` : 'Off'}
         </Txt>
       </View>
     </Touch>
@@ -61,9 +68,8 @@ const useStyles = themedSheet((palette) => ({
     gap: 2,
     paddingVertical: SPACE.xs,
     borderRadius: CORNER.chip,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
-  working: { borderColor: palette.accent, backgroundColor: palette.wash },
 }));

@@ -68,9 +68,7 @@ export function RotaFooter({ rotas, cycle, error, now }: RotaFooterProps): React
       {tried && problem && <Banner tone="error" text={problem} />}
       {blocked ? <Banner tone="caution" text={NEEDS_SIGNAL} /> : status === 'absent' && <UncomparedNote />}
       {kept > 0 && !problem && (
-        <Txt variant="caption">
-          It leaves {countText(kept, 'day')} as you entered, changed or worked them.
-        </Txt>
+        <Txt variant="caption">It skips {countText(kept, 'day')} that you entered, changed or worked.</Txt>
       )}
       <Inline align="stretch">
         {replaces && (

@@ -103,5 +103,11 @@ function RotaForm({ rotas, date }: { rotas: readonly Rota[]; date: PlainDate | u
 export function RotaSheet({ date }: { date: PlainDate | undefined }): ReactNode {
   const rotas = useRecords('rotas');
   const isLoading = useLoadStatus('rotas') === 'loading';
-  return isLoading ? <Sheet title={TITLE}><Spinner /></Sheet> : <RotaForm rotas={rotas} date={date} />;
+  return isLoading ? (
+    <Sheet title={TITLE}>
+      <Spinner />
+    </Sheet>
+  ) : (
+    <RotaForm rotas={rotas} date={date} />
+  );
 }
