@@ -15,12 +15,14 @@ import { createFoodSearch } from './search';
 export type { FoodChoice, LineRow, Pantry };
 
 const FOODS_PER_STEP = 100;
+const SAMPLE_SEARCH = '2 eggs';
 const NO_PANTRY: Pantry = { own: [], recent: [] };
 const search = createFoodSearch(EVERYDAY_FOODS);
 
-/** Builds the search's index ahead of the first keystroke, in steps too short to hold up a tap. */
-export function warmFoods(): void {
-  if (search.warm(FOODS_PER_STEP)) setTimeout(warmFoods);
+/** Builds the indexes ahead of the first keystroke, in steps too short to hold up a tap. */
+export function warmFoods(pantry: Pantry): void {
+  if (search.warm(FOODS_PER_STEP)) setTimeout(() => warmFoods(pantry));
+  else findChoices(SAMPLE_SEARCH, pantry);
 }
 
 /** Reads a typed or dictated meal, a row for each food. */

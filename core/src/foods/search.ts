@@ -5,8 +5,6 @@ import { NameIndex } from './matching/nameIndex';
 import { readQuery } from './matching/query';
 import { plainFood, type SearchableFood } from './rows';
 
-export { suggestedAmount } from './amount';
-
 export interface MyFoods {
   own: readonly Food[];
   recent: readonly Food[];

@@ -47,6 +47,7 @@ const DESCRIBERS = `
   decaf mild mature soft hard crispy crunchy smooth chunky creamy sweet salty baby wild skinless boneless seedless
   pickled pulled wilted craft cube chunk strip mix ground marinated seasoned chargrilled charred seared glazed
   tiger squeezed freshly cool stirred sprinkle
+  crunch savoury summer peppered root conference braising stewing
   readymeal multiseed mediterranean mexican grown base based
   saute creamed barbecue dish heaped level full instant ready pure still sparkling fizzy draught filled deep hand assorted various buttered
   english irish scottish british german french italian indian chinese thai greek brunch starter
@@ -58,6 +59,7 @@ export const SOURCES = wordSet(`
   deli garage vending machine mum mam dad gran wife tesco asda aldi lidl sainsbury morrison waitrose coop spar
   centra supervalu dunne gregg costa starbuck nero pret mcdonald kfc subway nando domino wetherspoon supermac heinz
   cadbury nestle kellogg mcvity walker tayto warburton hovis brennan muller quaker birdseye kipling tunnock jacob
+  pukka ginster rustler terry maryland denny galtee avonmore mccain dolmio hellmann
 `);
 
 /** A later kind takes a word from an earlier one. */

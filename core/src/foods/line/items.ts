@@ -1,8 +1,8 @@
 import { SIDE_OPENERS, wordSet } from '../matching/wordLists';
 import { termsIn } from '../matching/words';
-import { FILLED_BREADS } from './flavours';
-import type { Meaning } from './lexicon';
-import type { Name } from './names';
+import { FILLED_BREADS } from './dishKinds';
+import { SOURCES } from './grammar';
+import type { Meaning, Name } from './lexicon';
 import { portionNamed } from './portions';
 import { isAmount, isPlural, isSeparator, type Token } from './tokens';
 
@@ -23,6 +23,10 @@ const MEALS = wordSet('chinese indian thai italian takeaway barbecue roast meal'
 const isFood = ({ kind }: Token): boolean => kind === 'food';
 const isFigure = ({ kind }: Token): boolean => kind === 'number' || kind === 'unit';
 const holdsFood = ({ meaning, tokens }: Item): boolean => meaning !== undefined || tokens.some(isFood);
+
+function opensMeal([first, ...rest]: readonly Token[]): boolean {
+  return first?.kind === 'article' && rest.some(({ term }) => MEALS.has(term) || SOURCES.has(term));
+}
 
 /** Each name and each word outside one as an item, in runs that end at a link or a break. */
 function runsOf(tokens: readonly Token[], names: readonly Name[]): Item[][] {
@@ -66,6 +70,9 @@ function itemsInRun(run: readonly Item[]): Item[] {
 
   function belongsTo(item: Item, at: number): boolean {
     const [before, word, next] = [words[at - 1]!, words[at]!, words[at + 1]];
+    // "Two beers a chinese"
+    if (at > lastFood && holdsFood(item) && before.kind !== 'aside' && opensMeal(words.slice(at)))
+      return false;
     if (at > lastFood || !holdsFood(item)) return true;
     if (run[at]!.meaning) return !item.meaning;
     if (word.kind === 'aside' || (figuresFollow && isFigure(word))) return true;
@@ -110,7 +117,7 @@ function saysAgain(item: Item, previous: Item): boolean {
 
 /** Words between separators that name no food of their own: "for lunch", "(330 ml)", "with no sugar". */
 function isRemark(item: Item, next: Item | undefined): boolean {
-  if (holdsFood(item)) return false;
+  if (holdsFood(item) || (opensMeal(item.tokens) && item.opener?.term !== 'in')) return false;
   if (item.opener && item.opener.term !== '(' && item.tokens.some(({ term }) => MEALS.has(term)))
     return false;
   const link = item.opener ?? next?.opener;
@@ -143,12 +150,12 @@ export function itemsIn(tokens: readonly Token[], names: readonly Name[]): Item[
   const items: Item[] = [];
   parts.forEach((item, at) => {
     const [previous, next] = [items.at(-1), parts[at + 1]];
-    const isAside = isRemark(item, next) || refersBack(item, items);
+    const isAside = isRemark(item, next);
     const isSecondAmount =
       item.tokens.some(isAmount) &&
       previous?.tokens.some(isAmount) &&
       !item.tokens.some(({ kind }) => kind === 'unit');
-    if (previous && saysAgain(item, previous)) append(previous, item);
+    if (previous && (saysAgain(item, previous) || refersBack(item, items))) append(previous, item);
     else if (previous && ((isAside && !isSecondAmount) || isMeasureOf(previous, item)))
       append(previous, { ...item, name: [] });
     else if (isAside && next && !previous) next.tokens.unshift(...item.tokens);

@@ -20,6 +20,15 @@ export interface Meaning {
   helping?: Helping;
 }
 
+/** The tokens from `from` up to `to` as the name of a food. The reading of a line that costs least wins. */
+export interface Name {
+  from: number;
+  to: number;
+  meaning: Meaning;
+  cost: number;
+  isGuess?: boolean;
+}
+
 /** Finds names by the key of their `Phrase`. Every word of a name is a key too. */
 export interface Lexicon {
   /** The likeliest first. */

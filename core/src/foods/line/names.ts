@@ -1,18 +1,9 @@
 import { termOf } from '../matching/words';
 import { flavouredNames } from './flavours';
-import { namedBy, type Lexicon, type Meaning } from './lexicon';
+import { namedBy, type Lexicon, type Meaning, type Name } from './lexicon';
 import { fitOf, isNamePart, phraseOf } from './phrases';
 import { isHeap, portionNamed } from './portions';
 import { isAmount, isSeparator, tokensIn, type Token } from './tokens';
-
-/** The tokens from `from` up to `to` as the name of a food. The reading of a line that costs least wins. */
-export interface Name {
-  from: number;
-  to: number;
-  meaning: Meaning;
-  cost: number;
-  isGuess?: boolean;
-}
 
 const MOST_WORDS = 8;
 const NAME_COST = 1;
@@ -89,7 +80,7 @@ function standsAlone({ from, to }: Name, tokens: readonly Token[]): boolean {
   if (next?.kind === 'number' && tokens[to + 1]?.term === 'of') return false;
   if (!isSeparator(next) && !['aside', 'article', 'number'].includes(next!.kind)) return false;
   let at = from - 1;
-  while (tokens[at] && isAmount(tokens[at]!)) at--;
+  while (tokens[at] && (isAmount(tokens[at]!) || tokens[at]!.term === 'of')) at--;
   return tokens[from]!.kind === 'measure' || at < from - 1 || isSeparator(tokens[at]);
 }
 
@@ -122,7 +113,7 @@ export function namesIn(tokens: readonly Token[], lexicon: Lexicon): Name[] {
   if (quoted) return [{ from: 0, to: tokens.length, meaning: quoted, cost: 0 }];
 
   const endingAt: Name[][] = [];
-  for (const name of [...exact, ...flavouredNames(tokens, exact, lexicon)])
+  for (const name of [...exact, ...flavouredNames({ tokens, exact, lexicon })])
     (endingAt[name.to] ??= []).push(name);
 
   const readings = [{ cost: 0, names: [] as Name[] }];

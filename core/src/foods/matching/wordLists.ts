@@ -66,7 +66,7 @@ export const SPELLINGS: readonly (readonly string[])[] = `
   kebab kebap kabob, bolognese bolognaise bol bolo, spaghetti spag, macaroni mac, mashed mash,
   potato spud tattie, muesli musli, mince minced, bread loaf loaves, half halves, caesar ceaser, leaf leaves, light lite, chapati chapatti,
   poppadom papadum poppadum papad, dal dahl dhal daal, naan nan, avocado avo, burger hamburger,
-  soya soy, tomato tom, roll brotchen semmel, cheese kase, ham schinken, chicken chkn hahnchen huhn, sharing share,
+  soya soy, tomato tom, roll brotchen semmel, cheese kase, ham schinken, chicken chkn hahnchen huhn, sharing share, katsu catsu, worcestershire worcester,
   milk milch, coffee kaffee, tea tee, sugar zucker, bread brot brote, rice reis, biscuit biccy bikkie
 `
   .split(',')
