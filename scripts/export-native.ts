@@ -9,4 +9,6 @@ process.on('exit', () => rmSync(outDir, { recursive: true, force: true }));
 
 // The bytecode compiler is not built for Arm Linux.
 const bytecode = process.arch === 'arm64' ? ['--no-bytecode'] : [];
-runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', outDir, ...bytecode]);
+runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', outDir, ...bytecode], {
+  EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://health.example.org',
+});

@@ -1,7 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BreathingRun } from '@/components/coach/BreathingRun';
+import { lazyModule, useLazyModule } from '@/utils/lazyModule';
+
+/** Its animation library is larger than the rest of the app. */
+const BREATHING = lazyModule(() => import('@/components/coach/BreathingRun'));
 
 export default function BreatheRoute(): ReactNode {
-  return <BreathingRun id={useLocalSearchParams<{ id?: string }>().id} />;
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const breathing = useLazyModule(BREATHING);
+  return breathing && <breathing.BreathingRun id={id} />;
 }

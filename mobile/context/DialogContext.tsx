@@ -15,6 +15,7 @@ export interface Question<K extends string = string> {
 }
 
 export interface OpenQuestion extends Question {
+  serial: number;
   answer(key: string | null): void;
 }
 
@@ -24,10 +25,15 @@ interface Dialog {
   confirm(
     question: Omit<Question, 'choices'> & { confirmLabel: string; destructive?: boolean },
   ): Promise<boolean>;
+  /** Drops every question unanswered, and with it whatever was to follow. */
+  dropAll(): void;
 }
 
 const DialogContext = createContext<Dialog | null>(null);
 const OpenQuestionContext = createContext<OpenQuestion | undefined>(undefined);
+
+let asked = 0;
+const nextSerial = (): number => ++asked;
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [queue, setQueue] = useState<OpenQuestion[]>([]);
@@ -36,6 +42,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       new Promise((resolve) => {
         const open: OpenQuestion = {
           ...question,
+          serial: nextSerial(),
           answer(key) {
             setQueue((waiting) => waiting.filter((other) => other !== open));
             resolve(question.choices.find((choice) => choice.key === key)?.key ?? null);
@@ -45,6 +52,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       });
     return {
       choose,
+      dropAll: () => setQueue([]),
       confirm: async ({ confirmLabel, destructive, ...question }) =>
         (await choose({ ...question, choices: [{ key: 'yes', label: confirmLabel, destructive }] })) !== null,
     };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 const RETRY_MS = 2000;
+const AHEAD_AFTER_MS = 2000;
 
 export interface LazyModule<T> {
   loaded: T | null;
@@ -11,6 +12,11 @@ export interface LazyModule<T> {
 export function lazyModule<T>(importer: () => Promise<T>): LazyModule<T> {
   const lazy: LazyModule<T> = { loaded: null, load: async () => (lazy.loaded ??= await importer()) };
   return lazy;
+}
+
+/** Loads it once the first screen is up and has synced, so that it is there when it is wanted. */
+export function loadAhead({ load }: LazyModule<unknown>): void {
+  setTimeout(() => load().catch(() => undefined), AHEAD_AFTER_MS);
 }
 
 /**

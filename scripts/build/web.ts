@@ -4,9 +4,9 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { runExpo } from '../lib/expo';
 import { filesUnder } from '../lib/paths';
-import { trimFonts } from './fonts';
+import { ICON_LIST, trimFonts, writeFont } from './fonts';
 import { writeManifest } from './manifest';
-import { preloadTags } from './preload';
+import { spreadSharedChunk } from './sharedChunk';
 import { writeWorker } from './worker';
 
 interface WebOptions {
@@ -15,10 +15,9 @@ interface WebOptions {
   sourceMaps?: boolean;
 }
 
-/** Puts tags into index.html, ahead of the first match of `before`. */
-function addTags(outDir: string, tags: string[], before: string | RegExp = '</head>'): void {
+function addTags(outDir: string, tags: string[]): void {
   const page = join(outDir, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace(before, `${tags.join('\n')}\n$&`));
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${tags.join('\n')}\n$&`));
 }
 
 /** The server sends these copies as they are, so it never compresses a file itself. */
@@ -34,12 +33,17 @@ async function precompress(outDir: string): Promise<void> {
 }
 
 export async function buildWeb(outDir: string, { quick, sourceMaps }: WebOptions = {}): Promise<void> {
+  const fonts = await trimFonts();
   runExpo(['export', '--platform', 'web', '--output-dir', outDir, ...(sourceMaps ? ['--source-maps'] : [])], {
-    TRIMMED_FONTS_DIR: await trimFonts(),
+    ICON_LIST,
   });
   rmSync(join(outDir, 'metadata.json'));
+  spreadSharedChunk(outDir);
   addTags(outDir, writeManifest(outDir));
-  addTags(outDir, preloadTags(outDir), /<script src="[^"]*\/entry-/);
+  addTags(
+    outDir,
+    fonts.flatMap((font) => writeFont(outDir, font)),
+  );
   if (quick) return;
   addTags(outDir, ['<script src="/register-worker.js" defer></script>']);
   await writeWorker(outDir);

@@ -1,10 +1,12 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT } from '@/constants/metrics';
+import { usePalette } from '@/context/AppearanceContext';
+import { useHasUnreadIssue } from '@/context/ContentContext';
 import { Capsule } from './Capsule';
 
 const TABS = {
@@ -16,7 +18,15 @@ const TABS = {
   settings: { label: 'Settings', icon: 'settings-outline', currentIcon: 'settings' },
 } as const;
 
-export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface FloatingTabsProps {
+  state: { index: number; routes: readonly { key: string; name: string }[] };
+  navigation: { navigate(name: string): void };
+}
+
+export function FloatingTabs({ state, navigation }: FloatingTabsProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const palette = usePalette();
+  const hasUnreadIssue = useHasUnreadIssue();
   return (
     <View style={[styles.perch, { bottom: insets.bottom + SPACE.sm }]}>
       <Capsule role="tablist" style={styles.bar}>
@@ -24,16 +34,20 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
           const { label, icon, currentIcon } = TABS[route.name as keyof typeof TABS];
           const current = index === state.index;
           const tone = current ? 'accent' : 'quiet';
+          const unread = route.name === 'company' && hasUnreadIssue;
           return (
             <Touch
               key={route.key}
               role="tab"
-              aria-label={label}
+              aria-label={unread ? `${label}, unread` : label}
               aria-selected={current}
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}
             >
               <Icon name={current ? currentIcon : icon} size={24} tone={tone} />
+              {unread && (
+                <View testID="company-dot" style={[styles.dot, { backgroundColor: palette.unread }]} />
+              )}
               <Txt variant="tab" tone={tone}>
                 {label}
               </Txt>
@@ -55,5 +69,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   bar: { height: TAB_BAR_HEIGHT, paddingHorizontal: SPACE.sm },
+  dot: { position: 'absolute', top: 6, left: '62%', width: 10, height: 10, borderRadius: 5 },
   tab: { flex: 1, alignItems: 'center', gap: 1 },
 });

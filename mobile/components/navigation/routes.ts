@@ -1,0 +1,32 @@
+/** Every file in `app/`, under who may open it. */
+export const SCREENS = {
+  settledIn: ['read', 'exercise', 'breathe', 'appearance', 'units', 'change-email', 'change-password'],
+  driver: [
+    'add-food',
+    'edit-food',
+    'own-food',
+    'copy-meal',
+    'move-meal',
+    'saved-meal',
+    'add-activity',
+    'add-weight',
+    'weight',
+    'import-weights',
+    'add-block',
+    'shifts',
+    'import-roster',
+    'rota',
+    'my-profile',
+  ],
+  editor: ['edit-content'],
+  newcomer: ['onboarding'],
+  signedIn: ['not-saved', 'delete-account'],
+  signedOut: ['sign-in', 'reset-password'],
+  anyone: ['+not-found'],
+};
+
+export const TAB_SCREENS = {
+  driver: ['index', 'progress'],
+  editor: ['editor'],
+  anyone: ['coach', 'company', 'settings'],
+};
