@@ -8,7 +8,7 @@ export const TAB_BAR_HEIGHT = 56;
 export const COLUMN_WIDTH = 560;
 
 export const SHADOW = {
-  raised: '0px 4px 12px rgba(0, 0, 0, 0.12)',
-  soft: '0px 2px 8px rgba(0, 0, 0, 0.09)',
+  raised: '0px 2px 10px rgba(0, 0, 0, 0.07)',
+  soft: '0px 1px 6px rgba(0, 0, 0, 0.06)',
   floating: '0px 2px 8px rgba(0, 0, 0, 0.15)',
 } as const;

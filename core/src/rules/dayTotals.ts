@@ -41,3 +41,18 @@ export function nutrientGrams(
 ): number {
   return sumOf(amounts, (amount) => ((amount[nutrient] ?? 0) * (amount.grams ?? 0)) / 100);
 }
+
+const KCAL_PER_GRAM: Record<keyof Nutrients, number> = { proteinG: 4, fatG: 9, carbsG: 4 };
+
+/** How much of the energy eaten came from a nutrient, from 0 to 1. */
+export function nutrientShare(logs: readonly FoodLog[], nutrient: keyof Nutrients): number {
+  return Math.min(
+    1,
+    (nutrientGrams(logs, nutrient) * KCAL_PER_GRAM[nutrient]) / (totalKcal(logs) || Infinity),
+  );
+}
+
+/** The energy that the nutrients' totals leave out, in whole or in part. */
+export function kcalWithoutNutrients(logs: readonly FoodLog[]): number {
+  return totalKcal(logs.filter(({ proteinG, fatG, carbsG }) => [proteinG, fatG, carbsG].includes(null)));
+}

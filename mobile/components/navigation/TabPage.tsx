@@ -11,22 +11,20 @@ import { useDiaryActions } from '@/context/DiaryContext';
 
 interface TabPageProps {
   title: string;
+  subtitle?: string;
   children: ReactNode;
   /** A control beside the title. */
   action?: ReactNode;
-  /** Floats above the tab bar, in thumb reach; the content scrolls clear of its height. */
-  dock?: { view: ReactNode; height: number };
 }
 
 /** A tab: a large title over a column of cards. Pulling it down refreshes. */
-export function TabPage({ title, children, action, dock }: TabPageProps): ReactNode {
+export function TabPage({ title, subtitle, children, action }: TabPageProps): ReactNode {
   const styles = useStyles();
   const { accent, page } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const { refresh } = useDiaryActions();
   const [refreshing, setRefreshing] = useState(false);
-  const aboveTabBar = bottom + TAB_BAR_HEIGHT + 2 * SPACE.sm;
-  const barsHeight = aboveTabBar + (dock?.height ?? 0);
+  const barHeight = bottom + TAB_BAR_HEIGHT + SPACE.sm;
 
   const pull = (): void => {
     setRefreshing(true);
@@ -39,26 +37,25 @@ export function TabPage({ title, children, action, dock }: TabPageProps): ReactN
         refreshControl={
           <RefreshControl refreshing={refreshing} onRefresh={pull} tintColor={accent} colors={[accent]} />
         }
-        contentContainerStyle={[styles.column, { paddingBottom: barsHeight + SPACE.md }]}
+        contentContainerStyle={[styles.column, { paddingBottom: barHeight + SPACE.md }]}
       >
         <View style={styles.header}>
           <Fill>
             <Txt variant="title" role="heading">
               {title}
             </Txt>
+            {subtitle !== undefined && (
+              <Txt variant="caption" maxScale={1.3}>
+                {subtitle}
+              </Txt>
+            )}
           </Fill>
           <SyncMark />
           {action}
         </View>
         {children}
       </ScrollView>
-      <Gradient
-        from={`${page}00`}
-        to={page}
-        until={0.4}
-        style={[styles.fade, { height: barsHeight + SPACE.sm }]}
-      />
-      {dock && <View style={[styles.column, styles.dock, { bottom: aboveTabBar }]}>{dock.view}</View>}
+      <Gradient from={`${page}00`} to={page} until={0.4} style={[styles.fade, { height: barHeight }]} />
     </View>
   );
 }
@@ -74,5 +71,4 @@ const useStyles = themedSheet((palette) => ({
   },
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  dock: { position: 'absolute', pointerEvents: 'box-none' },
 }));

@@ -26,7 +26,7 @@ const UNITS = [
   },
   {
     title: 'Daily target and balance',
-    text: 'The target estimates what you use in a day of everyday movement, without logged sport. What is left is the target, plus the activity you logged, minus what you ate.',
+    text: 'The target estimates what you use in a day of everyday movement, without logged sport. A weight goal moves it up or down. What is left is the target, plus the activity you logged, minus what you ate.',
   },
   {
     title: 'Times',

@@ -1,8 +1,8 @@
 import { useSegments } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, CORNER, SHADOW, SPACE, TARGET } from '@/constants/metrics';
+import { COLUMN_WIDTH, CORNER, SHADOW, SPACE, TAB_BAR_HEIGHT, TARGET } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
 import { useShownToast, useToaster, type ShownToast } from '@/context/ToasterContext';
 import { Button } from './Button';
@@ -20,14 +20,14 @@ const LOOKS = {
 export function ToastView(): ReactNode {
   const styles = useStyles();
   const toast = useShownToast();
-  const { top } = useSafeAreaInsets();
-  const overSheet = useSegments()[0] !== '(tabs)';
+  const { top, bottom } = useSafeAreaInsets();
+  // A sheet's actions are at its foot, so there the toast covers the title alone.
+  const place =
+    useSegments()[0] === '(tabs)'
+      ? { bottom: bottom + TAB_BAR_HEIGHT + SPACE.md }
+      : { top: top + SPACE.xs, left: TARGET + SPACE.sm };
   return (
-    // On a sheet, the toast leaves the back button free.
-    <View
-      role="status"
-      style={[styles.perch, { top: top + SPACE.xs }, overSheet && { left: TARGET + SPACE.sm }]}
-    >
+    <View role="status" style={[styles.perch, place]}>
       {toast && <ToastCard key={toast.serial} toast={toast} />}
     </View>
   );
@@ -36,13 +36,9 @@ export function ToastView(): ReactNode {
 function ToastCard({ toast: { text, note, action, tone = 'done' } }: { toast: ShownToast }): ReactNode {
   const styles = useStyles();
   const { dismiss } = useToaster();
-  const [drop] = useState(() => new Animated.Value(-SPACE.md));
   const spoken = note ? `${text}. ${note}` : text;
   const lingers = action !== undefined || tone === 'error';
 
-  useEffect(() => {
-    Animated.timing(drop, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
-  }, [drop]);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken);
     const timer = setTimeout(dismiss, lingers ? 7000 : 3000);
@@ -50,12 +46,12 @@ function ToastCard({ toast: { text, note, action, tone = 'done' } }: { toast: Sh
   }, [dismiss, lingers, spoken]);
 
   return (
-    <Animated.View style={[styles.card, { transform: [{ translateY: drop }] }]}>
+    <View style={styles.card}>
       <Touch aria-label={`Close message: ${spoken}`} onPress={dismiss} style={styles.message}>
         <Icon size={22} {...LOOKS[tone]} />
         <Fill>
-          <Txt variant="label">{text}</Txt>
-          {note !== undefined && <Txt variant="caption">{note}</Txt>}
+          <Txt variant="label" maxScale={1.5}>{text}</Txt>
+          {note !== undefined && <Txt variant="caption" maxScale={1.5}>{note}</Txt>}
         </Fill>
       </Touch>
       {action && (
@@ -68,7 +64,7 @@ function ToastCard({ toast: { text, note, action, tone = 'done' } }: { toast: Sh
           }}
         />
       )}
-    </Animated.View>
+    </View>
   );
 }
 
@@ -87,8 +83,8 @@ const useStyles = themedSheet((palette) => ({
     alignItems: 'center',
     borderRadius: CORNER.card,
     borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.surface,
+    borderColor: palette.fieldOutline,
+    backgroundColor: palette.cardTop,
     boxShadow: SHADOW.floating,
   },
   message: {
