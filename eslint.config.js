@@ -54,9 +54,22 @@ export default defineConfig([
     files: ['core/src/**', 'mobile/**'],
     ignores: TESTS,
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]',
+          message: "The phone's JavaScript engine has no iterator helpers: spread it into an array first.",
+        },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/^(Txt|Text)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A phone shows text only inside Txt.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({
+        ...['toSorted', 'toReversed', 'toSpliced', 'groupBy', 'fromAsync'].map((property) => ({
           property,
           message: "The phone's JavaScript engine may lack it.",
         })),

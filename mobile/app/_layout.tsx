@@ -6,6 +6,8 @@ import { SessionProvider } from '@/context/SessionContext';
 import { ToasterProvider } from '@/context/ToasterContext';
 import { useAppFonts } from '@/utils/useAppFonts';
 
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
 export default function AppFrame(): ReactNode {
   const fontsReady = useAppFonts();
   return (

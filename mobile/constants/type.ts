@@ -1,5 +1,6 @@
 export const FACE = {
   regular: 'Inter_400Regular',
+  italic: 'Inter_400Regular_Italic',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
   icons: 'ionicons',

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance as SystemLook, Platform, StyleSheet, useColorScheme } from 'react-native';
 import { ACCENTS, paletteFor, type AccentName, type Palette, type Scheme } from '@/constants/palette';
 import { readSetting, writeSetting } from '@/storage/settings';
 
@@ -29,6 +29,12 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
         setScheme(storedScheme === 'light' || storedScheme === 'dark' ? storedScheme : 'device');
       });
   }, []);
+
+  // The system's pickers and keyboard follow the choice too.
+  useEffect(() => {
+    if (scheme && Platform.OS !== 'web')
+      SystemLook.setColorScheme(scheme === 'device' ? 'unspecified' : scheme);
+  }, [scheme]);
 
   const shown = scheme === 'light' || scheme === 'dark' ? scheme : deviceScheme;
   const palette = useMemo(() => paletteFor(shown, accent), [shown, accent]);

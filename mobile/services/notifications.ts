@@ -1,4 +1,5 @@
 import type { Clock } from '@driver-health/core/time/instants';
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
@@ -20,8 +21,11 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** Expo Go on Android has no store of channels, and puts every notification in one of its own. */
+const hasChannels = (): boolean => Platform.OS === 'android' && !isRunningInExpoGo();
+
 async function createChannels(): Promise<void> {
-  if (Platform.OS !== 'android') return;
+  if (!hasChannels()) return;
   for (const { id, name } of [TIP_CHANNEL, NEWSLETTER_CHANNEL]) {
     await Notifications.setNotificationChannelAsync(id, {
       name,
@@ -60,7 +64,7 @@ export async function scheduleTipReminder(clock: Clock | null): Promise<void> {
     content: { title: 'Your tip for today', body: 'Read it on your next break.' },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
-      channelId: TIP_CHANNEL.id,
+      ...(hasChannels() && { channelId: TIP_CHANNEL.id }),
       hour: Number(clock.slice(0, 2)),
       minute: Number(clock.slice(3)),
     },
@@ -72,7 +76,7 @@ export async function announceIssue(issue: { id: string; title: string }): Promi
   await Notifications.scheduleNotificationAsync({
     identifier: issue.id,
     content: { title: 'New newsletter', body: issue.title },
-    trigger: { channelId: NEWSLETTER_CHANNEL.id },
+    trigger: hasChannels() ? { channelId: NEWSLETTER_CHANNEL.id } : null,
   });
 }
 

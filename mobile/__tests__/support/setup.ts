@@ -48,6 +48,25 @@ jest.mock('expo-notifications', () => {
   };
 });
 
+// The preset's modal never says that it has closed, as iOS does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect } = jest.requireActual('react');
+  function Modal({ visible = true, onDismiss, ...props }) {
+    useEffect(() => void (visible || onDismiss?.()), [visible, onDismiss]);
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
+// Where it finds Node's Buffer, which a phone lacks, this library takes Expo's TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // Every test starts on a new phone.

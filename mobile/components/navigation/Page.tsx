@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
-import { useKeyboardShown } from '@/utils/useKeyboardShown';
+import { useKeyboardCover } from '@/utils/useKeyboardCover';
 
 export interface PageProps {
   children: ReactNode;
@@ -28,14 +28,15 @@ export function Page({
 }: PageProps & { header?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const paddingBottom = (useKeyboardShown() ? 0 : bottom) + 12;
+  const keyboard = useKeyboardCover();
+  const paddingBottom = (keyboard > 0 ? 0 : bottom) + 12;
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
     if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
   return (
     // Android draws edge to edge, so the window no longer shrinks for the keyboard there either.
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, !header && { paddingTop: top }]}>
+    <View testID="page" style={[styles.page, { paddingBottom: keyboard }, !header && { paddingTop: top }]}>
       {header}
       {scrolls ? (
         <ScrollView
@@ -58,7 +59,7 @@ export function Page({
           <View style={[styles.column, styles.actions, { paddingBottom }]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

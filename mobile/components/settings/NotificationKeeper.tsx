@@ -5,7 +5,7 @@ import { useDiaryToday } from '@/components/entries/useDiaryToday';
 import { useContentList, useNewsletterEvent } from '@/context/ContentContext';
 import { useProfile } from '@/context/DiaryContext';
 import { useToaster } from '@/context/ToasterContext';
-import { announceIssue, forgetTap, scheduleTipReminder, useTappedNotice } from '../../services/notifications';
+import { announceIssue, forgetTap, scheduleTipReminder, useTappedNotice } from '@/services/notifications';
 import { useNotificationAccess } from './useNotificationAccess';
 
 /** Keeps this phone's notifications in step with the profile, which another phone may have changed. */

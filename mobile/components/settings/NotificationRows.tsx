@@ -1,6 +1,6 @@
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { Row } from '@/components/ui/Row';
 import { ToggleRow } from '@/components/ui/ToggleRow';
@@ -52,7 +52,8 @@ export function NotificationRows(): ReactNode {
             divided
             icon="time-outline"
             title="Reminder time"
-            value={tipReminder}
+            // Android may put it off to save power, unless the app asks for an alarm clock's permission.
+            value={Platform.OS === 'android' ? `about ${tipReminder}` : tipReminder}
             valueTone="accent"
             chevron
           />

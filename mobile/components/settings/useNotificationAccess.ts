@@ -1,10 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import {
-  askForNotifications,
-  notificationAccess,
-  type NotificationAccess,
-} from '../../services/notifications';
+import { askForNotifications, notificationAccess, type NotificationAccess } from '@/services/notifications';
 
 // One value for the whole app, so that a permission given in Settings reaches the reminder at once.
 let known: NotificationAccess | null = null;

@@ -7,11 +7,13 @@ import { themedSheet } from '@/context/AppearanceContext';
 interface BottomPanelProps {
   label: string;
   onDismiss(): void;
+  /** Once it is given, the panel closes and then calls it. iOS alone reports that. */
+  onClosed?(): void;
   children: ReactNode;
 }
 
 /** A modal panel in thumb reach. Android's back button and Escape dismiss it. */
-export function BottomPanel({ label, onDismiss, children }: BottomPanelProps): ReactNode {
+export function BottomPanel({ label, onDismiss, onClosed, children }: BottomPanelProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -20,6 +22,8 @@ export function BottomPanel({ label, onDismiss, children }: BottomPanelProps): R
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      visible={!onClosed}
+      onDismiss={onClosed}
       onRequestClose={onDismiss}
     >
       <View style={styles.scrim}>

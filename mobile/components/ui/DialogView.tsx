@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { SPACE } from '@/constants/metrics';
-import { useOpenQuestion } from '@/context/DialogContext';
+import { useOpenQuestion, type OpenQuestion } from '@/context/DialogContext';
 import { BottomPanel } from './BottomPanel';
 import { Button } from './Button';
 import { Column } from './Layout';
@@ -9,14 +9,22 @@ import { Txt } from './Txt';
 
 export function DialogView(): ReactNode {
   const question = useOpenQuestion();
-  useEffect(() => {
-    if (question) Keyboard.dismiss();
-  }, [question]);
-  if (!question) return null;
+  return question && <QuestionPanel key={question.serial} question={question} />;
+}
 
-  const { title, message, choices, cancelLabel = 'Cancel', answer } = question;
+function QuestionPanel({ question }: { question: OpenQuestion }): ReactNode {
+  const { title, message, choices, cancelLabel = 'Cancel' } = question;
+  const [given, setGiven] = useState<{ key: string | null }>();
+  useEffect(() => void Keyboard.dismiss(), []);
+  // iOS shows no share sheet or picker while a modal is closing, so there the answer waits until it has.
+  const answer = (key: string | null): void =>
+    Platform.OS === 'ios' ? setGiven({ key }) : question.answer(key);
   return (
-    <BottomPanel label={title} onDismiss={() => answer(null)}>
+    <BottomPanel
+      label={title}
+      onDismiss={() => answer(null)}
+      onClosed={given && (() => question.answer(given.key))}
+    >
       <Column style={{ marginBottom: SPACE.sm }}>
         <Txt variant="sheetTitle" role="heading">
           {title}

@@ -8,8 +8,8 @@ import { Button } from './Button';
 import type { PickerButtonProps } from './pickerProps';
 import { Touch } from './Touch';
 
-/** A date without a clock change, to carry a time of day through the picker. */
-const STEADY_DATE = '2000-01-12';
+/** A date without a clock change, to carry a time of day. The phone's engine knows only this year's offsets. */
+const steadyDate = (): string => `${new Date().getFullYear()}-01-12`;
 
 /** Opens the system's date or time picker. */
 export function PickerButton({
@@ -30,7 +30,7 @@ export function PickerButton({
   };
   const open = (): void => {
     Keyboard.dismiss();
-    setShown(mode === 'date' ? localMoment(value) : localMoment(STEADY_DATE, value));
+    setShown(mode === 'date' ? localMoment(value) : localMoment(steadyDate(), value));
   };
   const maximumDate = max === undefined ? undefined : localMoment(max, '23:59');
 
