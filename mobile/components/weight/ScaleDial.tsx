@@ -1,7 +1,7 @@
 import { steppedKg } from '@driver-health/core/rules/weightTrend';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Path, Text } from 'react-native-svg';
+import { G, Line, Path, Svg, Text } from '@/components/ui/svg';
 import { FACE } from '@/constants/type';
 import { usePalette } from '@/context/AppearanceContext';
 

@@ -36,7 +36,6 @@ export function WeightRow({ day, today }: { day: PlainDate; today: PlainDate }):
   if (!progress) {
     return (
       <Row
-        divided
         chevron
         icon="scale-outline"
         title="Add your weight"
@@ -49,7 +48,6 @@ export function WeightRow({ day, today }: { day: PlainDate; today: PlainDate }):
   const [kg, bmi] = [kgText(progress.latest.kg), bmiText(progress.bmi)];
   return (
     <Row
-      divided
       icon="scale-outline"
       iconTone="quiet"
       title={said[0] ?? 'Weight'}
