@@ -1,3 +1,4 @@
+import { unfold } from './foodSteps';
 import { expect, expectUsableScreen, signIn, test, waitForOfflineCopy } from './support/fixtures';
 import { control, figure, fillIn, tap } from './support/screen';
 import { expectStoredKcal, expectToday, logKcal } from './support/syncSteps';
@@ -19,7 +20,7 @@ test('check 4: a custom food and its log made in airplane mode appear, and reach
   await fillIn(page, { Grams: '300' });
   await tap(page, 'Save');
   await expect(page.getByText('Saved on this device, will sync')).toBeVisible();
-  await tap(page, /^Lunch, 1 food/);
+  await unfold(page, 'Lunch');
   await expect(control(page, /^Depot stew, .*330 kcal/)).toBeVisible();
   await tap(page, 'Add food');
   await expect(control(page, 'Edit Depot stew')).toBeVisible();

@@ -1,4 +1,5 @@
 import { addBlock, expectBlocks } from './blockSteps';
+import { unfold } from './foodSteps';
 import { kcalOnly, logFood } from './support/diary';
 import { expect, expectUsableScreen, signIn, test, TODAY } from './support/fixtures';
 import { control, field, figure, fillIn, tap } from './support/screen';
@@ -21,7 +22,7 @@ test('a second device gets the diary, and a deletion there reaches the first', a
   await expectStoredKcal(driver, [450]);
   const second = await openPhone();
   await signIn(second, driver);
-  await tap(second, /^Lunch, 1 food/);
+  await unfold(second, 'Lunch');
   await control(second, /, 450 kcal$/)
     .last()
     .click();
@@ -33,10 +34,10 @@ test('a second device gets the diary, and a deletion there reaches the first', a
 });
 
 test('a start downloads no weights that the device already has', async ({ page, driver: _driver }) => {
-  await page.getByRole('button', { name: /^BMI/ }).waitFor();
+  await page.getByRole('button', { name: /^Weight \d/ }).waitFor();
   const [answer] = await Promise.all([page.waitForResponse('/sync/check'), page.reload()]);
   expect((await answer.json()).changed).toEqual({});
-  await expect(page.getByRole('button', { name: /^BMI.*80\.0 kg$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Weight 80\.0 kg/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Sync/ })).toBeHidden();
 });
 
@@ -90,10 +91,15 @@ test('a forced sign-out keeps waiting writes from a colleague, and sends them fo
   await expect(figure(page, 'Intake: 100 kcal')).toBeVisible();
   const reconnect = await cutOffApi(page);
   await logKcal(page, 450);
+  await tap(page, 'Add weight');
+  await fillIn(page, { Weight: '79.4' });
+  await tap(page, 'Save');
+  await expect(control(page, 'Replace')).toBeVisible();
   const { token } = await page.evaluate(() => JSON.parse(localStorage['driver-health:1:token']));
   await page.request.post('/auth/logout', { headers: { authorization: `Bearer ${token}` } });
   await reconnect();
   await expect(field(page, 'E-mail')).toHaveValue(driver.email);
+  await expect(page.getByText(/79\.4/), 'the open question has gone too').toHaveCount(0);
   await expectUsableScreen(page);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Private porridge');
 

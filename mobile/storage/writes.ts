@@ -71,11 +71,11 @@ function mattersOf({ write, refusal }: NewItem): string[] {
 }
 
 /** The refused items whose place a later item takes, counting only the later items that pass the test. */
-export function supersededItems(
-  outbox: readonly OutboxItem[],
-  counts: (later: OutboxItem) => boolean = () => true,
-): Set<OutboxItem> {
-  const superseded = new Set<OutboxItem>();
+export function supersededItems<Item extends NewItem>(
+  outbox: readonly Item[],
+  counts: (later: Item) => boolean = () => true,
+): Set<Item> {
+  const superseded = new Set<Item>();
   const [decided, givenBack] = [new Set<string | undefined>(), new Set<string | undefined>()];
   for (const item of [...outbox].reverse()) {
     const { write, refusal } = item;

@@ -4,13 +4,14 @@ import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import { isAhead } from '@driver-health/core/sync/edits';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { pickFields } from '@driver-health/core/values';
-import type { RecordWrite, Removal, Write } from '../storage/writes';
+import { supersededItems, type NewItem, type RecordWrite, type Removal, type Write } from '../storage/writes';
 import type { Connection } from './connection';
 import { deliver, type Outcome } from './deliver';
 import type { LocalCopy } from './localCopy';
 import type { FetchedList } from './outcomePages';
 import { deletionsOf } from './pageUpdates';
 import type { DiaryState } from './state';
+import { waitingEntries } from './views/outboxViews';
 import { storedRecords } from './views/recordViews';
 
 export function offerOf<C extends Collection>(collection: C, record: RecordOf[C]): RecordWrite {
@@ -42,6 +43,13 @@ export function missingFrom<C extends Collection>(
   return [...removals, ...missing.map((record) => offerOf(collection, record))];
 }
 
+/** A refusal is no news where the driver has since changed or deleted the record, and that write still waits. */
+function toBeListed(state: DiaryState, outcomes: readonly Outcome[]): NewItem[] {
+  const refused = outcomes.flatMap(({ write, refusal }) => (refusal ? [{ write, refusal }] : []));
+  const superseded = supersededItems<NewItem>([...refused, ...waitingEntries(state)]);
+  return refused.filter((item) => !superseded.has(item));
+}
+
 /** Sends what the server may have lost. Whatever it refuses is put under "Not saved". */
 export async function giveBack(
   copy: LocalCopy,
@@ -53,7 +61,7 @@ export async function giveBack(
   const blocked = outcomes.filter(({ refusal }) => refusal?.conflict);
   const mayPassNow = blocked.length > 0 && blocked.length < outcomes.length;
   const settled = mayPassNow ? outcomes.filter(({ refusal }) => !refusal?.conflict) : outcomes;
-  await copy.enqueue(() => settled.flatMap(({ write, refusal }) => (refusal ? [{ write, refusal }] : [])));
+  await copy.enqueue((state) => toBeListed(state, settled));
   if (!mayPassNow) return settled;
   return [
     ...settled,

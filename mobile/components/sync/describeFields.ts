@@ -1,4 +1,4 @@
-import type { WeightGoal } from '@driver-health/core/records';
+import type { ProfileFields } from '@driver-health/core/records';
 import { clockOf, dateOf, type Instant } from '@driver-health/core/time/instants';
 import { countText, dateText, durationText, kcalText, kgText } from '@/utils/format';
 
@@ -38,7 +38,7 @@ const WORDS: Record<string, (value: never) => string | null> = {
   activityLevel: (level: string) => `${level} activity`,
   kcalTargetOverride: (kcal: number | null) =>
     kcal === null ? 'no own target' : `own target ${kcalText(kcal)}`,
-  weightGoal: (goal: WeightGoal | null) =>
+  weightGoal: (goal: ProfileFields['weightGoal']) =>
     goal ? `goal ${kgText(goal.kg)} at ${goal.kgPerWeek} kg a week` : 'no weight goal',
   tipReminder: (clock: string | null) => `daily tip ${clock ?? 'off'}`,
   newsletterPush: (isOn: boolean) => `newsletter notifications ${onOrOff(isOn)}`,

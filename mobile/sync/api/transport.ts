@@ -32,26 +32,39 @@ export const transport: Transport = async (request) => {
 
 /** The library reopens a stream that the server ended. After an error it is closed, and the caller decides. */
 export const openStream: Network['openStream'] = (token, listener) => {
-  const source = new EventSource<'content' | 'newsletter'>(`${serverAddress()}/events`, {
+  let watchdog: ReturnType<typeof setTimeout> | undefined;
+  // The library never reports an attempt that times out, its own reopening included.
+  class WatchedSource extends EventSource<'content' | 'newsletter'> {
+    override open(): void {
+      watchdog = setTimeout(() => giveUp(0), TIMEOUT_MS);
+      super.open();
+    }
+  }
+  const source = new WatchedSource(`${serverAddress()}/events`, {
     headers: bearer(token),
     lineEndingCharacter: '\n',
     timeoutBeforeConnection: 0,
   });
   const close = (): void => {
+    clearTimeout(watchdog);
     source.removeAllEventListeners();
     source.close();
   };
-  source.addEventListener('open', () => listener.onOpen());
+  const giveUp = (status: number): void => {
+    close();
+    // The library arms its own retry after telling its listeners, so it is closed once more afterwards.
+    void Promise.resolve().then(close);
+    listener.onBreak(status);
+  };
+  source.addEventListener('open', () => {
+    clearTimeout(watchdog);
+    listener.onOpen();
+  });
   source.addEventListener('content', ({ data }) => listener.onContent(parseLoosely<ContentTags>(data) ?? {}));
   source.addEventListener('newsletter', ({ data }) => {
     const { id, title } = parseLoosely<NewsletterNotice>(data) ?? {};
     if (id && title) listener.onNewsletter({ id, title });
   });
-  source.addEventListener('error', (event) => {
-    close();
-    // The library arms its own retry after telling its listeners, so it is closed once more afterwards.
-    void Promise.resolve().then(close);
-    listener.onBreak(event.type === 'error' ? event.xhrStatus : 0);
-  });
+  source.addEventListener('error', (event) => giveUp(event.type === 'error' ? event.xhrStatus : 0));
   return close;
 };
