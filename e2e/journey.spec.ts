@@ -1,3 +1,4 @@
+import { unfold } from './foodSteps';
 import { expect, newEmail, PASSWORD, signIn, test } from './support/fixtures';
 import { control, figure, fillIn, tap } from './support/screen';
 
@@ -46,6 +47,7 @@ test('all five kinds of entry outlast a server restart and reach a second phone'
   await control(page, /^Add Apple, raw/)
     .first()
     .click();
+  await tap(page, 'Done');
   await tap(page, 'Add activity');
   await tap(page, 'Add Cycling, 30 min');
   await tap(page, 'Add weight');
@@ -66,10 +68,11 @@ test('all five kinds of entry outlast a server restart and reach a second phone'
   await server.restart();
   const second = await openPhone();
   await signIn(second, { email, password: PASSWORD });
+  await unfold(second, 'Lunch');
   for (const entry of [
     /^Apple, raw, .*180 g, 94 kcal/,
     /^Cycling, .*272 kcal/,
-    /79\.5 kg$/,
+    /^Weight 79\.5 kg/,
     /^Last shift, .*04:47–11:30/,
     /^Last sleep, .*21:00–04:00/,
   ]) {

@@ -92,7 +92,7 @@ test('a new release leaves an open page working, and shows at the next load', as
   await expect(weight).toHaveValue('79.4');
   await page.getByRole('button', { name: 'Save' }).click();
   // The chart library has not been loaded yet, and the server no longer has this release's copy.
-  await page.getByRole('button', { name: /^BMI/ }).click();
+  await page.getByRole('button', { name: /^Weight \d/ }).click();
   await expect(
     page
       .getByRole('img', { name: /^Weight over/ })
@@ -102,5 +102,5 @@ test('a new release leaves an open page working, and shows at the next load', as
 
   const reloaded = await page.goto('/');
   expect(await reloaded.text()).toContain('<title>Next release<');
-  await expect(page.getByRole('button', { name: /^BMI.*79\.4 kg/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Weight 79\.4 kg/ })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-export const FIRST_SCREEN_BUDGET_KB = 520;
+export const FIRST_SCREEN_BUDGET_KB = 450;
 
 /**
  * The JavaScript that a signed-in page loads for Today, in gzipped kB. It includes the network code,
