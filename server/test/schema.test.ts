@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { HOUR_MS } from '@driver-health/core/time/instants';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { digest } from '../src/accounts/digest';
 import { withDatabase } from '../src/db/open';
 import { sqlitePath } from '../src/db/sqliteFile';
 import { readSettings } from '../src/settings';
@@ -26,6 +28,16 @@ test('a database at schema version 1 opens whole', async () => {
   });
   expect(withOldToken.body.uid).toBe(driver.uid);
   expect((await (await server.signIn('editor@example.org')).get('/profile')).body.role).toBe('editor');
+});
+
+test('a reset code that was issued at schema version 1 still works', async () => {
+  const database = await databaseForTest();
+  const [, uid] = /VALUES \('(\S+)', 'driver@/.exec(VERSION_1_SQL)!;
+  const row = `'${uid}', '${digest(`${uid}ABCD2345`)}', 0, ${Date.now() + HOUR_MS}`;
+  await runScript(database, `${VERSION_1_SQL} insert into reset_codes values (${row});`);
+  const reset = { email: 'driver@example.org', code: 'ABCD2345', password: 'a new password' };
+  const server = await serverForTest({}, database);
+  expect((await server.nobody.post('/auth/reset/confirm', reset)).status).toBe(204);
 });
 
 test('a database newer than the program is refused', async () => {
