@@ -1,9 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { kcalOnly, logFood } from './support/diary';
-import { expect, expectUsableScreen, signIn, test, TODAY } from './support/fixtures';
+import { expect, expectUsableScreen, newEmail, PASSWORD, signIn, test, TODAY } from './support/fixtures';
 import { control, field, fillIn, tap } from './support/screen';
 import { expectToday, userKeys } from './support/syncSteps';
+
+const loseNextReply = (page, url) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 test('check 12: after deleting the account, signing in fails and the records are gone', async ({
   page,
@@ -53,6 +56,69 @@ test('registration shows the privacy note, and the reason when an address is tak
 
   await tap(page, 'I already have an account');
   await tap(page, 'Sign in');
+  await expectToday(page);
+});
+
+test.describe('away from the server’s own machine', () => {
+  test.use({ extraHTTPHeaders: { 'x-forwarded-for': '192.0.2.1' } });
+
+  test('the join link leaves only an e-mail and a password to type', async ({ page, server }) => {
+    await page.goto(/http\S+/.exec(await server.cli('join-code', '--url', server.url))[0]);
+    await fillIn(page, { 'E-mail': newEmail(), Password: PASSWORD });
+    await expect(field(page, 'Join code')).toBeHidden();
+    await tap(page, 'Create account');
+    await expect(page).toHaveURL(/onboarding/);
+  });
+
+  test('an outdated link asks for the code, and keeps what was typed', async ({ page, server }) => {
+    await page.goto('/sign-in?join=OUTDATED');
+    await fillIn(page, { 'E-mail': newEmail(), Password: PASSWORD });
+    await tap(page, 'Create account');
+    await expect(page.getByRole('alert')).toContainText('wrong or out of date');
+    await expectUsableScreen(page);
+    await fillIn(page, { 'Join code': (await server.cli('join-code')).split('\n').at(-1).toLowerCase() });
+    await tap(page, 'Create account');
+    await expect(page).toHaveURL(/onboarding/);
+  });
+});
+
+test('a driver changes the e-mail and the password in Settings, and signs in with both', async ({
+  page,
+  driver,
+  openPhone,
+}) => {
+  const changed = { email: newEmail(), password: 'a fresh password' };
+  await tap(page, 'Settings', 'tab');
+  await tap(page, 'Change e-mail');
+  await fillIn(page, { 'New e-mail': 'someone@gmailcom', Password: driver.password });
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('like name@example.org');
+  await expectUsableScreen(page);
+  await fillIn(page, { 'New e-mail': changed.email });
+  await tap(page, 'Save');
+  await expect(control(page, /^Sign out/)).toContainText(changed.email);
+
+  await tap(page, 'Change password');
+  await fillIn(page, { 'Current password': driver.password, 'New password': changed.password });
+  await expectUsableScreen(page);
+  await loseNextReply(page, '**/account');
+  await tap(page, 'Save');
+  await expect(page.getByText(/cannot be reached/)).toBeVisible();
+  await field(page, 'New password').press('Enter');
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await signIn(await openPhone(), changed);
+});
+
+test('when the reply to a reset is lost, trying again signs in', async ({ page, server, newDriver }) => {
+  const { email } = await newDriver();
+  const code = (await server.cli('reset-code', email)).split('\n').at(-1);
+  await page.goto('/reset-password');
+  await tap(page, 'I already have a code');
+  await fillIn(page, { 'E-mail': email, Code: code, 'New password': 'a fresh password' });
+  await loseNextReply(page, '**/auth/reset/confirm');
+  await tap(page, 'Set password');
+  await expect(page.getByText(/cannot be reached/)).toBeVisible();
+  await field(page, 'New password').press('Enter');
   await expectToday(page);
 });
 

@@ -42,7 +42,7 @@ test('without the server, the export says that it is partial, and holds waiting 
   const driver = await newDriver();
   await driver.api.add('/food-logs', snack('Pretzel', `${TODAY}T09:00:00+01:00`));
   await signIn(page, driver);
-  await expect(page.getByText('Pretzel').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Snack.*300 kcal/ })).toBeVisible();
   await openTab(page, 'Settings');
   const nightShift = page.getByRole('switch', { name: 'Keep a night shift on one day' });
   await expect(nightShift).not.toBeChecked();

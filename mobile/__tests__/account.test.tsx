@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
+import * as server from '@/sync/api/serverAddress';
 import { api, letTimePass, startApp, startAppAs } from './support/appOnFake';
 import { PASSWORD } from './support/fakeApi';
 import { press, type } from './support/screen';
@@ -57,6 +58,24 @@ test('registering shows the privacy note, checks the fields and leads to onboard
   await press('Create account');
   await letTimePass();
   expect(app.getPathname()).toBe('/onboarding');
+});
+
+test('a join link opens the registration, and sends its code along', async () => {
+  await startApp('/sign-in?join=abcd-2345');
+  await type('E-mail', 'new@example.org');
+  await type('Password', PASSWORD);
+  expect(screen.queryByLabelText('Join code')).toBeNull();
+  await press('Create account');
+  await letTimePass();
+  expect(api.requests[0]).toMatchObject({ path: '/auth/register', body: { joinCode: 'ABCD2345' } });
+});
+
+test('without a link, the app of a company’s server asks for the join code', async () => {
+  const address = jest.spyOn(server, 'serverAddress').mockReturnValue('https://health.example.org');
+  await startApp();
+  await press('Register');
+  expect(screen.getByLabelText('Join code')).toBeOnTheScreen();
+  address.mockRestore();
 });
 
 test.each([
@@ -125,7 +144,7 @@ test('deleting the account needs the password and a connection', async () => {
 test('a profile change that the server refused opens for fixing, with what was typed', async () => {
   const driver = api.addDriver();
   await startAppAs(driver, '/my-profile');
-  api.refuse('PUT /profile', { times: 1 });
+  api.refuseWrites('profile', { times: 1 });
   await type('Height', '183');
   await press('Save');
   await letTimePass();

@@ -2,26 +2,29 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { Banner } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { useSession } from '@/context/SessionContext';
 import { useToaster } from '@/context/ToasterContext';
 import type { ResetDelivery } from '@/sync/api/accountCalls';
-import { EmailField, PasswordField } from './AccountFields';
+import { isRefusal } from '@/sync/api/failure';
+import { CodeField, EmailField, PasswordField } from './AccountFields';
+import { ServerCallButton } from './ServerCallButton';
 import { typedEmail } from './typedEmail';
 import { useServerCall } from './useServerCall';
 
 type CodeSource = ResetDelivery | 'inHand';
 
 const CODE_SOURCES: Record<CodeSource, string> = {
-  email: 'If this address has an account, a code is on its way by e-mail. It works once, and not for long.',
-  administrator: 'This server sends no e-mail. Ask your administrator for a reset code, then enter it here.',
+  email:
+    'If this address has an account, a code is on its way by e-mail. If none arrives within a few minutes, ask your administrator for one.',
+  administrator:
+    'This server cannot send e-mail. Ask your administrator for a reset code, then enter it here.',
   inHand: 'Enter the code from your e-mail or your administrator, and choose a password.',
 };
 
 export function ResetPasswordScreen(): ReactNode {
-  const { requestReset, confirmReset } = useSession();
+  const { requestReset, confirmReset, signIn } = useSession();
   const { show } = useToaster();
   const [email, setEmail] = useState(typedEmail.get);
   const [source, setSource] = useState<CodeSource | null>(null);
@@ -34,7 +37,11 @@ export function ResetPasswordScreen(): ReactNode {
   const askForCode = (): Promise<void> => call.run(async () => setSource(await requestReset(email)));
   const setNewPassword = (): Promise<void> =>
     call.run(async () => {
-      await confirmReset({ email, code, password });
+      await confirmReset({ email, code, password }).catch((error: unknown) => {
+        if (!isRefusal(error) || error.detail.code !== 'wrong_code') throw error;
+        // After a lost reply, the code is used up because the password has been set.
+        return signIn({ email, password }).catch(() => Promise.reject(error));
+      });
       show({ text: 'Password changed' });
     });
   const goTo = (next: CodeSource | null): void => {
@@ -43,14 +50,11 @@ export function ResetPasswordScreen(): ReactNode {
   };
 
   const footer = (
-    <>
-      {call.problem !== undefined && <Banner tone="error" text={call.problem} />}
-      <Button
-        label={source ? 'Set password' : 'Get a code'}
-        busy={call.busy}
-        onPress={source ? setNewPassword : askForCode}
-      />
-    </>
+    <ServerCallButton
+      call={call}
+      label={source ? 'Set password' : 'Get a code'}
+      onPress={source ? setNewPassword : askForCode}
+    />
   );
   return (
     <Sheet title="Reset password" footer={footer} onBack={source ? () => goTo(null) : undefined}>
@@ -67,18 +71,7 @@ export function ResetPasswordScreen(): ReactNode {
       />
       {source ? (
         <>
-          <Field
-            label="Code"
-            value={code}
-            onChangeText={setCode}
-            error={call.errorAt('code')}
-            autoCapitalize="characters"
-            autoComplete="one-time-code"
-            autoCorrect={false}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordField.current?.focus()}
-          />
+          <CodeField value={code} onChangeText={setCode} error={call.errorAt('code')} next={passwordField} />
           <PasswordField
             ref={passwordField}
             isNew

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Page } from '@/components/navigation/Page';
@@ -9,25 +9,40 @@ import { Banner } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/metrics';
 import { useSession } from '@/context/SessionContext';
 import { useToaster } from '@/context/ToasterContext';
-import { EmailField, PasswordField } from './AccountFields';
+import { serverAddress } from '@/sync/api/serverAddress';
+import { CodeField, EmailField, PasswordField } from './AccountFields';
 import { PrivacyNote } from './PrivacyNote';
 import { typedEmail } from './typedEmail';
 import { useServerCall } from './useServerCall';
 import { Welcome } from './Welcome';
 
+/** On its own machine, the server normally asks for no join code. */
+const OWN_MACHINE = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
+
+/** A join link can arrive while the app is open, and then starts the form afresh. */
 export function SignInScreen(): ReactNode {
+  const [linkedCode] = [useLocalSearchParams().join].flat();
+  return <SignInForm key={linkedCode} linkedCode={linkedCode} />;
+}
+
+function SignInForm({ linkedCode }: { linkedCode: string | undefined }): ReactNode {
   const router = useRouter();
-  const { signIn, register, endedFor } = useSession();
-  const [isNew, setIsNew] = useState(false);
+  const { signIn, register, endedFor, endedNotice } = useSession();
+  const [isNew, setIsNew] = useState(Boolean(linkedCode));
   const [email, setEmail] = useState(endedFor ?? '');
   const [password, setPassword] = useState('');
+  const [joinCode, setJoinCode] = useState(linkedCode ?? process.env.EXPO_PUBLIC_JOIN_CODE ?? '');
+  const [asksForCode, setAsksForCode] = useState(() => !joinCode && !OWN_MACHINE.test(serverAddress()));
+  const emailField = useRef<TextInput>(null);
   const passwordField = useRef<TextInput>(null);
-  const call = useServerCall(['email', 'password']);
+  const call = useServerCall(['email', 'password', 'joinCode']);
+  if (call.errorAt('joinCode') && !asksForCode) setAsksForCode(true);
   const { showFailure } = useToaster();
   // Sign-out, deletion and a 401 all end here.
   useEffect(() => void clearAccountTraces().catch(showFailure), [showFailure]);
 
-  const submit = (): Promise<void> => call.run(() => (isNew ? register : signIn)({ email, password }));
+  const submit = (): Promise<void> =>
+    call.run(() => (isNew ? register({ email, password, joinCode }) : signIn({ email, password })));
   const switchForm = (): void => {
     call.clear();
     setIsNew(!isNew);
@@ -42,16 +57,24 @@ export function SignInScreen(): ReactNode {
         <Welcome
           tagline={isNew ? 'Create your account.' : 'Your private diary of meals, shifts and sleep.'}
         />
-        {endedFor !== null && !isNew && (
-          <Banner text="You were signed out. Sign in again, and anything that was waiting will be sent." />
+        {endedNotice !== null && <Banner text={endedNotice} />}
+        {isNew && asksForCode && (
+          <CodeField
+            label="Join code"
+            autoComplete="off"
+            hint="From your company’s notice or health team."
+            value={joinCode}
+            onChangeText={setJoinCode}
+            error={call.errorAt('joinCode')}
+            next={emailField}
+          />
         )}
         <EmailField
+          ref={emailField}
           value={email}
           onChangeText={setEmail}
           error={call.errorAt('email')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => passwordField.current?.focus()}
+          next={passwordField}
         />
         <PasswordField
           ref={passwordField}

@@ -28,7 +28,20 @@ export function SettingsList(): ReactNode {
         />
       </Card>
       <Card flush eyebrow="Account">
-        <Row icon="log-out-outline" title="Sign out" detail={email} onPress={signOut} />
+        <Row
+          icon="mail-outline"
+          title="Change e-mail"
+          chevron
+          onPress={() => router.navigate('/change-email')}
+        />
+        <Row
+          divided
+          icon="key-outline"
+          title="Change password"
+          chevron
+          onPress={() => router.navigate('/change-password')}
+        />
+        <Row divided icon="log-out-outline" title="Sign out" detail={email} onPress={signOut} />
         <Row
           divided
           icon="trash-outline"
