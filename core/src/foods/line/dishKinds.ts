@@ -42,7 +42,7 @@ const DISH_KINDS: readonly DishKind[] = [
   { ...SAVOURY, groups: ['vegetable'], dishes: 'salad' },
   {
     ...SAVOURY,
-    dishes: `sandwich pizza omelette quiche soup broth risotto sushi stir-fry pasta-bake biryani stew casserole lasagne
+    dishes: `sandwich pizza omelette quiche soup broth risotto sushi stir-fry pasta-bake biryani stew casserole hotpot bolognese lasagne
       taco burrito fajita enchilada quesadilla ravioli tortellini chow-mein pad-thai ramen paella ceviche gyoza pot-noodle`,
   },
   {

@@ -11,6 +11,8 @@ const NAME_COST = 1;
 const UNMARKED_END_COST = 0.3;
 /** A loose fit costs more than two names, so it wins only where a word would be left over. */
 const FIT_COSTS = { same: 0, close: 0.1, loose: 1.4, apart: Infinity };
+/** "Fish and chips with gravy" is not fish, and chips with gravy. */
+const COMMON_DISH_BONUS = 0.02;
 const MINE_BONUS = 0.05;
 const LEFT_OVER_COSTS: Partial<Record<Token['kind'], number>> = {
   food: 3,
@@ -95,7 +97,13 @@ function costOf(name: Name, tokens: readonly Token[]): number {
   // The slice in "cheese slice of toast" is the toast's.
   if (next?.term === 'of' && last.kind === 'measure') return Infinity;
   if (hasAmountOfItsOwn(name, tokens)) return Infinity;
-  return NAME_COST + name.cost + (next?.kind === 'food' ? UNMARKED_END_COST : 0);
+  const isFamiliar = name.meaning.isCommon && name.meaning.shape.includes('+');
+  return (
+    NAME_COST +
+    name.cost -
+    (isFamiliar ? COMMON_DISH_BONUS : 0) +
+    (next?.kind === 'food' ? UNMARKED_END_COST : 0)
+  );
 }
 
 /** "Muffin, blueberry" would be a list, were it not a food's name letter for letter. */
