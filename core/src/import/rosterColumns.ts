@@ -86,7 +86,7 @@ export function rosterColumnsUnder(header: TableRow, body: readonly TableRow[]):
     .filter((column) => !endHeaded.includes(column))
     .filter(holdsTimes);
   const whole = [...columnsHeaded(header, TIMES, BREAK), ...breaks].filter(
-    holding((cell) => takeRanges(cell).ranges.length > 0),
+    holding((cell) => cell !== '' && minutesOf(cell) === undefined && takeRanges(cell).ranges.length > 0),
   );
 
   const [work, rests] = [false, true].map((isBreak) => {
