@@ -1,5 +1,5 @@
 import { CORNER, SPACE } from '@/constants/metrics';
-import { TEXT_LOOKS } from '@/constants/type';
+import { FACE, TEXT_LOOKS } from '@/constants/type';
 import { themedSheet } from '@/context/AppearanceContext';
 import { fontStyle } from '@/utils/fontStyle';
 
@@ -27,6 +27,7 @@ export const useMarkdownStyles = themedSheet((palette) => {
     heading5: minorHeading,
     heading6: minorHeading,
     strong: { fontFamily: fontStyle(TEXT_LOOKS.strong).fontFamily },
+    em: { fontFamily: fontStyle({ ...TEXT_LOOKS.body, face: FACE.italic }).fontFamily },
     link: { color: palette.accent, textDecorationLine: 'underline' },
     bullet_list: { gap: SPACE.sm },
     ordered_list: { gap: SPACE.sm },
