@@ -103,3 +103,24 @@ test('going back from the amount leads to the list, and asks first about typed t
   await press('Discard');
   expect(await screen.findByLabelText('Search foods')).toHaveDisplayValue('apple');
 });
+
+test('a typed line is saved as a meal, and logged without an unticked row', async () => {
+  const driver = api.addDriver();
+  await startAppAs(driver);
+  await press('Add food');
+  await type('Search foods', 'ham sandwich, crisps and a banana');
+  await press('Save as meal');
+  await type('Name', 'Depot lunch');
+  await press('Save meal');
+  await screen.findByLabelText('Search foods');
+  await press('Crisps', 'checkbox');
+  await press('Add 2 of 3');
+  await letTimePass();
+  expect(
+    driver
+      .records('food-logs')
+      .map(({ foodName }) => foodName)
+      .sort(),
+  ).toEqual(['Banana', 'Ham sandwich']);
+  expect(driver.records('meals')).toMatchObject([{ name: 'Depot lunch', parts: [{}, {}, {}] }]);
+});

@@ -1,7 +1,7 @@
 // The tables and the search index load together, after the screen that needs them. Use `useSearchTables`.
 export * from '@driver-health/core/activities/catalog';
 export { everydayFood } from '@driver-health/core/foods/everyday';
-export { choiceFor, correctionOf, findChoices, readLine } from '@driver-health/core/foods/finder';
+export { choiceFor, correctionOf, findChoices, readLine, warmFoods } from '@driver-health/core/foods/finder';
 export { COMMON_FOODS } from '@driver-health/core/meals/commonFoods';
 export { findMeals, mealCalled } from '@driver-health/core/meals/mealSearch';
 export { readIngredients } from '@driver-health/core/meals/ingredients';

@@ -6,10 +6,11 @@ export type SearchTables = typeof import('./searchTables');
 const SEARCH_TABLES = lazyModule(() => import('./searchTables'));
 const AHEAD_AFTER_MS = 2000;
 
-/** Loads the tables once the first screen is up, so that Add food opens whole. */
+/** Loads and indexes the tables once the first screen is up, so that Add food opens whole. */
 export function useSearchTablesAhead(): void {
   useEffect(() => {
-    const timer = setTimeout(() => SEARCH_TABLES.load().catch(() => undefined), AHEAD_AFTER_MS);
+    const prepare = async (): Promise<void> => (await SEARCH_TABLES.load()).warmFoods();
+    const timer = setTimeout(() => prepare().catch(() => undefined), AHEAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 }
