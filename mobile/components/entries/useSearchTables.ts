@@ -9,7 +9,8 @@ const AHEAD_AFTER_MS = 2000;
 /** Loads and indexes the tables once the first screen is up, so that Add food opens whole. */
 export function useSearchTablesAhead(): void {
   useEffect(() => {
-    const prepare = async (): Promise<void> => (await SEARCH_TABLES.load()).warmFoods();
+    const prepare = async (): Promise<void> =>
+      (await SEARCH_TABLES.load()).warmFoods({ own: [], recent: [] });
     const timer = setTimeout(() => prepare().catch(() => undefined), AHEAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -10,8 +10,7 @@ import { useRecords } from '@/context/DiaryContext';
 import { knownFood, type FoodLookup } from './suggestions';
 import { useMyFoods } from './useRoutine';
 
-/** Once the sheet is drawn, a search that nobody sees builds the indexes for the first real one. */
-const WARM_UP_QUERY = '2 eggs';
+/** Once the sheet is drawn, the driver's own foods are indexed for the first search. */
 const WARM_UP_DELAY_MS = 150;
 
 interface FoodHabits {
@@ -37,7 +36,7 @@ export function useFoodHabits(routine: Routine, at: Instant, meal?: MealSlot): F
   }, [tables, own, likely, words]);
 
   useEffect(() => {
-    const idle = setTimeout(() => lookup?.tables.findChoices(WARM_UP_QUERY, lookup.pantry), WARM_UP_DELAY_MS);
+    const idle = setTimeout(() => lookup?.tables.warmFoods(lookup.pantry), WARM_UP_DELAY_MS);
     return () => clearTimeout(idle);
   }, [lookup]);
   return { likely, lookup };

@@ -7,12 +7,13 @@ import { clockOf } from '@driver-health/core/time/instants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { UsualActivity } from '@/components/activity/UsualActivity';
-import { FoldingCard } from '@/components/entries/FoldingCard';
+import { FoldingRow } from '@/components/entries/FoldingRow';
 import { useEntryActions } from '@/components/entries/useEntryActions';
-import { MealCard } from '@/components/food/MealCard';
+import { MealFold } from '@/components/food/MealFold';
 import { newLogs } from '@/components/food/newLogs';
 import { useMyFoods, useRoutine } from '@/components/food/useRoutine';
 import { namesText } from '@/components/food/words';
+import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { saving } from '@/sync/steps';
 import { durationText, kcalText } from '@/utils/format';
@@ -25,7 +26,7 @@ interface EntryCardsProps {
   today: PlainDate;
 }
 
-/** A card for each meal and one for activity, which together hold every entry of the day. */
+/** A folding row for each meal and one for activity, which together hold every entry of the day. */
 export function EntryCards({ entries: { foodLogs, activities }, day, today }: EntryCardsProps): ReactNode {
   const routine = useRoutine(today);
   const mine = useMyFoods();
@@ -43,11 +44,11 @@ export function EntryCards({ entries: { foodLogs, activities }, day, today }: En
   }
 
   return (
-    <>
+    <Card flush>
       {MEAL_SLOTS.map((meal) => {
         const logs = foodLogs.filter((log) => log.meal === meal);
         return (
-          <MealCard
+          <MealFold
             key={meal}
             meal={meal}
             day={day}
@@ -57,7 +58,7 @@ export function EntryCards({ entries: { foodLogs, activities }, day, today }: En
           />
         );
       })}
-      <FoldingCard
+      <FoldingRow
         startsOpen
         title="Activity"
         footer={day === today && <UsualActivity done={activities} />}
@@ -67,8 +68,8 @@ export function EntryCards({ entries: { foodLogs, activities }, day, today }: En
         {activities.map((activity) => (
           <ActivityRow key={activity.id} activity={activity} day={day} />
         ))}
-      </FoldingCard>
-    </>
+      </FoldingRow>
+    </Card>
   );
 }
 

@@ -1,11 +1,11 @@
-import type { MealSlot } from '@driver-health/core/choices';
+import { MEAL_SLOTS, type MealSlot } from '@driver-health/core/choices';
 import type { FoodLog } from '@driver-health/core/records';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { clockOf } from '@driver-health/core/time/instants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FoldingCard } from '@/components/entries/FoldingCard';
+import { FoldingRow } from '@/components/entries/FoldingRow';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { IconButton } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -24,17 +24,18 @@ interface LoggedMeal {
   logs: readonly FoodLog[];
 }
 
-interface MealCardProps extends LoggedMeal {
+interface MealFoldProps extends LoggedMeal {
   onAdd: PressHandler;
   /** Left out where there is nothing to repeat. */
   onRepeat?: PressHandler;
 }
 
-export function MealCard({ meal, day, logs, onAdd, onRepeat }: MealCardProps): ReactNode {
+export function MealFold({ meal, day, logs, onAdd, onRepeat }: MealFoldProps): ReactNode {
   const title = SLOT_NAMES[meal];
   return (
-    <FoldingCard
+    <FoldingRow
       title={title}
+      divided={meal !== MEAL_SLOTS[0]}
       summary={logs.length > 0 ? totalText(logs, ' · ') : undefined}
       action={
         onRepeat && <IconButton icon="repeat" size={24} label={`Repeat last ${title}`} onPress={onRepeat} />
@@ -45,7 +46,7 @@ export function MealCard({ meal, day, logs, onAdd, onRepeat }: MealCardProps): R
         <FoodRow key={log.id} log={log} day={day} />
       ))}
       <MealActions meal={meal} day={day} logs={logs} />
-    </FoldingCard>
+    </FoldingRow>
   );
 }
 

@@ -1,17 +1,19 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Fill } from '@/components/ui/Layout';
 import { Touch, type PressHandler } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/metrics';
+import { themedSheet } from '@/context/AppearanceContext';
 
-interface FoldingCardProps {
+interface FoldingRowProps {
   title: string;
   /** What it holds, in a few words. Left out while it holds nothing, and cannot be opened. */
   summary?: string;
+  /** A hairline above, for every row but the first. */
+  divided: boolean;
   startsOpen?: boolean;
   /** A control before the add button. */
   action?: ReactNode;
@@ -22,8 +24,9 @@ interface FoldingCardProps {
 }
 
 /** A day's entries of one kind, folded to one line. */
-export function FoldingCard(props: FoldingCardProps): ReactNode {
-  const { title, summary, startsOpen = false, action, onAdd, footer, children } = props;
+export function FoldingRow(props: FoldingRowProps): ReactNode {
+  const { title, summary, divided, startsOpen = false, action, onAdd, footer, children } = props;
+  const styles = useStyles();
   const [open, setOpen] = useState(startsOpen);
   const titles = (
     <Fill style={styles.titles}>
@@ -32,10 +35,10 @@ export function FoldingCard(props: FoldingCardProps): ReactNode {
     </Fill>
   );
   return (
-    <Card flush testID={`${title.toLowerCase()}-card`}>
+    <View style={divided && styles.divided} testID={`${title.toLowerCase()}-card`}>
       <View style={styles.header}>
         {summary === undefined ? (
-          <View style={[styles.handle, styles.withoutChevron]}>{titles}</View>
+          <View style={styles.handle}>{titles}</View>
         ) : (
           <Touch
             aria-label={`${title}, ${summary}`}
@@ -43,8 +46,8 @@ export function FoldingCard(props: FoldingCardProps): ReactNode {
             onPress={() => setOpen(!open)}
             style={styles.handle}
           >
-            <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={CHEVRON} />
             {titles}
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} />
           </Touch>
         )}
         {action}
@@ -52,15 +55,13 @@ export function FoldingCard(props: FoldingCardProps): ReactNode {
       </View>
       {open && summary !== undefined && children}
       {footer}
-    </Card>
+    </View>
   );
 }
 
-const CHEVRON = 18;
-
-const styles = StyleSheet.create({
+const useStyles = themedSheet((palette) => ({
+  divided: { borderTopWidth: 1, borderTopColor: palette.outline },
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
-  handle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 12 },
-  withoutChevron: { marginLeft: CHEVRON + 6 },
+  handle: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.md, paddingRight: 14 },
   titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
-});
+}));
