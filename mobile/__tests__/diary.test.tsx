@@ -22,7 +22,7 @@ test('a new driver registers, completes the profile and logs all five kinds', as
   for (const choice of ['Male', 'Bus', /^Medium/]) await press(choice, 'radio');
   await press('Save');
   await screen.findByLabelText('Target: 2600 kcal');
-  expect(screen.getByText('BMI 24.7, normal')).toBeOnTheScreen();
+  expect(await screen.findByText('BMI 24.7, normal')).toBeOnTheScreen();
 
   await openApple();
   await type('Grams', '150');
@@ -47,8 +47,8 @@ test('a new driver registers, completes the profile and logs all five kinds', as
   await startApp();
   await screen.findByLabelText('Intake: 78 kcal');
   expect(screen.getByLabelText('Expenditure: 272 kcal')).toBeOnTheScreen();
-  for (const name of [/79\.5 kg$/, /^Last shift, .*04:47–11:30/, /^Last sleep, .*21:00–04:00/]) {
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  for (const name of [/^Weight 79\.5 kg/, /^Last shift, .*04:47–11:30/, /^Last sleep, .*21:00–04:00/]) {
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   }
   const onServer = api.accounts.get('new@example.org');
   expect(onServer.records('food-logs')).toMatchObject([{ grams: 150, kcal: 78 }]);

@@ -90,7 +90,7 @@ export function FoodList(props: FoodListProps): ReactNode {
         autoFocus
         ref={box}
         label="Search foods"
-        placeholder="Search, or “2 toast, tea and a banana”"
+        placeholder="Search, or “2 toast and tea”"
         value={text}
         error={line.error}
         onChangeText={setText}
@@ -107,9 +107,9 @@ export function FoodList(props: FoodListProps): ReactNode {
       footer={footer}
       scrollKey={query}
     >
-      <MealAndTime when={when} />
       {/* Hidden, not removed: taking it down would cost the keystroke more than drawing the results. */}
       <View style={query !== '' && styles.hidden}>
+        <MealAndTime when={when} />
         <FoodSections
           likely={likely}
           routine={routine}
@@ -150,6 +150,7 @@ export function FoodList(props: FoodListProps): ReactNode {
       {isMeal && (
         <>
           <PartRows parts={parts} onChange={line.change} onEdit={props.onEditPart} />
+          <MealAndTime when={when} />
           <OwnEntryChips name={query} onOpen={onOpen}>
             <Chip label="Save as meal" onPress={() => onSaveAsMeal(parts)} />
           </OwnEntryChips>

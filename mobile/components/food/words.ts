@@ -49,11 +49,11 @@ export function helpingText(helping: Helping, isEstimate = false): string {
   return `${amountText(helping)} · ${isEstimate ? 'about ' : ''}${kcalText(helping.kcal)}`;
 }
 
-/** `Egg + Cheese + Tea`: a table's food goes by its name up to the first comma. */
+/** `Egg + Cheese + Tea`: a table's food goes by the first part of its name. */
 export function namesText(helpings: readonly Helping[]): string {
   return helpings
     .map(({ foodId, foodName }) =>
-      foodId === null || isOwnFoodId(foodId) ? foodName : foodName.split(',')[0],
+      foodId === null || isOwnFoodId(foodId) ? foodName : foodName.split(/,| with /)[0],
     )
     .join(' + ');
 }

@@ -59,6 +59,7 @@ export function EntryCards({ entries: { foodLogs, activities }, day, today }: En
         );
       })}
       <FoldingRow
+        divided
         startsOpen
         title="Activity"
         footer={day === today && <UsualActivity done={activities} />}
