@@ -4,7 +4,6 @@ import { totalKcal } from '@driver-health/core/rules/dayTotals';
 import { helpingAgain } from '@driver-health/core/rules/foodLogs';
 import type { Instant } from '@driver-health/core/time/instants';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useDiaryToday } from '@/components/entries/useDiaryToday';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Inline } from '@/components/ui/Layout';
@@ -16,7 +15,7 @@ import { useRecords } from '@/context/DiaryContext';
 import { saving } from '@/sync/steps';
 import { kcalText } from '@/utils/format';
 import { newLogs } from './newLogs';
-import { useMyFoods, useRoutine } from './useRoutine';
+import { useMyFoods } from './useRoutine';
 import { addedText, amountText, namesText, shortAmountText, totalText } from './words';
 
 const PLACES = 4;
@@ -30,9 +29,7 @@ function useUsuals(now: Instant, routine: Routine): Usual[] {
 }
 
 /** The likeliest foods or meals at this moment, each logged by one tap. */
-export function UsualFoods(): ReactNode {
-  const { now, today } = useDiaryToday();
-  const routine = useRoutine(today);
+export function UsualFoods({ now, routine }: { now: Instant; routine: Routine }): ReactNode {
   const mine = useMyFoods();
   const likely = useUsuals(now, routine);
   const { commit } = useEntryActions();

@@ -1,5 +1,5 @@
 import { MEAL_SLOTS, type MealSlot } from '@driver-health/core/choices';
-import { lastTimeOf, mealInstant } from '@driver-health/core/meals/routine';
+import { lastTimeOf, mealInstant, type Routine } from '@driver-health/core/meals/routine';
 import type { Activity } from '@driver-health/core/records';
 import { totalKcal, type DayEntries } from '@driver-health/core/rules/dayTotals';
 import type { PlainDate } from '@driver-health/core/time/dates';
@@ -11,7 +11,7 @@ import { FoldingRow } from '@/components/entries/FoldingRow';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { MealFold } from '@/components/food/MealFold';
 import { newLogs } from '@/components/food/newLogs';
-import { useMyFoods, useRoutine } from '@/components/food/useRoutine';
+import { useMyFoods } from '@/components/food/useRoutine';
 import { namesText } from '@/components/food/words';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -24,11 +24,16 @@ interface EntryCardsProps {
   entries: DayEntries;
   day: PlainDate;
   today: PlainDate;
+  routine: Routine;
 }
 
 /** A folding row for each meal and one for activity, which together hold every entry of the day. */
-export function EntryCards({ entries: { foodLogs, activities }, day, today }: EntryCardsProps): ReactNode {
-  const routine = useRoutine(today);
+export function EntryCards({
+  entries: { foodLogs, activities },
+  day,
+  today,
+  routine,
+}: EntryCardsProps): ReactNode {
   const mine = useMyFoods();
   const { commit } = useEntryActions();
   const params = dayParams(day, today);

@@ -9,6 +9,7 @@ import { DailyTipCard } from '@/components/coach/DailyTipCard';
 import { RangeGap } from '@/components/entries/RangeGap';
 import { useDiaryToday } from '@/components/entries/useDiaryToday';
 import { useSearchTablesAhead } from '@/components/entries/useSearchTables';
+import { useRoutine } from '@/components/food/useRoutine';
 import { UsualFoods } from '@/components/food/UsualFoods';
 import { TabPage } from '@/components/navigation/TabPage';
 import { DutyCard } from '@/components/shifts/DutyCard';
@@ -31,6 +32,7 @@ export function Today(): ReactNode {
   const drawsAll = useAfterFirstFrame();
   useSearchTablesAhead();
 
+  const routine = useRoutine(today);
   const profile = useProfile();
   const target = targetOn(profile, useWeighings(), day);
   const dayRange = { from: day, to: day };
@@ -64,9 +66,9 @@ export function Today(): ReactNode {
       ) : (
         <RangeGap status={status} />
       )}
-      {isToday && <UsualFoods />}
+      {isToday && <UsualFoods now={now} routine={routine} />}
       <LogButtons day={day} today={today} />
-      <EntryCards entries={entries} day={day} today={today} />
+      <EntryCards entries={entries} routine={routine} day={day} today={today} />
       {drawsAll && status === 'ready' && (
         <Card flush>
           <WeightRow day={day} today={today} />
