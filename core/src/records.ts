@@ -93,7 +93,7 @@ export interface DayMark extends DiaryRecord {
   counts: boolean;
 }
 
-export interface WeightGoal {
+export interface PacedGoal {
   kg: number;
   /** Always positive: the weight on the day that the goal is set gives the direction. */
   kgPerWeek: number;
@@ -104,7 +104,7 @@ export interface TargetSettings {
   from: PlainDate;
   activityLevel: EverydayLevel | null;
   kcalTargetOverride: number | null;
-  weightGoal?: WeightGoal;
+  weightGoal?: PacedGoal;
 }
 
 export interface ProfileFields {
@@ -115,7 +115,7 @@ export interface ProfileFields {
   activityLevel: EverydayLevel | null;
   kcalTargetOverride: number | null;
   /** Profiles stored before there were goals lack it. */
-  weightGoal?: WeightGoal | null;
+  weightGoal?: PacedGoal | null;
   tipReminder: Clock | null;
   newsletterPush: boolean;
   nightShiftAsOneDay: boolean;

@@ -1,11 +1,11 @@
-import type { Profile, WeightGoal } from '../records';
+import type { Profile, PacedGoal } from '../records';
 import type { Row } from './columns';
 
 function namedValues(shared: Row, values: Record<string, Row['value']>): Row[] {
   return Object.entries(values).map(([name, value]) => ({ ...shared, name, value }));
 }
 
-function goalValues(goal: WeightGoal | null | undefined): Record<string, number> {
+function goalValues(goal: PacedGoal | null | undefined): Record<string, number> {
   return goal ? { goal_kg: goal.kg, goal_kg_per_week: goal.kgPerWeek } : {};
 }
 

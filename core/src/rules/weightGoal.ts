@@ -1,4 +1,4 @@
-import type { Profile, TargetSettings, WeightGoal } from '../records';
+import type { Profile, TargetSettings, PacedGoal } from '../records';
 import type { PlainDate } from '../time/dates';
 import { ageOn, bodyMassIndex, LOWEST_NORMAL_BMI, shownKg, weighingOn, type Body } from './body';
 import { kgChange, trendFollower, weighingsBehind, weighingsIn, type DatedKg } from './weightTrend';
@@ -11,7 +11,7 @@ const ROUNDING_KG = 0.05;
 
 export type TargetProfile = Pick<Profile, 'heightCm' | 'birthDate' | 'gender' | 'history'>;
 
-export interface GoalInForce extends WeightGoal {
+export interface GoalInForce extends PacedGoal {
   since: PlainDate;
   startKg: number;
   /** −1 to lose weight, 1 to gain. */
@@ -20,7 +20,7 @@ export interface GoalInForce extends WeightGoal {
   reachedOn: PlainDate | null;
 }
 
-export function isSameGoal(a: WeightGoal | null | undefined, b: WeightGoal | null | undefined): boolean {
+export function isSameGoal(a: PacedGoal | null | undefined, b: PacedGoal | null | undefined): boolean {
   return a?.kg === b?.kg && a?.kgPerWeek === b?.kgPerWeek;
 }
 
@@ -47,7 +47,7 @@ export function goalProblem(
 export function goalSetting(
   history: readonly TargetSettings[],
   date: PlainDate,
-): (WeightGoal & { since: PlainDate }) | null {
+): (PacedGoal & { since: PlainDate }) | null {
   const rows = history.filter(({ from }) => from <= date);
   const goal = rows.at(-1)?.weightGoal;
   if (!goal) return null;

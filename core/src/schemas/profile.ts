@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { EVERYDAY_LEVELS, GENDERS, OCCUPATION_GROUPS, ROLES } from '../choices';
 import { GOAL_PACES, LIMITS } from '../limits';
-import type { Profile, WeightGoal } from '../records';
+import type { Profile, PacedGoal } from '../records';
 import { clock, instant, numberWithin, oneOf, plainDate, wholeWithin } from './fields';
 
 const heightCm = numberWithin(LIMITS.heightCm);
@@ -9,7 +9,7 @@ const gender = oneOf('Gender', GENDERS);
 const occupationGroup = oneOf('The occupational group', OCCUPATION_GROUPS);
 const activityLevel = oneOf('The activity level', EVERYDAY_LEVELS);
 const kcalTargetOverride = wholeWithin(LIMITS.kcalTargetOverride).nullable();
-const weightGoal: z.ZodType<WeightGoal, WeightGoal> = z.object(
+const weightGoal: z.ZodType<PacedGoal, PacedGoal> = z.object(
   {
     kg: numberWithin(LIMITS.kg),
     kgPerWeek: z.literal(GOAL_PACES, `The pace must be one of: ${GOAL_PACES.join(', ')} kg a week.`),

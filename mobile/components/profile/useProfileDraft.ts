@@ -3,7 +3,7 @@ import { readDateOfBirth } from '@driver-health/core/input/date';
 import { readDecimal, readOptional, readWhole } from '@driver-health/core/input/numbers';
 import type { Reading } from '@driver-health/core/input/reading';
 import { LIMITS } from '@driver-health/core/limits';
-import type { Profile, WeightGoal } from '@driver-health/core/records';
+import type { Profile, PacedGoal } from '@driver-health/core/records';
 import { ageOn, birthDateProblem, type Body } from '@driver-health/core/rules/body';
 import { withProfileChange } from '@driver-health/core/rules/profile';
 import { targetWorkingOn, type TargetWorking } from '@driver-health/core/rules/target';
@@ -36,7 +36,7 @@ export interface ProfileValues {
   gender: Gender;
   occupationGroup: OccupationGroup;
   activityLevel: EverydayLevel;
-  weightGoal: WeightGoal | null;
+  weightGoal: PacedGoal | null;
   kcalTargetOverride: number | null;
 }
 
@@ -66,8 +66,8 @@ function readBirthDate(text: string, stored: PlainDate | null, today: PlainDate)
   return problem ? { error: problem } : date;
 }
 
-function readGoal({ goal, pace }: Typed, stored: Profile, body: Partial<Body>): Reading<WeightGoal | null> {
-  return readOptional<WeightGoal>(goal, (text) => {
+function readGoal({ goal, pace }: Typed, stored: Profile, body: Partial<Body>): Reading<PacedGoal | null> {
+  return readOptional<PacedGoal>(goal, (text) => {
     const kg = readDecimal(text, LIMITS.kg);
     if (kg.error !== undefined) return kg;
     const value = { kg: kg.value, kgPerWeek: pace };
