@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
-import { lastShift, lastSleep } from '../src/shifts/lastBlocks';
+import { dutiesAround, lastSleep } from '../src/shifts/lastBlocks';
 import { at, sleep, work } from './blockSamples';
 
 test('the last shift is the latest duty that has begun, with all its parts', () => {
   const split = work('02-09', '06:00-09:30 14:00-18:00');
   const blocks = [...work('02-10', '06:00-14:00'), ...split, ...work('02-08', '14:00-23:00')];
-  expect(lastShift(blocks, at('02-09 07:00'))).toEqual(split);
-  expect(lastShift(blocks, at('02-08 13:59'))).toEqual([]);
+  expect(dutiesAround(blocks, at('02-09 07:00')).last.parts).toEqual(split);
+  expect(dutiesAround(blocks, at('02-08 13:59'))).toMatchObject({
+    last: undefined,
+    next: { start: at('02-08 14:00') },
+  });
 });
 
 test('a sleep that has not begun is not the last one', () => {

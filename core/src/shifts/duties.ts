@@ -63,7 +63,7 @@ function joined(stretches: readonly Duty[], belongs: (before: Span, after: Span)
 }
 
 /** Unbroken stretches of work, oldest first: blocks that touch count as one. */
-export function shiftsOf(blocks: readonly TimeBlock[]): Duty[] {
+function shiftsOf(blocks: readonly TimeBlock[]): Duty[] {
   return joined(
     blocksOfKind(blocks, 'work').map((block) => ({ ...extentOf([block]), parts: [block] })),
     (before, after) => epochOf(after.start) <= epochOf(before.end),

@@ -1,15 +1,17 @@
 import type { TimeBlock } from '../records';
 import { dateOf, DAY_MINUTES, epochOf, minutesFromTo, type Instant } from '../time/instants';
 import type { Span } from './blocks';
-import { blocksOfKind, dutiesOf, isNap, longestOf } from './duties';
+import { blocksOfKind, dutiesOf, isNap, longestOf, type Duty } from './duties';
 
 export function hasBegun({ start }: Span, now: Instant): boolean {
   return epochOf(start) <= epochOf(now);
 }
 
-/** The parts of the latest duty that has begun, also those still to come. Empty if there is none. */
-export function lastShift(blocks: readonly TimeBlock[], now: Instant): TimeBlock[] {
-  return dutiesOf(blocks).findLast((duty) => hasBegun(duty, now))?.parts ?? [];
+/** The latest duty that has begun, with any parts still to come, and the one after it. */
+export function dutiesAround(blocks: readonly TimeBlock[], now: Instant): { last?: Duty; next?: Duty } {
+  const duties = dutiesOf(blocks);
+  const last = duties.findLastIndex((duty) => hasBegun(duty, now));
+  return { last: duties[last], next: duties[last + 1] };
 }
 
 /** The latest sleep that has begun. A nap is listed beside the main sleep, and does not hide it. */

@@ -8,7 +8,7 @@ export interface DateRange {
   to: PlainDate;
 }
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** Days since 1 January 1970. UTC serves only as a calendar without clock changes. */
 export function dayNumber(date: PlainDate): number {

@@ -1,5 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
 import { dayNumber, type PlainDate } from './dates';
+import { deviceZone, wallText } from './zones';
 
 /** ISO 8601 with the UTC offset at which it was logged, so it keeps its wall-clock time for good. */
 export type Instant = string;
@@ -48,7 +48,9 @@ export function minuteOn(date: PlainDate, instant: Instant): number {
 
 /** A moment as this device's time zone shows it. */
 export function localInstant(moment: Date | number): Instant {
-  return formatISO(moment);
+  const offset = Math.round(deviceZone().offsetAt(Number(moment)) / MINUTE_MS);
+  const suffix = offset === 0 ? 'Z' : (offset < 0 ? '-' : '+') + clockAtMinute(Math.abs(offset));
+  return wallText(Number(moment) + offset * MINUTE_MS) + suffix;
 }
 
 /** So much elapsed time later, in this device's zone. */
@@ -56,13 +58,13 @@ export function plusMinutes(instant: Instant, minutes: number): Instant {
   return localInstant(epochOf(instant) + minutes * MINUTE_MS);
 }
 
-/** A date and wall-clock time in this device's zone, as a `Date` for pickers and formatting. */
+/** A `Date` that formats as this date and time. For the moment itself, use `instantAt`. */
 export function localMoment(date: PlainDate, clock: Clock = '12:00'): Date {
   return new Date(`${date}T${clock}:00`);
 }
 
 export function instantAt(date: PlainDate, clock: Clock): Instant {
-  return localInstant(localMoment(date, clock));
+  return localInstant(deviceZone().momentOf(epochOf(`${date}T${clock}:00Z`)));
 }
 
 /** Whether this device's clock showed the same time at that moment. */

@@ -1,5 +1,4 @@
-import { dutiesOf } from '@driver-health/core/shifts/duties';
-import { hasBegun } from '@driver-health/core/shifts/lastBlocks';
+import { dutiesAround } from '@driver-health/core/shifts/lastBlocks';
 import { HABIT_DAYS } from '@driver-health/core/shifts/nights';
 import { likelySleep } from '@driver-health/core/shifts/sleepHabit';
 import { diaryDayOf } from '@driver-health/core/rules/diaryDay';
@@ -29,9 +28,7 @@ export function DutyCard({ day, today, now }: DutyCardProps): ReactNode {
   });
   const isToday = day === today;
   const asOf = isToday ? now : instantAt(day, '23:59');
-  const duties = dutiesOf(blocks);
-  const last = duties.findLast((duty) => hasBegun(duty, asOf));
-  const next = duties.find((duty) => !hasBegun(duty, asOf));
+  const { last, next } = dutiesAround(blocks, asOf);
   const sleep = isToday && status === 'ready' && likelySleep(blocks, now, foodLogs);
 
   // The strip of a day that runs past midnight starts later, so that the night is on it.

@@ -13,7 +13,7 @@ import { Touch } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/metrics';
 import { dateText } from '@/utils/format';
-import { briefDuration, dotted } from './blockLooks';
+import { briefDuration, CARD_TEXT_SCALE, dotted } from './blockLooks';
 import { LateSignOff } from './LateSignOff';
 
 interface DutyOutlookProps {
@@ -75,8 +75,14 @@ export function DutyOutlook({ last, next, blocks, now }: DutyOutlookProps): Reac
         }
         style={styles.lines}
       >
-        <Txt variant="strong">{title}</Txt>
-        {detail !== undefined && <Txt variant="caption">{detail}</Txt>}
+        <Txt variant="strong" maxScale={CARD_TEXT_SCALE}>
+          {title}
+        </Txt>
+        {detail !== undefined && (
+          <Txt variant="caption" maxScale={CARD_TEXT_SCALE}>
+            {detail}
+          </Txt>
+        )}
       </Touch>
       {lastPart && ends.length > 0 ? (
         <LateSignOff part={lastPart} ends={ends} now={now} />

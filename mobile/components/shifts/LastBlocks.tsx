@@ -14,7 +14,7 @@ import { Touch } from '@/components/ui/Touch';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/metrics';
 import { countText, dayText, durationText, spanText } from '@/utils/format';
-import { briefDuration } from './blockLooks';
+import { briefDuration, CARD_TEXT_SCALE } from './blockLooks';
 
 interface Days {
   day: PlainDate;
@@ -43,21 +43,21 @@ function LastEntry({ kind, parts, naps = [], day, today }: LastEntryProps): Reac
       onPress={() => router.navigate({ pathname: '/shifts', params: { date } })}
       style={styles.entry}
     >
-      <Txt variant="caption">
-        <Txt variant="label" tone={kind}>
+      <Txt variant="caption" maxScale={CARD_TEXT_SCALE}>
+        <Txt variant="label" maxScale={CARD_TEXT_SCALE} tone={kind}>
           {title}
         </Txt>
         {parts && ` · ${when}`}
       </Txt>
-      <Txt variant="caption" maxScale={1.6}>
+      <Txt variant="caption" maxScale={CARD_TEXT_SCALE}>
         {parts && (
-          <Txt variant="label" maxScale={1.6}>
+          <Txt variant="label" maxScale={CARD_TEXT_SCALE}>
             {spanText(extentOf(parts))}
           </Txt>
         )}
         {parts ? ` · ${briefDuration(totalMinutes(parts))}` : 'None logged'}
       </Txt>
-      {napText && <Txt variant="caption">{`and ${napText}`}</Txt>}
+      {napText && <Txt variant="caption" maxScale={CARD_TEXT_SCALE}>{`and ${napText}`}</Txt>}
     </Touch>
   );
 }
@@ -72,7 +72,7 @@ interface LastBlocksProps extends Days {
 export function LastBlocks({ duty, blocks, asOf, ...days }: LastBlocksProps): ReactNode {
   const sleep = lastSleep(blocks, asOf);
   return (
-    <Inline align="flex-start" style={styles.row}>
+    <Inline wrap align="flex-start" style={styles.row}>
       <LastEntry kind="work" parts={duty?.parts} {...days} />
       <LastEntry kind="sleep" parts={sleep ? [sleep.main] : undefined} naps={sleep?.naps} {...days} />
     </Inline>
@@ -80,6 +80,7 @@ export function LastBlocks({ duty, blocks, asOf, ...days }: LastBlocksProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.md },
-  entry: { flex: 1, paddingVertical: 6 },
+  row: { paddingHorizontal: SPACE.md, rowGap: 0 },
+  // With large text they stack.
+  entry: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
 });

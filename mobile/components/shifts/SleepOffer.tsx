@@ -11,6 +11,7 @@ import { themedSheet } from '@/context/AppearanceContext';
 import { newId } from '@/storage/newId';
 import { saving } from '@/sync/steps';
 import { durationText, spanText } from '@/utils/format';
+import { CARD_TEXT_SCALE } from './blockLooks';
 
 /** The likely sleep. It is logged only when the driver says so. */
 export function SleepOffer({ sleep }: { sleep: Span }): ReactNode {
@@ -26,8 +27,10 @@ export function SleepOffer({ sleep }: { sleep: Span }): ReactNode {
   return (
     <Inline wrap gap="xs" style={styles.row}>
       <View style={styles.question}>
-        <Txt variant="caption">Did you sleep</Txt>
-        <Txt variant="strong" tone="sleep">{`${times}?`}</Txt>
+        <Txt variant="caption" maxScale={CARD_TEXT_SCALE}>
+          Did you sleep
+        </Txt>
+        <Txt variant="strong" maxScale={CARD_TEXT_SCALE} tone="sleep">{`${times}?`}</Txt>
       </View>
       <Inline gap="xs">
         <Button
@@ -43,6 +46,12 @@ export function SleepOffer({ sleep }: { sleep: Span }): ReactNode {
 }
 
 const useStyles = themedSheet((palette) => ({
-  row: { padding: SPACE.xs, paddingLeft: SPACE.md, borderTopWidth: 1, borderTopColor: palette.outline },
+  row: {
+    paddingVertical: 6,
+    paddingRight: SPACE.sm,
+    paddingLeft: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.outline,
+  },
   question: { flexGrow: 1 },
 }));

@@ -21,6 +21,9 @@ export const BLOCK_LOOKS: Record<BlockKind, BlockLook> = {
   sleep: { title: 'Sleep', icon: 'moon-outline', dayLabel: 'The sleep ends on' },
 };
 
+/** The duty card's text grows as far as its buttons do, and leaves room for the rest of Today. */
+export const CARD_TEXT_SCALE = 1.5;
+
 export function editorOf({ kind, id, start }: TimeBlock): Href {
   return { pathname: '/add-block', params: { kind, id, date: dateOf(start) } };
 }
@@ -34,9 +37,11 @@ export function dotted(...facts: (string | false | null | undefined)[]): string 
   return facts.filter(Boolean).join(' · ');
 }
 
-/** `45 min`, `8 h`, `7 h 38`. */
+/** `45 min`, `8 h`, `7 h 38`, kept on one line. */
 export function briefDuration(minutes: number): string {
-  return durationText(minutes).replace(/h (\d+) min/, (_, rest: string) => `h ${rest.padStart(2, '0')}`);
+  return durationText(minutes)
+    .replace(/h (\d+) min/, (_, rest: string) => `h ${rest.padStart(2, '0')}`)
+    .replaceAll(' ', '\u00a0');
 }
 
 export function entryName(kind: BlockKind, parts: readonly Span[]): string {
