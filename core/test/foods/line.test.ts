@@ -165,6 +165,12 @@ describe("the driver's own foods and amounts", () => {
     expect(read('1 egg', corrected('egg', helping('egg', 150)))).toBe('Egg, boiled 50');
   });
 
+  test('a bowl is as large as they made it', () => {
+    expect(read('a bowl of cornflakes', corrected('bowl of cornflakes', helping('cornflakes', 80)))).toBe(
+      'Cornflakes 80',
+    );
+  });
+
   test('unknown words can be taught', () => {
     expect(
       read('tea and 2 depot specials', corrected('depot special', kcalOnlyHelping('Special', 700))),

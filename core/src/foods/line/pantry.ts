@@ -17,7 +17,9 @@ function from(tokens: readonly Token[], isFirst: (token: Token) => boolean): Tok
 
 /** "Canteen lasagne 400 g" is also "canteen lasagne" and "lasagne". */
 function otherNames(tokens: readonly Token[]): Token[][] {
-  const unweighed = tokens.filter(({ kind }) => kind !== 'number' && kind !== 'unit');
+  const unweighed = tokens.filter(
+    (token, at) => token.kind !== 'number' && !(isAmount(token) && tokens[at - 1]?.kind === 'number'),
+  );
   return [
     ...shorterNames(tokens),
     unweighed,

@@ -8,7 +8,7 @@ import { itemsIn, type Item } from './items';
 import { withLeftOversRead } from './leftOvers';
 import { namesIn } from './names';
 import { lexiconOf } from './pantry';
-import { portionNamed } from './portions';
+import { isPiece, portionNamed } from './portions';
 import { withSpellingMended } from './spelling';
 import { isAmount, isSeparator, tokenOf, tokensIn, type Token } from './tokens';
 import type { FoodChoice, LineRow, Pantry } from './types';
@@ -42,6 +42,7 @@ function tellingWords({ tokens, name }: Item): Token[] {
 
 function keyOf(item: Item): string {
   const words = tellingWords(item).filter(({ kind }) => kind !== 'glue');
+  if (!item.meaning && words.every(isAmount)) return '';
   return words.map(({ spelling }) => tokenOf(spelling, 0, 0).term.replace('_', 'no ')).join(' ');
 }
 
@@ -74,7 +75,10 @@ function amountIn(item: Item, food: Food, host: Item | undefined, pantry: Pantry
   // "Egg" may have been corrected to three, and "1 egg" is still one.
   const isCounted = said.count !== undefined || said.hasArticle;
   const isSeveral =
-    amount.portion && remembered % amount.portion.grams === 0 && !weight(remembered, food.portions).portion;
+    amount.portion &&
+    isPiece(amount.portion) &&
+    remembered % amount.portion.grams === 0 &&
+    !weight(remembered, food.portions).portion;
   return isCounted && isSeveral ? amount : weight(remembered * (said.count ?? 1), food.portions);
 }
 

@@ -91,7 +91,9 @@ function mended(token: Token, lexicon: Lexicon): Token[] {
   const far =
     spelling.length > SHORTEST_TYPO &&
     likeliest(near(spelling.length > SURE_OF_ONE_SLIP ? 2 : 3, 2), lexicon);
-  return far ? readAs(far, isLong && far.length >= SURE_OF_TWO_SLIPS) : [token];
+  return far && (isLong || namedBy([termOf(far)], lexicon))
+    ? readAs(far, isLong && far.length >= SURE_OF_TWO_SLIPS)
+    : [token];
 }
 
 /** "After the match" and "from Luigi's" say when and where. */

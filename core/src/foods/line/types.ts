@@ -2,7 +2,7 @@ import type { FoodWord } from '../../meals/records';
 import type { Food, Portion } from '../../records';
 import type { Helping } from '../../rules/foodLogs';
 
-/** What the driver has taught the app. The reader indexes it once for as long as the foods stay the same objects. */
+/** What the driver has taught the app. The reader indexes each such object once. */
 export interface Pantry {
   /** Custom foods, and dishes as foods. */
   own: readonly Food[];
