@@ -13,7 +13,7 @@ test('with three years of newsletters, a return costs 3 requests and 3 kB, and a
   // A server of its own, so that no other test meets the archive.
   const server = await startServer();
   const link = await meteredLink(server.url);
-  const page = await browser.newPage({ ...PHONE, baseURL: link.url });
+  const page = await browser.newPage({ ...PHONE, baseURL: link.url, serviceWorkers: 'allow' });
   try {
     const editor = await createEditor(server);
     await publishArchive(editor, 150, 6000);

@@ -32,7 +32,13 @@ test('an editor has no diary, in the tabs or in Settings', async ({ page, editor
   await expect(button(page, 'Plan your nap')).toBeVisible();
   await expectUsableScreen(page);
   await openTab(page, 'Settings');
-  await expect(page.getByRole('button')).toHaveText([/Appearance/, /Sign out/, /Delete account/]);
+  await expect(page.getByRole('button')).toHaveText([
+    /Appearance/,
+    /Change e-mail/,
+    /Change password/,
+    /Sign out/,
+    /Delete account/,
+  ]);
   await expect(page.getByRole('switch')).toHaveCount(0);
 });
 
