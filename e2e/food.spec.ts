@@ -233,6 +233,18 @@ test.describe('at 23:58', () => {
     const breakfast = { meal: 'breakfast', eatenAt: `${TODAY}T07:00:00+01:00` };
     await expectLogs(driver, [breakfast, breakfast]);
   });
+
+  test('a save to a past day after midnight returns to that day, and names it', async ({
+    page,
+    driver: _,
+  }) => {
+    await tap(page, 'Previous day');
+    await openApple(page);
+    await page.clock.fastForward('03:00');
+    await tap(page, 'Save');
+    await expect(page.getByText('Added Apple, raw, 94 kcal (Tue 11 Mar)')).toBeVisible();
+    await expect(figure(page, 'Intake: 94 kcal')).toBeVisible();
+  });
 });
 
 test.describe('at 02:00 of a night kept on one day', () => {
