@@ -1,8 +1,10 @@
 import { localInstant, MINUTE_MS, type Instant } from '@driver-health/core/time/instants';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { noticeZone } from '@/services/zone';
 
 export function thisMinute(): Instant {
+  noticeZone();
   return localInstant(Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
 }
 

@@ -1,13 +1,13 @@
 import { MAX_BLOCK_HOURS } from '../limits';
 import type { Roster, RosterDuty, RosterSkip } from '../roster/roster';
 import { saysOff } from '../roster/titles';
-import { dateFromDayNumber, type PlainDate } from '../time/dates';
+import { DAY_MS, dateFromDayNumber, type PlainDate } from '../time/dates';
+import type { WallTime } from '../time/zones';
 import { clockOf, dateOf, HOUR_MS, localInstant, MINUTE_MS } from '../time/instants';
 import { eventsIn, type CalendarEvent, type EventTime } from './calendarEvents';
 import { dutyName } from './dutyName';
 import { Interruption, MAX_IMPORTED, refuse, TOO_MANY_DUTIES } from './outcome';
 import { repeatExpander, type RepeatExpander } from './repeats';
-import { DAY_MS, type WallTime } from './zones';
 
 const dateAt = (wall: WallTime): PlainDate => dateFromDayNumber(Math.floor(wall / DAY_MS));
 

@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import { refuse } from './outcome';
-import { DEVICE_ZONE, UTC, wallTimeOf, zoneFinder, type WallTime, type Zone } from './zones';
+import type { WallTime } from '../time/zones';
+import { DEVICE_ZONE, UTC, wallTimeOf, zoneFinder, type Zone } from './zones';
 
 export interface EventTime {
   wall: WallTime;

@@ -1,7 +1,9 @@
 import ICAL from 'ical.js';
 import type { PlainDate } from '../time/dates';
+import { DAY_MS } from '../time/dates';
+import type { WallTime } from '../time/zones';
 import { refuse, TOO_MANY_DUTIES } from './outcome';
-import { DAY_MS, floatingTime, UTC, wallTimeOf, type WallTime, type Zone } from './zones';
+import { floatingTime, UTC, wallTimeOf, type Zone } from './zones';
 
 const YEAR_MS = 365 * DAY_MS;
 /** The year of a series that began long ago starts this far back. */

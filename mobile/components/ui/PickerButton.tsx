@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { clockOf, dateOf, localInstant, localMoment } from '@driver-health/core/time/instants';
+import { clockOf, dateOf, instantAt, localInstant } from '@driver-health/core/time/instants';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { usePalette } from '@/context/AppearanceContext';
@@ -30,9 +30,9 @@ export function PickerButton({
   };
   const open = (): void => {
     Keyboard.dismiss();
-    setShown(mode === 'date' ? localMoment(value) : localMoment(steadyDate(), value));
+    setShown(new Date(mode === 'date' ? instantAt(value, '12:00') : instantAt(steadyDate(), value)));
   };
-  const maximumDate = max === undefined ? undefined : localMoment(max, '23:59');
+  const maximumDate = max === undefined ? undefined : new Date(instantAt(max, '23:59'));
 
   return (
     <>
