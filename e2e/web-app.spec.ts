@@ -82,6 +82,7 @@ test('a new release leaves an open page working, and shows at the next load', as
   await weight.fill('79.4');
 
   await releaseAgain(webDir);
+  await page.clock.fastForward('01:00:00');
   await page.evaluate(
     () =>
       new Promise((resolve) => {

@@ -1,9 +1,12 @@
 // Browsers offer service workers only over https and on localhost.
 addEventListener('load', async () => {
   const registration = await navigator.serviceWorker?.register('/sw.js');
-  // An installed app may stay open for weeks, so look for a new release whenever it comes to the front.
+  // An installed app may stay open for weeks, so look for a new release when it comes to the front, hourly at most.
+  let lookedAt = Date.now();
   document.addEventListener('visibilitychange', () => {
+    if (document.hidden || Date.now() - lookedAt < 3_600_000) return;
+    lookedAt = Date.now();
     // Offline the look fails, and the next one will do.
-    if (!document.hidden) registration?.update().catch(() => {});
+    registration?.update().catch(() => {});
   });
 });
