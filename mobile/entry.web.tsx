@@ -26,4 +26,4 @@ function routeIn(file: string): object {
 
 const context = Object.assign(routeIn, { keys: () => ROUTE_FILES }) as typeof FIRST_ROUTES;
 createRoot(document.getElementById('root')!).render(<ExpoRoot context={context} />);
-loadAhead(LATER_ROUTES);
+loadAhead(LATER_ROUTES.load);

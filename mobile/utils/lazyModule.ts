@@ -14,9 +14,10 @@ export function lazyModule<T>(importer: () => Promise<T>): LazyModule<T> {
   return lazy;
 }
 
-/** Loads it once the first screen is up and has synced, so that it is there when it is wanted. */
-export function loadAhead({ load }: LazyModule<unknown>): void {
-  setTimeout(() => load().catch(() => undefined), AHEAD_AFTER_MS);
+/** Loads code once the first screen is up and has synced, so that it is there when wanted. Gives a way to cancel. */
+export function loadAhead(load: () => Promise<unknown>): () => void {
+  const timer = setTimeout(() => load().catch(() => undefined), AHEAD_AFTER_MS);
+  return () => clearTimeout(timer);
 }
 
 /**
