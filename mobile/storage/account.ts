@@ -1,5 +1,5 @@
 import type { Role } from '@driver-health/core/choices';
-import { ACCOUNT_KEY, EARLIER_ACCOUNT_PREFIX, outboxPrefix, pagePrefix } from './keys';
+import { ACCOUNT_KEY, EARLIER_ACCOUNT_PREFIX, pagePrefix } from './keys';
 import { keysWith, parseLoosely, type KeyValueStore } from './keyValueStore';
 
 /** Who last signed in here. Without a token of theirs, it only fills in the sign-in form. */
@@ -24,7 +24,7 @@ export async function hasPages(store: KeyValueStore, uid: string): Promise<boole
   return (await keysWith(store, pagePrefix(uid))).length > 0;
 }
 
-/** Users who are no longer signed in here, but whose copy or waiting writes are kept for them. */
+/** Users who are no longer signed in here, but whose copy is kept for them. */
 export async function earlierAccounts(store: KeyValueStore): Promise<Account[]> {
   const keys = await keysWith(store, EARLIER_ACCOUNT_PREFIX);
   return (await Promise.all(keys.map((key) => readAccount(store, key)))).filter(
@@ -35,10 +35,8 @@ export async function earlierAccounts(store: KeyValueStore): Promise<Account[]> 
 /** Makes way for the next user, or for nobody. What is kept of the last one stays under their own id. */
 export async function switchAccount(store: KeyValueStore, next: Account | null): Promise<void> {
   const last = await readAccount(store);
-  if (last && last.uid !== next?.uid) {
-    const kept = await keysWith(store, pagePrefix(last.uid), outboxPrefix(last.uid));
-    if (kept.length > 0) await store.setItem(EARLIER_ACCOUNT_PREFIX + last.uid, JSON.stringify(last));
-  }
+  if (last && last.uid !== next?.uid && (await hasPages(store, last.uid)))
+    await store.setItem(EARLIER_ACCOUNT_PREFIX + last.uid, JSON.stringify(last));
   if (!next) return store.removeItem(ACCOUNT_KEY);
   await store.setItem(ACCOUNT_KEY, JSON.stringify(next));
   await store.removeItem(EARLIER_ACCOUNT_PREFIX + next.uid);

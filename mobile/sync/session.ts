@@ -145,10 +145,13 @@ export class Session {
     return this.queue.run(async () => {
       if (this.diary !== diary) return;
       await this.closeDiary();
-      const { uid, email } = diary.copy.state.get().account;
+      const { uid, email, role } = diary.copy.state.get().account;
       const isExpectedBack = ending === 'signed_out' || ending === 'unknown';
       try {
-        if (ending === 'signed_out') await wipePages(store, uid);
+        if (ending === 'signed_out') {
+          await wipePages(store, uid);
+          await switchAccount(store, { uid, email, role });
+        }
         if (!isExpectedBack) {
           await wipeUser(store, uid, ending === 'handed_over' ? outboxPrefix(uid) : undefined);
           await switchAccount(store, null);

@@ -14,7 +14,7 @@ test('a handover keeps waiting writes for their owner, unseen by the next driver
   await phone.actions.save('food-logs', meal('Private'));
   await phone.session.actions.signOut({ keepUnsent: true });
   await phone.start();
-  expect([phone.session.state.get().endedFor, phone.store.keys(':page:')]).toEqual([null, []]);
+  expect(phone.store.keys()).toEqual([expect.stringContaining(':outbox:')]);
 
   api.heal();
   const colleague = api.addDriver();

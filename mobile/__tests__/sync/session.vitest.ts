@@ -25,6 +25,7 @@ test('a start opens the diary without a request', async () => {
 test('a revoked sign-in wipes the pages and the token, keeps the outbox, and sending resumes after sign-in', async () => {
   const { api, driver, phone } = await signedOutWithWaitingMeal();
   expect([phone.store.keys(':page:'), phone.keychain]).toEqual([[], null]);
+  expect([...phone.store.values.values()].join()).not.toContain('passwordCheck');
   await phone.start();
   expect(phone.session.state.get()).toMatchObject({ status: 'signedOut', endedFor: driver.email });
 

@@ -14,6 +14,8 @@ export function ExportRow(): ReactNode {
   const { confirm } = useDialog();
   const { show } = useToaster();
   const [running, setRunning] = useState<AbortController | null>(null);
+  // Fetched ahead, while there may still be a signal. If that fails, the export tries again and says so.
+  useEffect(() => void lazyFiles.load().catch(() => undefined), []);
   // Cancelling gives the export up, and so does signing out: the file must not reach the next driver.
   useEffect(() => () => running?.abort(), [running]);
 

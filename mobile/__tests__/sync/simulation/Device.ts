@@ -1,6 +1,7 @@
 import { canonicalJson } from '@driver-health/core/values';
 import { expect } from 'vitest';
 import type { Transport } from '@/sync/api/exchange';
+import { diaryRange } from '@/sync/views/recordViews';
 import { Phone } from '../support/Phone';
 import { Driver } from './Driver';
 import type { Ledger } from './Ledger';
@@ -95,9 +96,12 @@ export class Device {
     await this.wire.deliverLate();
   }
 
-  /** What a ready range shows has to be what the server holds. */
+  /** A ready range's pages hold what the server holds. A refusal that a full store could not note waits again. */
   expectRange(stored, statuses: string[]) {
-    const { status, foodLogs, activities, timeBlocks } = this.phone.range(WHOLE_RANGE.from, WHOLE_RANGE.to);
+    const { status, foodLogs, activities, timeBlocks } = diaryRange(
+      { ...this.phone.state, outbox: [] },
+      WHOLE_RANGE,
+    );
     expect(statuses).toContain(status);
     if (status !== 'ready') return;
     expect(plain([foodLogs, activities, timeBlocks].map(byId))).toEqual([
