@@ -35,7 +35,8 @@ test('a second device gets the diary, and a deletion there reaches the first', a
 
 test('a start downloads no weights that the device already has', async ({ page, driver: _driver }) => {
   await page.getByRole('button', { name: /^Weight \d/ }).waitFor();
-  const [answer] = await Promise.all([page.waitForResponse('/sync/check'), page.reload()]);
+  await page.reload({ waitUntil: 'commit' });
+  const answer = await page.waitForResponse('/sync/check');
   expect((await answer.json()).changed).toEqual({});
   await expect(page.getByRole('button', { name: /^Weight 80\.0 kg/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Sync/ })).toBeHidden();

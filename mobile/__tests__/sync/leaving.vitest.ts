@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { settingKey } from '@/storage/keys';
+import { ACCOUNT_KEY, settingKey } from '@/storage/keys';
 import { profileOf } from '@/sync/views/profileViews';
 import { PASSWORD } from '../support/fakeApi';
 import { meal } from './support/entries';
@@ -8,15 +8,16 @@ import { TODAY } from './support/Phone';
 
 const statusWith = (api, token) => api.answer({ method: 'GET', path: '/profile', token }).status;
 
-test('a handover keeps waiting writes for their owner, unseen by the next driver', async () => {
+test.each([
+  ['a handover', ({ phone }) => phone.session.actions.signOut({ keepUnsent: true }), []],
+  ['a revoked sign-in', ({ api, driver }) => api.endSignIns(driver), [ACCOUNT_KEY]],
+])('%s keeps waiting writes for their owner, unseen by the next driver', async (_, end, otherKeys) => {
   const { api, driver, phone } = await driverWithPhone();
-  api.fail();
   await phone.actions.save('food-logs', meal('Private'));
-  await phone.session.actions.signOut({ keepUnsent: true });
-  await phone.start();
-  expect(phone.store.keys()).toEqual([expect.stringContaining(':outbox:')]);
+  await end({ api, driver, phone });
+  await phone.pass();
+  expect(phone.store.keys()).toEqual([...otherKeys, expect.stringContaining(':outbox:')]);
 
-  api.heal();
   const colleague = api.addDriver();
   await signedInPhone(api, colleague, phone);
   expect([mealsOn(phone), phone.state.outbox, colleague.records('food-logs')]).toEqual([[], [], []]);

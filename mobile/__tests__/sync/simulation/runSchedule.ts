@@ -72,8 +72,8 @@ export async function runSchedule(schedule, { db, server, count }) {
   }
 
   for (const device of devices) await device.recover();
-  // What one device gives back, the other has yet to fetch.
-  for (const device of [...devices, ...devices]) await device.take({ type: 'refresh' });
+  // The first round may meet a forgotten sign-in, and the third fetches what the second gave back.
+  for (const device of [...devices, ...devices, ...devices]) await device.take({ type: 'refresh' });
   for (const { driver } of devices) driver.look();
 
   const api = createApi(server, await startSession(db, uid));
