@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { api, letTimePass, startAppAs } from './support/appOnFake';
 import { press } from './support/screen';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 // As the native modules report them: Android has no "undetermined" before its first question.
@@ -30,6 +33,7 @@ beforeEach(() => {
   );
   system.cancelScheduledNotificationAsync.mockImplementation(async (id) => scheduled.delete(id));
   system.cancelAllScheduledNotificationsAsync.mockImplementation(async () => scheduled.clear());
+  jest.mocked(isRunningInExpoGo).mockReturnValue(false);
   system.useLastNotificationResponse.mockReturnValue(null);
   jest.mocked(Linking.openSettings).mockResolvedValue();
   jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
@@ -97,6 +101,16 @@ test('only Android gets channels, and has them when it asks', async () => {
   await tap('switch', 'Daily tip reminder');
   expect([...channels]).toEqual(Platform.OS === 'android' ? ['daily-tip', 'newsletter'] : []);
   expect(scheduled.get('daily-tip').trigger.channelId).toBe('daily-tip');
+});
+
+test('Expo Go gets its reminder without a channel, and Android promises it only roughly', async () => {
+  jest.mocked(isRunningInExpoGo).mockReturnValue(true);
+  await openSettings({ tipReminder: '16:00' });
+  expect(system.setNotificationChannelAsync).not.toHaveBeenCalled();
+  expect([...scheduled.values()].map(({ trigger }) => trigger)).toEqual([
+    { type: 'daily', hour: 16, minute: 0 },
+  ]);
+  expect(screen.getByText(Platform.OS === 'android' ? 'about 16:00' : '16:00')).toBeOnTheScreen();
 });
 
 test('a refusal leads to system settings, and allowing it there starts the reminder', async () => {

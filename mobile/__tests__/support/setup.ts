@@ -74,3 +74,11 @@ beforeEach(async () => {
   mockKeychain.clear();
   await AsyncStorage.clear();
 });
+
+// In Expo Go each of these is a red box.
+const loggedErrors = jest.spyOn(console, 'error').mockImplementation();
+afterEach(() => {
+  const errors = loggedErrors.mock.calls.map((parts) => parts.join(' '));
+  loggedErrors.mockClear();
+  expect(errors).toEqual([]);
+});
