@@ -25,5 +25,6 @@ function routeIn(file: string): object {
 }
 
 const context = Object.assign(routeIn, { keys: () => ROUTE_FILES }) as typeof FIRST_ROUTES;
-createRoot(document.getElementById('root')!).render(<ExpoRoot context={context} />);
+// Libraries throw and catch as they load. With the bundle's top level on the stack, a debugger parses all of it again.
+queueMicrotask(() => createRoot(document.getElementById('root')!).render(<ExpoRoot context={context} />));
 loadAhead(LATER_ROUTES.load);

@@ -19,7 +19,6 @@ import {
 import { misdatedRecords, type MisdatedRecord } from '@/sync/views/clockViews';
 import { profileOf } from '@/sync/views/profileViews';
 import {
-  allRecords,
   collectionStatus,
   diaryRange,
   recordsIn,
@@ -37,7 +36,7 @@ const selectMisdated = (state: DiaryState): ReturnType<typeof useMisdatedRecords
   const today = todayIn(device, state.clockAheadMs);
   return { today, records: misdatedRecords(state, today) };
 };
-const selectTimeBlocks = (state: DiaryState, range: DateRange): TimeBlock[] =>
+const selectTimeBlocks = (state: DiaryState, range: DateRange): readonly TimeBlock[] =>
   recordsIn(state, 'time-blocks', range);
 
 export function useProfile(): Profile {
@@ -45,7 +44,7 @@ export function useProfile(): Profile {
 }
 
 export function useRecords<C extends WholeCollection>(collection: C): readonly RecordOf[C][] {
-  return useDiaryView(useCallback((state) => allRecords(state, collection), [collection]));
+  return useDiaryView(useCallback((state) => recordsIn(state, collection), [collection]));
 }
 
 /** Whether an empty list of such records means that there are none. */

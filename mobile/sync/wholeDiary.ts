@@ -5,7 +5,7 @@ import type { Connection } from './connection';
 import type { LocalCopy } from './localCopy';
 import { refusedItems, refusedProfileChange } from './views/outboxViews';
 import { profileOf } from './views/profileViews';
-import { allRecords, withOutbox } from './views/recordViews';
+import { recordsIn, withOutbox } from './views/recordViews';
 
 export interface CollectedDiary extends WholeDiary {
   /** Why it is not complete. */
@@ -35,7 +35,7 @@ export async function wholeDiary(
   return {
     ...byCollection((name, index) => {
       const list = lists[index]!;
-      return list.status === 'fulfilled' ? withOutbox(name, list.value, outbox) : allRecords(state, name);
+      return list.status === 'fulfilled' ? withOutbox(name, list.value, outbox) : recordsIn(state, name);
     }),
     complete: !failure,
     failure,

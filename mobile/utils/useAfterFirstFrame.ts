@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** For what lies below the fold, so that the top of a screen does not wait for it. */
+/** For the lower part of a screen, so that its top does not wait for it. */
 export function useAfterFirstFrame(): boolean {
   const [isAfter, setIsAfter] = useState(false);
   useEffect(() => {

@@ -35,7 +35,14 @@ interface Font {
 
 async function trimFont(family: string, module: string, codes: number[]): Promise<Font> {
   const font = readFileSync(fromApp.resolve(module));
-  return { family, data: await subsetFont(font, String.fromCodePoint(...codes), { targetFormat: 'woff2' }) };
+  return {
+    family,
+    data: await subsetFont(font, String.fromCodePoint(...codes), {
+      targetFormat: 'woff2',
+      noHinting: true,
+      keepFeatures: ['kern', 'tnum'],
+    }),
+  };
 }
 
 /**

@@ -26,8 +26,8 @@ const answerWithApp = createHandlerBoundToURL('/index.html');
 
 registerRoute(
   ({ request, url }) => request.mode === 'navigate' && SCREENS.includes(url.pathname),
-  async (options) => {
-    await dropUnusedReleases();
+  (options) => {
+    options.event.waitUntil(dropUnusedReleases());
     return answerWithApp(options);
   },
 );
@@ -36,3 +36,11 @@ registerRoute(
   ({ url }) => /^\/(_expo|assets)\//.test(url.pathname),
   async ({ request }) => (await caches.match(request, { ignoreVary: true })) ?? fetch(request),
 );
+
+// Where the browser can, it reads those files from the cache itself, without a detour through this worker.
+self.addEventListener('install', (event: ExtendableEvent & { addRoutes?(rule: object): Promise<void> }) => {
+  void event.addRoutes?.({
+    condition: { or: [{ urlPattern: '/_expo/*' }, { urlPattern: '/assets/*' }] },
+    source: 'cache',
+  });
+});

@@ -15,6 +15,7 @@ import { useSearchTables, type SearchTables } from '@/components/entries/useSear
 import { Chip } from '@/components/ui/Chip';
 import { useOwnFoods, useRecords } from '@/context/DiaryContext';
 import { dayText } from '@/utils/format';
+import { useAfterFirstFrame } from '@/utils/useAfterFirstFrame';
 import { thisMinute } from '@/utils/useNow';
 import { MealRow, type MealHandlers, type MealSuggestion } from './MealRow';
 import { OwnEntryChips } from './OwnEntryChips';
@@ -43,7 +44,8 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
   const ownFoods = useOwnFoods();
   const pins = useRecords('pins');
   const meals = useLikelyMeals(likely);
-  const earlier = earlierMeals(slot, day, routine);
+  const drawsAll = useAfterFirstFrame();
+  const earlier = drawsAll ? earlierMeals(slot, day, routine) : [];
 
   const foodRow = (item: Helping | Food, index: number): ReactNode => (
     <ListedFood
@@ -87,11 +89,6 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
   const common = (likely.length < RECENT_ROWS && tables ? tables.COMMON_FOODS : []).filter(
     ({ id }) => !onShow.has(id),
   );
-  const chips = (
-    <OwnEntryChips name="" onOpen={onOpen}>
-      <Chip label="New meal" spoken="New meal or dish" onPress={() => router.navigate('/saved-meal')} />
-    </OwnEntryChips>
-  );
   return (
     <>
       <ListSection
@@ -107,7 +104,9 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
       <ListSection title="Recent" items={recents} shown={RECENT_ROWS}>
         {row}
       </ListSection>
-      {recents.length > 0 && chips}
+      <OwnEntryChips name="" onOpen={onOpen}>
+        <Chip label="New meal" spoken="New meal or dish" onPress={() => router.navigate('/saved-meal')} />
+      </OwnEntryChips>
       <ListSection title="Earlier meals" items={earlier} shown={2}>
         {earlierRow}
       </ListSection>
@@ -117,7 +116,6 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
       <ListSection title="Common foods" items={common} shown={common.length}>
         {foodRow}
       </ListSection>
-      {recents.length === 0 && chips}
     </>
   );
 }

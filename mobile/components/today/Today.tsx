@@ -9,8 +9,6 @@ import { DailyTipCard } from '@/components/coach/DailyTipCard';
 import { RangeGap } from '@/components/entries/RangeGap';
 import { useDiaryToday } from '@/components/entries/useDiaryToday';
 import { useSearchTablesAhead } from '@/components/entries/useSearchTables';
-import { useRoutine } from '@/components/food/useRoutine';
-import { UsualFoods } from '@/components/food/UsualFoods';
 import { TabPage } from '@/components/navigation/TabPage';
 import { DutyCard } from '@/components/shifts/DutyCard';
 import { Button } from '@/components/ui/Button';
@@ -19,9 +17,9 @@ import { WeightRow } from '@/components/weight/WeightRow';
 import { useDiaryRange, useProfile, useTimeBlocks, useWeighings } from '@/context/DiaryContext';
 import { dateText } from '@/utils/format';
 import { useAfterFirstFrame } from '@/utils/useAfterFirstFrame';
+import { DayMeals } from './DayMeals';
 import { DaySteps } from './DaySteps';
 import { EnergyCard } from './EnergyCard';
-import { EntryCards } from './EntryCards';
 import { LogButtons } from './LogButtons';
 import { useViewedDay } from './useViewedDay';
 
@@ -32,7 +30,6 @@ export function Today(): ReactNode {
   const drawsAll = useAfterFirstFrame();
   useSearchTablesAhead();
 
-  const routine = useRoutine(today);
   const profile = useProfile();
   const target = targetOn(profile, useWeighings(), day);
   const dayRange = { from: day, to: day };
@@ -66,9 +63,8 @@ export function Today(): ReactNode {
       ) : (
         <RangeGap status={status} />
       )}
-      {isToday && <UsualFoods now={now} routine={routine} />}
       <LogButtons day={day} today={today} />
-      <EntryCards entries={entries} routine={routine} day={day} today={today} />
+      {drawsAll && <DayMeals entries={entries} day={day} today={today} now={now} />}
       {drawsAll && status === 'ready' && (
         <Card flush>
           <WeightRow day={day} today={today} />

@@ -4,7 +4,7 @@ import { BLANK_PROFILE, isProfileComplete, withProfileChange } from '@driver-hea
 import { targetOn } from '@driver-health/core/rules/target';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { WHOLE } from '../../storage/pages';
-import { allRecords } from './recordViews';
+import { recordsIn } from './recordViews';
 import type { DiaryState } from '../state';
 
 /** The server's profile as last seen. A field that is newer than the page has its default. */
@@ -48,5 +48,5 @@ export function profileOf(state: DiaryState, today: PlainDate): Profile {
       createdAt: `${today}T00:00:00Z`,
     },
   );
-  return { ...profile, email, dailyKcalTarget: targetOn(profile, allRecords(state, 'weights'), today) };
+  return { ...profile, email, dailyKcalTarget: targetOn(profile, recordsIn(state, 'weights'), today) };
 }

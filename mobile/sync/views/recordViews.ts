@@ -13,6 +13,7 @@ import {
 } from '../../storage/pages';
 import type { OutboxItem } from '../../storage/writes';
 import { pageSetOf } from '../pageUpdates';
+import { sameValue } from '../sameValue';
 import type { DiaryState } from '../state';
 import { Overlay, waitingWrites } from './overlay';
 
@@ -61,25 +62,35 @@ export function withOutbox<C extends Collection>(
   return sorted(collection, records.filter(isWanted));
 }
 
-const sortedPageSets = new WeakMap<PageSet, readonly object[]>();
-const viewsByState = new WeakMap<DiaryState, { [C in Collection]?: readonly RecordOf[C][] }>();
-
-/** Everything of a collection that is in memory. It is worked out once, however many screens ask. */
-export function allRecords<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
-  if (!viewsByState.has(state)) viewsByState.set(state, {});
-  const views: { [K in C]?: readonly RecordOf[K][] } = viewsByState.get(state)!;
-  return (views[collection] ??= wholePageSet(state, collection));
+interface View {
+  stored: readonly object[];
+  /** The waiting writes that `records` takes in. */
+  writes: readonly object[];
+  records: readonly object[];
 }
 
-function wholePageSet<C extends Collection>(state: DiaryState, collection: C): readonly RecordOf[C][] {
-  const pageSet = pageSetOf(state.pageSets, collection) as PageSet<RecordOf[C]>;
-  if (!sortedPageSets.has(pageSet)) {
-    sortedPageSets.set(pageSet, sorted(collection, storedRecords(state, collection)));
-  }
-  const stored = sortedPageSets.get(pageSet) as readonly RecordOf[C][];
-  return waitingWrites(collection, state.outbox).length > 0
-    ? withOutbox(collection, stored, state.outbox)
-    : stored;
+const viewsByPageSet = new WeakMap<PageSet, Map<string, View>>();
+
+/** What is in memory of a range. It is worked out once, however many screens ask, until its collection changes. */
+export function recordsIn<C extends Collection>(
+  state: DiaryState,
+  collection: C,
+  range?: C extends MonthlyCollection ? DateRange : never,
+): readonly RecordOf[C][] {
+  const pageSet = pageSetOf(state.pageSets, collection) as PageSet;
+  if (!viewsByPageSet.has(pageSet)) viewsByPageSet.set(pageSet, new Map());
+  const views = viewsByPageSet.get(pageSet)!;
+  const key = `${collection} ${range?.from} ${range?.to}`;
+  const known = views.get(key);
+  const writes = waitingWrites(collection, state.outbox);
+  if (known && sameValue(known.writes, writes)) return known.records as RecordOf[C][];
+
+  const stored =
+    (known?.stored as RecordOf[C][]) ?? sorted(collection, storedRecords(state, collection, range));
+  const isWanted = (record: RecordOf[C]): boolean => touchesRange(collection, record, range ?? {});
+  const records = writes.length > 0 ? withOutbox(collection, stored, state.outbox, isWanted) : stored;
+  views.set(key, { stored, writes, records });
+  return records;
 }
 
 /** The server's records as last seen, without the waiting writes. Only monthly collections take a range. */
@@ -93,16 +104,6 @@ export function storedRecords<C extends Collection>(
   const [first, last] = [monthOf(range.from), monthOf(range.to)];
   const rows = pages.flatMap(([month, page]) => (month >= first && month <= last ? page.rows : []));
   return distinct(rows.filter((record) => touchesRange(collection, record, range)));
-}
-
-export function recordsIn<C extends MonthlyCollection>(
-  state: DiaryState,
-  collection: C,
-  range: DateRange,
-): RecordOf[C][] {
-  return withOutbox(collection, storedRecords(state, collection, range), state.outbox, (record) =>
-    touchesRange(collection, record, range),
-  );
 }
 
 /** Whether the device has a collection that it holds whole. */

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { createApi } from '@/sync/api/api';
 import type { Transport } from '@/sync/api/exchange';
 import { outboxView } from '@/sync/views/outboxViews';
-import { allRecords, diaryRange } from '@/sync/views/recordViews';
+import { recordsIn, diaryRange } from '@/sync/views/recordViews';
 import { Session } from '@/sync/session';
 import type { Network, Platform } from '@/sync/platform';
 import { MemoryStore } from './MemoryStore';
@@ -51,7 +51,7 @@ export class Phone {
   }
 
   records(collection) {
-    return allRecords(this.state, collection);
+    return recordsIn(this.state, collection);
   }
 
   range(from = TODAY, to = from) {
