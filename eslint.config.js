@@ -63,7 +63,7 @@ export default defineConfig([
         },
         {
           selector:
-            'JSXElement[openingElement.name.name!=/^(Txt|Text)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+            'JSXElement[openingElement.name.name!=/^(Txt|Text|ListHeading)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
           message: 'A phone shows text only inside Txt.',
         },
       ],

@@ -132,6 +132,7 @@ test('flicking through days never shows another day’s rows', async ({ page, ne
     await logFood(driver, `${day}T12:00`, kcalOnly('Canteen', 700 + Number(day.slice(8))));
   await signIn(page, driver);
   await expect(control(page, 'Next day')).toBeDisabled();
+  await page.getByLabel(/^Date: /).waitFor();
   await page.evaluate(() => {
     window.mismatches = [];
     new MutationObserver(() => {

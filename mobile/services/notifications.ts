@@ -22,10 +22,10 @@ Notifications.setNotificationHandler({
 });
 
 /** Expo Go on Android has no store of channels, and puts every notification in one of its own. */
-const hasChannels = (): boolean => Platform.OS === 'android' && !isRunningInExpoGo();
+const hasChannels = (): boolean => !isRunningInExpoGo();
 
 async function createChannels(): Promise<void> {
-  if (!hasChannels()) return;
+  if (Platform.OS !== 'android' || !hasChannels()) return;
   for (const { id, name } of [TIP_CHANNEL, NEWSLETTER_CHANNEL]) {
     await Notifications.setNotificationChannelAsync(id, {
       name,

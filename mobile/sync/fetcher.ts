@@ -73,7 +73,7 @@ export class Fetcher {
   watch(range: DateRange): Cancel {
     const view = { months: monthsIn(range) };
     this.onView.add(view);
-    if (!view.months.every(this.isReady)) void this.copy.readRest().catch(() => undefined);
+    if (!view.months.every(this.isReady)) void this.copy.readRest(view.months).catch(() => undefined);
     if (this.backoff.isHeld) this.copy.dispatch({ type: 'fetchMissed', parts: view.months });
     else if (this.started) void this.fetchInTurns(view.months, PARTS_PER_CHECK);
     return () => void this.onView.delete(view);

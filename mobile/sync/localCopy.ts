@@ -79,9 +79,12 @@ export class LocalCopy {
     this.state.set(nextState(this.state.get(), event));
   }
 
-  /** Reads the pages that the start left out. */
-  readRest(): Promise<void> {
-    return this.exclusively(() => this.read(this.state.get().unread.map(pageAddress)));
+  /** Reads the pages that the start left out: those of some months, or all. */
+  readRest(months?: readonly Month[]): Promise<void> {
+    return this.exclusively(() => {
+      const unread = this.state.get().unread.map(pageAddress);
+      return this.read(unread.filter(({ part }) => months?.includes(part) ?? true));
+    });
   }
 
   /** Changes are worked out against every page, so a record never lingers in one that was not read. */

@@ -37,8 +37,8 @@ export type SessionState =
   | { status: 'signedOut'; ending: Ending; endedFor: string | null }
   | { status: 'signedIn'; diary: Diary };
 
-/** The first screen is drawn before any network code loads. */
-const WAKE_AFTER_MS = 300;
+/** All of the first screen is drawn before any network code loads, on a slow phone too. */
+const WAKE_AFTER_MS = 900;
 /** How long a sign-in waits for the diary before it opens Today without it. */
 const FIRST_FETCH_MS = 5000;
 

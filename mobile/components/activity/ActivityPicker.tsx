@@ -1,12 +1,12 @@
+import { readWorkout } from '@driver-health/core/activities/catalog';
 import { DEFAULT_MINUTES, workoutOffers, type WorkoutOffer } from '@driver-health/core/activities/usual';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { AddNowButton, ListHeading, SearchBox } from '@/components/entries/PickList';
 import type { EntryTime } from '@/components/entries/useEntryTime';
-import { useSearchTables } from '@/components/entries/useSearchTables';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
-import { EmptyNote, Spinner } from '@/components/ui/Notice';
+import { EmptyNote } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { durationText, kcalText } from '@/utils/format';
 
@@ -23,12 +23,11 @@ interface ActivityPickerProps {
 }
 
 export function ActivityPicker({ usual, time, kcalOf, onOpen, onAdd }: ActivityPickerProps): ReactNode {
-  const searchTables = useSearchTables();
   const [text, setText] = useState('');
   const query = text.trim();
   const settled = useDeferredValue(query, null) === query;
 
-  const search = searchTables?.readWorkout(query) ?? { name: query, minutes: undefined, kinds: [] };
+  const search = readWorkout(query);
   const { familiar, others } = workoutOffers(usual, search);
 
   const rows = (workouts: WorkoutOffer[]): ReactNode =>
@@ -58,10 +57,9 @@ export function ActivityPicker({ usual, time, kcalOf, onOpen, onAdd }: ActivityP
       {query === '' && <EntryTimeLine time={time} />}
       {familiar.length > 0 && <ListHeading>Recent</ListHeading>}
       {rows(familiar)}
-      {!searchTables && <Spinner />}
       {others.length > 0 && <ListHeading>All activities</ListHeading>}
       {rows(settled ? others : others.slice(0, FIRST_ROWS - familiar.length))}
-      {searchTables && familiar.length + others.length === 0 && (
+      {familiar.length + others.length === 0 && (
         <EmptyNote
           icon="search"
           title="No activity found"

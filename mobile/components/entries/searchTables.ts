@@ -1,5 +1,4 @@
 // The tables and the search index load together, after the screen that needs them. Use `useSearchTables`.
-export * from '@driver-health/core/activities/catalog';
 export { everydayFood } from '@driver-health/core/foods/everyday';
 export { choiceFor, correctionOf, findChoices, readLine, warmFoods } from '@driver-health/core/foods/finder';
 export { COMMON_FOODS } from '@driver-health/core/meals/commonFoods';

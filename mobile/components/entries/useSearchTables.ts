@@ -10,7 +10,7 @@ export function useSearchTablesAhead(): void {
   useEffect(() => loadAhead(async () => (await SEARCH_TABLES.load()).warmFoods({ own: [], recent: [] })), []);
 }
 
-/** The food and activity tables, or null until they have loaded. Recents work without them. */
+/** The food tables, or null until they have loaded. Recents work without them. */
 export function useSearchTables(): SearchTables | null {
   return useLazyModule(SEARCH_TABLES);
 }

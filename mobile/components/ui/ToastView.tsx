@@ -50,8 +50,14 @@ function ToastCard({ toast: { text, note, action, tone = 'done' } }: { toast: Sh
       <Touch aria-label={`Close message: ${spoken}`} onPress={dismiss} style={styles.message}>
         <Icon size={22} {...LOOKS[tone]} />
         <Fill>
-          <Txt variant="label" maxScale={1.5}>{text}</Txt>
-          {note !== undefined && <Txt variant="caption" maxScale={1.5}>{note}</Txt>}
+          <Txt variant="label" maxScale={1.5}>
+            {text}
+          </Txt>
+          {note !== undefined && (
+            <Txt variant="caption" maxScale={1.5}>
+              {note}
+            </Txt>
+          )}
         </Fill>
       </Touch>
       {action && (
