@@ -123,3 +123,29 @@ test('says in its name and its first row that it is partial', () => {
   expect(rowsOf({ complete: false })[0]).toMatchObject({ record: 'note', name: 'partial' });
   expect(recordsOf({}, 'note')).toEqual([]);
 });
+
+test('holds saved meals, pins, food words, rotas and day marks, none of which counts as eaten', () => {
+  const rows = rowsOf({
+    meals: [{ id: 'crumble', name: 'Crumble', parts: [apple], servings: 4, cookedGrams: null }],
+    pins: [{ helping: null, mealId: 'crumble' }],
+    'food-words': [{ words: 'my usual', helping: apple }],
+    rotas: [
+      {
+        from: '2027-03-01',
+        until: '2027-03-28',
+        days: [{ name: 'E1', parts: [{ start: '05:00', end: '13:00' }] }, { parts: [] }],
+      },
+    ],
+    'day-marks': [{ date: '2027-03-16', counts: false }],
+  }).slice(-7);
+  expect(rows.map(({ record, name, value }) => [record, name, value])).toEqual([
+    ['saved meal', 'Crumble', '4 servings'],
+    ['saved meal part', apple.foodName, 'Crumble'],
+    ['pin', 'Crumble', ''],
+    ['food word', apple.foodName, 'my usual'],
+    ['rota', 'E1', '2027-03-01 to 2027-03-28, day 1 of 2: 05:00-13:00'],
+    ['rota', '', '2027-03-01 to 2027-03-28, day 2 of 2: off'],
+    ['day mark', '', 'left out'],
+  ]);
+  expect(rows.map((row) => row.kcal_eaten).join('')).toBe('');
+});
