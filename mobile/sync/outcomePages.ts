@@ -8,7 +8,8 @@ import { isAboutRecord, subjectOf } from '../storage/writes';
 import type { Outcome } from './deliver';
 import { afterDeletions, afterNews, afterReplacing, deletionsOf } from './pageUpdates';
 import { withMark } from './views/contentViews';
-import { storedProfile } from './views/profileViews';
+import { Overlay } from './views/overlay';
+import { storedProfile, withProfileWrites } from './views/profileViews';
 import { storedRecords } from './views/recordViews';
 
 export interface FetchedList<C extends Collection> {
@@ -74,7 +75,10 @@ export function afterLists<C extends Collection>(
   );
 }
 
-/** The pages after the driver's writes. An answer that lacks a change held here is left out, and is a sign of loss. */
+/**
+ * The pages after the driver's writes. An answer that lacks a change held here is a sign of loss. The device then
+ * keeps its own version, with those writes, until it has given that back.
+ */
 export function afterSending(
   pageSets: PageSets,
   outcomes: readonly Outcome[],
@@ -87,17 +91,25 @@ export function afterSending(
     if (news.size === 0) return [];
     for (const held of storedRecords({ pageSets }, collection)) {
       const answered = news.get(held.id);
-      if (answered && isAhead(held, answered) && news.delete(held.id)) onLoss();
+      if (!answered || !isAhead(held, answered)) continue;
+      onLoss();
+      news.set(
+        held.id,
+        new Overlay(collection, [held], outcomes).records.find(({ id }) => id === held.id) ?? held,
+      );
     }
     return afterNews(pageSets, collection, news);
   });
 
   const profile = answers<Profile>('profile').at(-1);
-  if (profile && isProfileAhead(storedProfile({ pageSets }), profile)) onLoss();
-  else if (profile) changes.push(...afterReplacing(pageSets, 'profile', [profile]));
+  const held = storedProfile({ pageSets });
+  if (profile && isProfileAhead(held, profile)) {
+    onLoss();
+    changes.push(...afterReplacing(pageSets, 'profile', [withProfileWrites(outcomes, held)]));
+  } else if (profile) changes.push(...afterReplacing(pageSets, 'profile', [profile]));
 
   const marks = answers<ContentMark>('mark');
   if (marks.length === 0) return changes;
-  const held = [...(pageSets.marks?.[WHOLE]?.rows ?? [])];
-  return [...changes, ...afterReplacing(pageSets, 'marks', marks.reduce(withMark, held))];
+  const heldMarks = [...(pageSets.marks?.[WHOLE]?.rows ?? [])];
+  return [...changes, ...afterReplacing(pageSets, 'marks', marks.reduce(withMark, heldMarks))];
 }

@@ -84,3 +84,20 @@ test.each(Object.keys(WITHOUT))(
   },
   NO_TIMEOUT,
 );
+
+test('a change that a restored server took outlasts a second restore before the next refresh', async () => {
+  const restore = { type: 'restore', forgetsSignIns: false };
+  const look = (on) => ({ type: 'resolve', on, pick: 0, choice: 'fix' });
+  const steps = [
+    { type: 'changeProfile', on: 0, pick: 7 },
+    look(0),
+    look(1),
+    { type: 'changeProfile', on: 1, pick: 0 },
+    restore,
+    { type: 'carry', on: 1, hops: 1 },
+    restore,
+    { type: 'change', on: 0, parts: [{ act: 'create', collection: 'weights', date: '2024-12-31', pick: 0 }] },
+  ];
+  const setting = { db: testServer.db, server: transportTo(testServer), count: () => undefined };
+  await expect(runSchedule({ skewMinutes: 0, hasRestores: true, steps }, setting)).resolves.toBeUndefined();
+});

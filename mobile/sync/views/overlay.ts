@@ -1,11 +1,8 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { Weighing } from '@driver-health/core/records';
-import { isAboutRecord, type OutboxItem, type RecordWrite, type Removal } from '../../storage/writes';
+import { isAboutRecord, type NewItem, type RecordWrite, type Removal } from '../../storage/writes';
 
-export function waitingWrites(
-  collection: Collection,
-  outbox: readonly OutboxItem[],
-): (RecordWrite | Removal)[] {
+export function waitingWrites(collection: Collection, outbox: readonly NewItem[]): (RecordWrite | Removal)[] {
   return outbox
     .filter(({ refusal }) => !refusal)
     .map(({ write }) => write)
@@ -22,7 +19,7 @@ export class Overlay<C extends Collection> {
   constructor(
     private readonly collection: C,
     stored: readonly RecordOf[C][],
-    outbox: readonly OutboxItem[],
+    outbox: readonly NewItem[],
   ) {
     for (const record of stored) this.put(record);
     for (const write of waitingWrites(collection, outbox)) this.take(write);

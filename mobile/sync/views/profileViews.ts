@@ -4,6 +4,7 @@ import { BLANK_PROFILE, isProfileComplete, withProfileChange } from '@driver-hea
 import { targetOn } from '@driver-health/core/rules/target';
 import type { PlainDate } from '@driver-health/core/time/dates';
 import { WHOLE } from '../../storage/pages';
+import type { NewItem } from '../../storage/writes';
 import { recordsIn } from './recordViews';
 import type { DiaryState } from '../state';
 
@@ -13,8 +14,8 @@ export function storedProfile({ pageSets }: Pick<DiaryState, 'pageSets'>): Profi
   return stored && { ...BLANK_PROFILE, ...stored };
 }
 
-function withWaitingChanges({ outbox }: DiaryState, profile: Profile): Profile {
-  return outbox.reduce(
+export function withProfileWrites(items: readonly NewItem[], profile: Profile): Profile {
+  return items.reduce(
     (before, { write, refusal }) =>
       write.kind === 'profile' && !refusal
         ? {
@@ -30,15 +31,15 @@ function withWaitingChanges({ outbox }: DiaryState, profile: Profile): Profile {
 export function standingOf(state: DiaryState): { role: Role; needsOnboarding: boolean } {
   const stored = storedProfile(state);
   const { role } = stored ?? state.account;
-  const isIncomplete = stored !== undefined && !isProfileComplete(withWaitingChanges(state, stored));
+  const isIncomplete = stored !== undefined && !isProfileComplete(withProfileWrites(state.outbox, stored));
   return { role, needsOnboarding: role === 'driver' && isIncomplete };
 }
 
 /** Blank while a damaged profile page waits to be fetched again. */
 export function profileOf(state: DiaryState, today: PlainDate): Profile {
   const { uid, email, role } = state.account;
-  const profile = withWaitingChanges(
-    state,
+  const profile = withProfileWrites(
+    state.outbox,
     storedProfile(state) ?? {
       ...BLANK_PROFILE,
       uid,
