@@ -1,5 +1,6 @@
 import type { Collection, RecordOf } from '@driver-health/core/collections';
 import type { OwnFood, Profile, TimeBlock, Weighing } from '@driver-health/core/records';
+import { blockRangeFor } from '@driver-health/core/rules/diaryDay';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import type { DateRange, PlainDate } from '@driver-health/core/time/dates';
 import { useCallback, useEffect } from 'react';
@@ -17,6 +18,7 @@ import {
   type SyncSummary,
 } from '@/sync/views/outboxViews';
 import { misdatedRecords, type MisdatedRecord } from '@/sync/views/clockViews';
+import { dayView, type DayView } from '@/sync/views/dayViews';
 import { profileOf } from '@/sync/views/profileViews';
 import {
   collectionStatus,
@@ -72,6 +74,14 @@ function useRangeView<T>({ from, to }: DateRange, select: (state: DiaryState, ra
 /** The records that touch a range, oldest first. */
 export function useDiaryRange(range: DateRange): DiaryRange {
   return useRangeView(range, diaryRange);
+}
+
+/** What counts to one diary day. Each list keeps its identity until it changes. */
+export function useDay(day: PlainDate): DayView {
+  return useRangeView(
+    blockRangeFor({ from: day, to: day }),
+    useCallback((state) => dayView(state, day), [day]),
+  );
 }
 
 /** The shifts and sleeps alone, for a screen that need not follow the meals. */

@@ -14,7 +14,7 @@ import { useFoodHabits } from './useFoodHabits';
 import { useLot } from './useLot';
 import { useMealParam } from './useLoggedMeal';
 import { useMyFoods, useRoutine } from './useRoutine';
-import { useSteadyHandler } from './useSteadyHandler';
+import { useSteadyHandler } from '@/utils/useSteadyHandler';
 
 /** Holds the meal, the time and what has been added, which carry through the list and all of its steps. */
 export function AddFood(): ReactNode {
@@ -51,7 +51,7 @@ export function AddFood(): ReactNode {
     }
     const slot = chosenMeal ?? ownMeal ?? meal;
     const eatenAt = slot === meal || isTyped ? at : mealInstant(slot, time.day, now, routine);
-    setHeld({ routine, mine });
+    if (!how.close) setHeld({ routine, mine });
     return lot.add(newLogs(helpings, { meal: slot, eatenAt }, mine), how);
   };
 

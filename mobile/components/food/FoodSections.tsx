@@ -15,7 +15,7 @@ import { useSearchTables, type SearchTables } from '@/components/entries/useSear
 import { Chip } from '@/components/ui/Chip';
 import { useOwnFoods, useRecords } from '@/context/DiaryContext';
 import { dayText } from '@/utils/format';
-import { useAfterFirstFrame } from '@/utils/useAfterFirstFrame';
+import { useAfterFirstFrame } from '@/utils/afterFrame';
 import { thisMinute } from '@/utils/useNow';
 import { MealRow, type MealHandlers, type MealSuggestion } from './MealRow';
 import { OwnEntryChips } from './OwnEntryChips';

@@ -25,9 +25,9 @@ interface LoggedMeal {
 }
 
 interface MealFoldProps extends LoggedMeal {
-  onAdd: PressHandler;
+  onAdd(meal: MealSlot): unknown;
   /** Left out where there is nothing to repeat. */
-  onRepeat?: PressHandler;
+  onRepeat?(meal: MealSlot): unknown;
 }
 
 export function MealFold({ meal, day, logs, onAdd, onRepeat }: MealFoldProps): ReactNode {
@@ -38,9 +38,11 @@ export function MealFold({ meal, day, logs, onAdd, onRepeat }: MealFoldProps): R
       divided={meal !== MEAL_SLOTS[0]}
       summary={logs.length > 0 ? totalText(logs, ' · ') : undefined}
       action={
-        onRepeat && <IconButton icon="repeat" size={24} label={`Repeat last ${title}`} onPress={onRepeat} />
+        onRepeat && (
+          <IconButton icon="repeat" size={24} label={`Repeat last ${title}`} onPress={() => onRepeat(meal)} />
+        )
       }
-      onAdd={onAdd}
+      onAdd={() => onAdd(meal)}
     >
       {logs.map((log) => (
         <FoodRow key={log.id} log={log} day={day} />

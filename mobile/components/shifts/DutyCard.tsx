@@ -1,12 +1,14 @@
+import type { FoodLog, TimeBlock } from '@driver-health/core/records';
 import { dutiesAround } from '@driver-health/core/shifts/lastBlocks';
 import { HABIT_DAYS } from '@driver-health/core/shifts/nights';
 import { likelySleep } from '@driver-health/core/shifts/sleepHabit';
 import { diaryDayOf } from '@driver-health/core/rules/diaryDay';
 import { daysAround, plusDays, type PlainDate } from '@driver-health/core/time/dates';
 import { clockAtMinute, dateOf, instantAt, type Instant } from '@driver-health/core/time/instants';
-import type { ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { useDiaryRange, useProfile, useTimeBlocks } from '@/context/DiaryContext';
+import { useAfterFrame } from '@/utils/afterFrame';
 import { SlimStrip } from './DayStrips';
 import { DutyOutlook } from './DutyOutlook';
 import { LastBlocks } from './LastBlocks';
@@ -29,7 +31,6 @@ export function DutyCard({ day, today, now }: DutyCardProps): ReactNode {
   const isToday = day === today;
   const asOf = isToday ? now : instantAt(day, '23:59');
   const { last, next } = dutiesAround(blocks, asOf);
-  const sleep = isToday && status === 'ready' && likelySleep(blocks, now, foodLogs);
 
   // The strip of a day that runs past midnight starts later, so that the night is on it.
   const isOverBy = (hour: number): boolean =>
@@ -46,7 +47,18 @@ export function DutyCard({ day, today, now }: DutyCardProps): ReactNode {
       {blocks.length > 0 && (
         <SlimStrip date={day} fromHour={fromHour} blocks={blocks} meals={foodLogs} now={now} />
       )}
-      {sleep && <SleepOffer sleep={sleep} />}
+      {isToday && status === 'ready' && <LikelySleep blocks={blocks} meals={foodLogs} now={now} />}
     </Card>
   );
+}
+
+/** A meal seldom changes it, so no tap waits for that. */
+function LikelySleep(props: {
+  blocks: readonly TimeBlock[];
+  meals: readonly FoodLog[];
+  now: Instant;
+}): ReactNode {
+  const meals = useAfterFrame(props.meals);
+  const sleep = likelySleep(props.blocks, props.now, meals);
+  return sleep && <SleepOffer sleep={sleep} />;
 }

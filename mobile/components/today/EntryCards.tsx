@@ -18,6 +18,7 @@ import { Row } from '@/components/ui/Row';
 import { saving } from '@/sync/steps';
 import { durationText, kcalText } from '@/utils/format';
 import { thisMinute } from '@/utils/useNow';
+import { useSteadyHandler } from '@/utils/useSteadyHandler';
 import { dayParams } from './dayParams';
 
 interface EntryCardsProps {
@@ -39,14 +40,17 @@ export function EntryCards({
   const params = dayParams(day, today);
   const repeatable = MEAL_SLOTS.filter((meal) => lastTimeOf(meal, day, routine).length > 0);
 
-  function repeat(meal: MealSlot): Promise<unknown> {
+  const add = useSteadyHandler((meal: MealSlot) =>
+    router.navigate({ pathname: '/add-food', params: { ...params, meal } }),
+  );
+  const repeat = useSteadyHandler((meal: MealSlot) => {
     const eatenAt = mealInstant(meal, day, thisMinute(), routine);
     const logs = newLogs(lastTimeOf(meal, day, routine), { meal, eatenAt }, mine);
     return commit(saving('food-logs', logs), {
       text: `Added ${namesText(logs)} at ${clockOf(eatenAt)}`,
       stay: true,
     });
-  }
+  });
 
   return (
     <Card flush>
@@ -58,8 +62,8 @@ export function EntryCards({
             meal={meal}
             day={day}
             logs={logs}
-            onAdd={() => router.navigate({ pathname: '/add-food', params: { ...params, meal } })}
-            onRepeat={logs.length === 0 && repeatable.includes(meal) ? () => repeat(meal) : undefined}
+            onAdd={add}
+            onRepeat={logs.length === 0 && repeatable.includes(meal) ? repeat : undefined}
           />
         );
       })}

@@ -1,8 +1,3 @@
-import { touchesRange } from '@driver-health/core/collections';
-import { entriesOn } from '@driver-health/core/rules/dayTotals';
-import { blockRangeFor } from '@driver-health/core/rules/diaryDay';
-import { targetOn } from '@driver-health/core/rules/target';
-import { plusDays } from '@driver-health/core/time/dates';
 import { dateOf } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
 import { DailyTipCard } from '@/components/coach/DailyTipCard';
@@ -14,9 +9,9 @@ import { DutyCard } from '@/components/shifts/DutyCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { WeightRow } from '@/components/weight/WeightRow';
-import { useDiaryRange, useProfile, useTimeBlocks, useWeighings } from '@/context/DiaryContext';
+import { useDay } from '@/context/DiaryContext';
 import { dateText } from '@/utils/format';
-import { useAfterFirstFrame } from '@/utils/useAfterFirstFrame';
+import { useAfterFirstFrame } from '@/utils/afterFrame';
 import { DayMeals } from './DayMeals';
 import { DaySteps } from './DaySteps';
 import { EnergyCard } from './EnergyCard';
@@ -30,16 +25,9 @@ export function Today(): ReactNode {
   const drawsAll = useAfterFirstFrame();
   useSearchTablesAhead();
 
-  const profile = useProfile();
-  const target = targetOn(profile, useWeighings(), day);
-  const dayRange = { from: day, to: day };
-  const { status } = useDiaryRange(dayRange);
-  // An entry of a night shift can lie on the date after its diary day.
-  const nearby = useDiaryRange({ from: day, to: plusDays(day, 1) });
-  const timeBlocks = useTimeBlocks(blockRangeFor(dayRange));
-  const entries = entriesOn(day, nearby, { nightShiftAsOneDay: profile.nightShiftAsOneDay, timeBlocks });
-  const hasOthers =
-    entries.activities.length > 0 || timeBlocks.some((block) => touchesRange('time-blocks', block, dayRange));
+  const { status, target, foodLogs, activities, hasBlocks } = useDay(day);
+  const entries = { foodLogs, activities };
+  const hasOthers = activities.length > 0 || hasBlocks;
   const date = dateText(day, day.slice(0, 4) === today.slice(0, 4) ? undefined : 'EEE d MMM yyyy');
 
   return (
