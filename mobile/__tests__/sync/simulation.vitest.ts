@@ -85,19 +85,33 @@ test.each(Object.keys(WITHOUT))(
   NO_TIMEOUT,
 );
 
-test('a change that a restored server took outlasts a second restore before the next refresh', async () => {
-  const restore = { type: 'restore', forgetsSignIns: false };
-  const look = (on) => ({ type: 'resolve', on, pick: 0, choice: 'fix' });
-  const steps = [
+const restore = { type: 'restore', forgetsSignIns: false };
+const resolve = (on, choice = 'fix') => ({ type: 'resolve', on, pick: 0, choice, date: '2025-02-28' });
+const weigh = { act: 'create', collection: 'weights', date: '2025-02-28', pick: 0 };
+const weighOnBoth = { type: 'collide', on: 0, parts: [weigh, weigh] };
+
+const RARE_SCHEDULES = {
+  'a change that a restored server took outlasts a second restore': [
     { type: 'changeProfile', on: 0, pick: 7 },
-    look(0),
-    look(1),
+    resolve(0),
+    resolve(1),
     { type: 'changeProfile', on: 1, pick: 0 },
     restore,
     { type: 'carry', on: 1, hops: 1 },
     restore,
-    { type: 'change', on: 0, parts: [{ act: 'create', collection: 'weights', date: '2024-12-31', pick: 0 }] },
-  ];
+    { type: 'change', on: 0, parts: [weigh] },
+  ],
+  'of two weights cached for one date, only the one that the driver was asked about is replaced': [
+    weighOnBoth,
+    resolve(0),
+    resolve(1, 'sendAgain'),
+    weighOnBoth,
+    { type: 'wait', on: 0, seconds: 1 },
+    resolve(1),
+  ],
+};
+
+test.each(Object.entries(RARE_SCHEDULES))('%s', async (_, steps) => {
   const setting = { db: testServer.db, server: transportTo(testServer), count: () => undefined };
   await expect(runSchedule({ skewMinutes: 0, hasRestores: true, steps }, setting)).resolves.toBeUndefined();
 });

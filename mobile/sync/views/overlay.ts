@@ -53,6 +53,10 @@ export class Overlay<C extends Collection> {
 
   private put(record: RecordOf[C]): void {
     this.byId.set(record.id, record);
-    if (this.collection === 'weights') this.weighingByDate.set((record as Weighing).date, record);
+    if (this.collection !== 'weights') return;
+    // Until the next refresh a date can hold two, and the driver is asked about the one that is listed first.
+    const rival = this.rivalOf(record);
+    if (!rival || record.editedAt + record.id < rival.editedAt + rival.id)
+      this.weighingByDate.set((record as Weighing).date, record);
   }
 }
