@@ -25,6 +25,24 @@ describe('bedtime', () => {
     expect(hint(early, '02-08 17:00', ...habit).bedtime).toBe(at('02-08 18:38'));
   });
 
+  test('before a first late is not named until it is close', () => {
+    const late = work('02-09', '15:00-23:00');
+    expect(hint(late, '02-08 20:00').isAmple).toBe(true);
+    expect(hint(late, '02-09 00:40', work('02-08', '16:00-00:30')).isAmple).toBe(true);
+    expect(hint(work('02-09', '11:30-20:00'), '02-09 01:00')).toEqual({
+      bedtime: at('02-09 02:30'),
+      minutesLeft: 480,
+    });
+  });
+
+  test('before a late is the driver’s own once it is known', () => {
+    const habit = [sleep('02-05', '02:30-10:30'), work('02-05', '15:00-23:00')];
+    expect(hint(work('02-09', '15:00-23:00'), '02-08 20:00', ...habit)).toEqual({
+      bedtime: at('02-09 02:30'),
+      minutesLeft: 480,
+    });
+  });
+
   test('is not given once the sleep is over, logged or not', () => {
     expect(hint(early, '02-09 03:29')).toBeNull();
     expect(hint(work('02-09', '15:00-23:00'), '02-09 09:00')).toBeNull();

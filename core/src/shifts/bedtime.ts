@@ -18,12 +18,16 @@ import { likelySleep } from './sleepHabit';
 export const FULL_SLEEP_MINUTES = 8 * 60;
 const HABIT_MORNINGS = 5;
 const DAYTIME = { from: '07:00', to: '16:00' };
+const SMALL_HOURS = { from: '02:00', to: DAYTIME.from };
+const CLOSE_MINUTES = 120;
 
 export interface BedtimeHint {
   /** The bedtime that gives a full sleep. Null where it has passed at work, or at no cost. */
   bedtime: Instant | null;
   /** A full sleep, or as much of one as still fits in. */
   minutesLeft: number;
+  /** Any ordinary night will do, and naming the latest bedtime would read as advice to stay up. */
+  isAmple?: true;
 }
 
 /** The usual time from waking to sign-on after these nights. */
@@ -60,6 +64,11 @@ export function bedtimeBefore(duty: Span, blocks: readonly TimeBlock[], now: Ins
   // Nobody spends the day in bed before a first night.
   const isDaytime = clockOf(bedtime) > DAYTIME.from && clockOf(bedtime) < DAYTIME.to;
   if (hasSlept || (isDaytime && !followsLateWork(work)) || isNap({ start: now, end: alarm })) return null;
+
+  const isInSmallHours = clockOf(bedtime) >= SMALL_HOURS.from && clockOf(bedtime) <= SMALL_HOURS.to;
+  if (isInSmallHours && alike.length === 0 && minutesFromTo(now, bedtime) > CLOSE_MINUTES) {
+    return { bedtime, minutesLeft: FULL_SLEEP_MINUTES, isAmple: true };
+  }
 
   const minutesLeft = Math.min(FULL_SLEEP_MINUTES, minutesFromTo(now, alarm));
   const wasAtWork = begun.some(({ kind, end }) => kind === 'work' && minutesFromTo(bedtime, end) > 0);

@@ -34,7 +34,8 @@ function linesDuring({ end, parts }: Duty, now: Instant): Lines {
   return [`On duty until ${clockOf(end)}`, dotted(pause, `${briefDuration(minutesFromTo(now, end))} to go`)];
 }
 
-function bedtimeText({ bedtime, minutesLeft }: BedtimeHint): string {
+function bedtimeText({ bedtime, minutesLeft, isAmple }: BedtimeHint): string {
+  if (isAmple) return 'Time for a full night’s sleep';
   const sleep = `${briefDuration(minutesLeft)} of sleep`;
   if (!bedtime) return `Bed now for ${sleep}`;
   return minutesLeft < FULL_SLEEP_MINUTES
