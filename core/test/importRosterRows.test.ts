@@ -208,3 +208,15 @@ test.each([
 ])('a file that is %s is refused with the cause', (_, source, message) => {
   expect(readRoster(source, TODAY).error).toMatch(message);
 });
+
+test('two digits after the month are a year only where the other lines agree', () => {
+  expect(dutiesIn('15 Mar 21 05:44-13:00\n16 Mar 45 06:00-14:00\n17 Mar 14 07:00-15:00')).toEqual([
+    '2027-03-15 05:44-13:00 21',
+    '2027-03-16 06:00-14:00 45',
+    '2027-03-17 07:00-15:00 14',
+  ]);
+  expect(dutiesIn('31 Dec 26 05:44-13:00\n1 Jan 27 06:00-14:00')).toEqual([
+    '2026-12-31 05:44-13:00',
+    '2027-01-01 06:00-14:00',
+  ]);
+});

@@ -1,3 +1,4 @@
+import type { PlainDate } from '../time/dates';
 import type { TableRow } from './table';
 import { inLocalTime, takeDate, weekdayNamed, type TitleMonth, type WrittenDate } from './writtenDates';
 import { takeLoneTimes, takeRanges, type WrittenRange } from './writtenTimes';
@@ -52,4 +53,18 @@ export function dutyInLine(row: TableRow, month?: TitleMonth): WrittenDuty {
     ranges: unclear || hasMoreDates ? null : lone ? paired(lone.times) : ranged.ranges,
     title: titleOf(rest),
   };
+}
+
+/** In `15 Mar 21 05:44-13:00`, 21 is a duty's number unless the other lines bear it out as a year. */
+export function withDutyNumbers<Line extends WrittenDuty>(lines: Line[], today: PlainDate): Line[] {
+  const thisYear = Number(today.slice(0, 4));
+  const years = lines.flatMap(({ date, ranges }) =>
+    date?.day && ranges?.length ? (date.year ?? thisYear) : [],
+  );
+  if (years.every((year, index) => Math.abs(year - (years[index - 1] ?? year)) <= 1)) return lines;
+  return lines.map((line) =>
+    line.date?.looseYear
+      ? { ...line, date: { ...line.date, year: undefined }, title: `${line.date.looseYear} ${line.title}` }
+      : line,
+  );
 }

@@ -13,7 +13,7 @@ import {
   withClockTimes,
   type RosterColumns,
 } from './rosterColumns';
-import { dutyInLine, type WrittenDuty } from './rosterLines';
+import { dutyInLine, withDutyNumbers, type WrittenDuty } from './rosterLines';
 import { settleDates } from './settleDates';
 import {
   askForColumns,
@@ -116,7 +116,7 @@ export function rosterInRows(text: string, today: PlainDate, answers: Answers): 
     });
   }
   return {
-    ...sortOut(entries, today, answers),
+    ...sortOut(chosen || known ? entries : withDutyNumbers(entries, today), today, answers),
     hasColumns,
     whole: header !== undefined || timed.length >= FEWEST_FOR_WHOLE,
   };

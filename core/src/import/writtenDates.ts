@@ -4,6 +4,8 @@ import { localInstant } from '../time/instants';
 export interface WrittenDate {
   text: string;
   year?: number;
+  /** The year's two digits, where they stand apart and could be something else. */
+  looseYear?: string;
   /** Both are missing where only a weekday is given. */
   month?: number;
   day?: number;
@@ -53,15 +55,15 @@ const YEAR_AFTER_NAME = `(?:,? ?[-/]?(${FULL_YEAR})|[-/](\\d\\d)(?![\\d:])| ([12
 const OPENING_WEEKDAY = new RegExp(`^\\W*(${WEEKDAYS.join('|')})(?:$|[\\s.,;:|)]+)`, 'i');
 const MONTH_AND_YEAR = new RegExp(`\\b${MONTH} (${FULL_YEAR})`, 'i');
 
-/** Each with what its groups hold: year, month, day, or the separator. */
+/** Each with what its groups hold: year, loose year, month, day, or the separator. */
 const SPELLINGS: [RegExp, string][] = [
   [/\b((?:19|20)\d\d)([-/.]) ?(\d{1,2})\2 ?(\d{1,2})(?!\d)T?/, 'ysmd'],
   [/\b(\d{1,2})([-/.])(\d{1,2})\2((?:19|20)?\d\d)(?!\d|:\d)/, 'dsmy'],
   [new RegExp(`\\b(\\d{1,2})\\. ?(\\d{1,2})\\. (${FULL_YEAR})`), 'dmy'],
   [new RegExp(`^\\W*((?:19|20)\\d\\d)[- ]${MONTH}[- ](\\d{1,2})(?![\\d:])`, 'i'), 'ymd'],
-  [new RegExp(`(?:^|[^\\w/:])${DAY}(?:\\.? ?|[-/]| of )${MONTH}${YEAR_AFTER_NAME}`, 'i'), 'dmyyy'],
+  [new RegExp(`(?:^|[^\\w/:])${DAY}(?:\\.? ?|[-/]| of )${MONTH}${YEAR_AFTER_NAME}`, 'i'), 'dmyyl'],
   [new RegExp(`^${MONTH} ${DAY}(?= [\\d:]{8} (?:\\S+ )?(${FULL_YEAR}))`, 'i'), 'mdy'],
-  [new RegExp(`\\b${MONTH}[- ]?${DAY}(?!\\d|:\\d)${YEAR_AFTER_NAME}`, 'i'), 'mdyyy'],
+  [new RegExp(`\\b${MONTH}[- ]?${DAY}(?!\\d|:\\d)${YEAR_AFTER_NAME}`, 'i'), 'mdyyl'],
   [/^(20\d\d)([01]\d)([0-3]\d)(?!\d)T?/, 'ymd'],
   [/^\W*([0-3]?\d)(\/)([0-3]?\d)(?![\d/])/, 'dsm'],
   [/^\W*([0-3]?\d)\.(0?[1-9]|1[0-2])(?:\.(?!\d)|(?![\d.]| ?[-–—] ?\d+\.\d))/, 'dm'],
@@ -86,7 +88,8 @@ function fromGroups(match: RegExpExecArray, roles: string): WrittenDate {
   match.slice(1).forEach((group: string | undefined, index) => {
     if (!group) return;
     const [role, number] = [roles[index], Number(group)];
-    if (role === 'y') date.year = number > 99 ? number : number + (number < 70 ? 2000 : 1900);
+    if (role === 'l') date.looseYear = group;
+    if (role === 'y' || role === 'l') date.year = number > 99 ? number : number + (number < 70 ? 2000 : 1900);
     if (role === 'm') date.month = Number.isNaN(number) ? monthIndex(group) + 1 : number;
     if (role === 'd') date.day = number;
     // Nobody puts the month first and points between.
