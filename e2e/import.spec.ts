@@ -132,6 +132,15 @@ test('a logged weight is kept unless the driver says otherwise', async ({ page, 
   await stored().toEqual([95, 90.63]);
 });
 
+test('stones with a point are asked about', async ({ page, driver }) => {
+  await page.goto('/import-weights');
+  await paste(page, '26.10.2024 14.11 st');
+  await expect(control(page, '14.11 stones · 89.6 kg')).toBeVisible();
+  await tap(page, '14 st 11 lb · 93.9 kg');
+  await tap(page, 'Import 1 weight');
+  await expect.poll(() => driver.api.get('/weights?to=2024-12-31')).toMatchObject([{ kg: 93.89 }]);
+});
+
 test('a rota is filled in, changed from a date and ended', async ({ page, driver }) => {
   const shifts = (days, times) => days.map((day) => `${day}T${times}`);
   async function openFrom(daysLater) {

@@ -30,6 +30,20 @@ test.each(['hashes.csv', 'metrics.csv', 'scale.csv'])(
   },
 );
 
+test.each([
+  '26.10.2026 14.11 st\n2.11.2026 14.10st\n9.11.2026 15 st',
+  'Date;Weight (st)\n26.10.2026;14,11\n2.11.2026;14,10\n9.11.2026;15',
+])('stones with what may be pounds after the point are asked about: %j', (source) => {
+  const kgIf = (afterStones) => weightsIn(source, { afterStones }).map(({ kg }) => kg);
+  expect(weightsIn(source).question).toEqual({ about: 'stones', example: 14.11, pounds: 11 });
+  expect(kgIf('pounds')).toEqual([93.89, 93.44, 95.25]);
+  expect(kgIf('decimals')).toEqual([89.6, 89.54, 95.25]);
+});
+
+test('one figure that cannot be pounds makes decimals of all the stones', () => {
+  expect(weightsIn('26.10.2026 14.36 st\n2.11.2026 14.11 st').map(({ kg }) => kg)).toEqual([91.19, 89.6]);
+});
+
 test('a unit that the file does not settle is asked', () => {
   const source = sample('weights/no-header.txt');
   expect(weightsIn(source).question).toEqual({ about: 'unit', example: 91.2, units: ['kg', 'lb'] });

@@ -10,6 +10,8 @@ export const TOO_MANY_DUTIES = overLimit('5,000 duties');
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 export type WeightUnit = 'kg' | 'lb' | 'st' | 'g';
+/** What follows the point in `14.11 st`. */
+export type AfterStones = 'pounds' | 'decimals';
 export type ColumnRole = 'date' | 'start' | 'end' | 'breakStart' | 'breakEnd' | 'name' | 'weight';
 export type ChosenColumns = Partial<Record<ColumnRole, number>>;
 
@@ -17,6 +19,7 @@ export type ChosenColumns = Partial<Record<ColumnRole, number>>;
 export interface Answers {
   dateOrder?: DateOrder;
   unit?: WeightUnit;
+  afterStones?: AfterStones;
   /** `ask` sets the recognised columns aside. */
   columns?: ChosenColumns | 'ask';
 }
@@ -31,6 +34,7 @@ export interface ColumnsQuestion {
 export type ImportQuestion =
   | { about: 'dateOrder'; example: string; readings: Record<DateOrder, PlainDate> }
   | { about: 'unit'; example: number; units: WeightUnit[] }
+  | { about: 'stones'; example: number; pounds: number }
   | ColumnsQuestion;
 
 export interface Skipped {

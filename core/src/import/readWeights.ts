@@ -11,12 +11,13 @@ import {
   type Findings,
   type Outcome,
   type Skipped,
+  type WeightUnit,
 } from './outcome';
 import { settleDates } from './settleDates';
 import { skippedRow } from './table';
 import { plainText, type ImportSource } from './text';
 import { weighingsInRows, type WrittenWeighing } from './weightRows';
-import { inKg, settleUnit } from './weightUnits';
+import { inKg, settleStones, settleUnit, stonesWithPounds, type WrittenWeight } from './weightUnits';
 
 export type DatedWeight = Pick<Weighing, 'date' | 'kg'>;
 
@@ -25,14 +26,31 @@ export interface WeightList extends Findings {
   weights: DatedWeight[];
 }
 
+/** Settles what a file's figures mean, and gives what turns each into kg. */
+function converterFor(
+  figures: readonly WrittenWeight[],
+  statedUnit: WeightUnit | undefined,
+  answers: Answers,
+): (weight: WrittenWeight) => number {
+  const bare = figures.flatMap(({ amount, unit }) => (unit ? [] : [amount]));
+  const usualUnit = statedUnit ?? answers.unit ?? settleUnit(bare);
+  const isInStones = ({ unit = usualUnit }: WrittenWeight): boolean => unit === 'st';
+  const hasPounds = (answers.afterStones ?? settleStones(figures.filter(isInStones))) === 'pounds';
+  return (weight) =>
+    inKg(
+      hasPounds && isInStones(weight) ? stonesWithPounds(weight) : weight.amount,
+      weight.unit ?? usualUnit,
+    );
+}
+
 function weightList(text: string, today: PlainDate, answers: Answers): WeightList {
   const { entries, statedUnit, hasColumns } = weighingsInRows(text, answers);
   const dates = settleDates(
     entries.map(({ date }) => date),
     { today, dateOrder: answers.dateOrder, past: true },
   );
-  const bare = entries.flatMap(({ date, weight }) => (date && weight && !weight.unit ? [weight.amount] : []));
-  const usualUnit = statedUnit ?? answers.unit ?? settleUnit(bare);
+  const figures = entries.flatMap(({ date, weight }) => (date && weight) ?? []);
+  const kgOf = converterFor(figures, statedUnit, answers);
 
   const skipped: Skipped[] = [];
   const earliest = new Map<PlainDate, WrittenWeighing & { kg: number }>();
@@ -43,7 +61,7 @@ function weightList(text: string, today: PlainDate, answers: Answers): WeightLis
     if (date === undefined) return skip(error);
     if (!entry.weight) return skip('No weight');
     if (date > today) return skip('In the future');
-    const kg = inKg(entry.weight.amount, entry.weight.unit ?? usualUnit);
+    const kg = kgOf(entry.weight);
     if (!isWithin(kg, LIMITS.kg)) return skip(`Not between ${LIMITS.kg.min} and ${LIMITS.kg.max} kg`);
 
     const rival = earliest.get(date);

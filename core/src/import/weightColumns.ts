@@ -73,7 +73,8 @@ export function measuresWeight(row: TableRow, { metric }: WeightColumns): boolea
 
 export function weightsInColumns(row: TableRow, columns: WeightColumns): WrittenWeight[] {
   const pounds = weightsIn(cellAt(row, columns.pounds))[0]?.amount ?? 0;
-  return weightsIn(cellAt(row, columns.weight)).map(({ amount, unit }) => ({
+  return weightsIn(cellAt(row, columns.weight)).map(({ amount, unit, ...written }) => ({
+    ...written,
     amount: amount + (pounds < STONE_POUNDS ? pounds / STONE_POUNDS : 0),
     unit: unit ?? unitNamedIn(cellAt(row, columns.unit)),
   }));

@@ -1,11 +1,13 @@
 import { isWithin, LIMITS } from '../limits';
 import { roundHalfUp } from '../numbers';
-import { ask, type WeightUnit } from './outcome';
+import { ask, type AfterStones, type WeightUnit } from './outcome';
 import { headingWords } from './table';
 
 export interface WrittenWeight {
   amount: number;
   unit?: WeightUnit;
+  /** The digits after the point, where they could be the pounds over a number of stones. */
+  pounds?: number;
 }
 
 const POUND_KG = 0.45359237;
@@ -24,6 +26,11 @@ const AMOUNT = new RegExp(`(^-)?(${NUMBER}) ?([a-z%]*)`, 'gi');
 
 const numberOf = (digits: string): number => Number(digits.replace(',', '.'));
 
+function poundsAfterPoint(digits: string): number | undefined {
+  const pounds = /[.,](0?\d|1[0-3])$/.exec(digits)?.[1];
+  return pounds === undefined ? undefined : Number(pounds);
+}
+
 export function unitNamedIn(text: string): WeightUnit | undefined {
   const words = headingWords(text);
   return words === '' ? undefined : UNIT_NAMES.find((unit) => UNITS[unit].words.test(words));
@@ -37,13 +44,28 @@ export function weightsIn(text: string): WrittenWeight[] {
   }
   const figures = [...text.matchAll(AMOUNT)]
     .filter(([, , , word]) => word !== '%')
-    .map(([, minus = '', digits, word]) => ({ amount: numberOf(minus + digits), unit: unitNamedIn(word!) }));
+    .map(([, minus = '', digits, word]) => ({
+      amount: numberOf(minus + digits),
+      unit: unitNamedIn(word!),
+      pounds: poundsAfterPoint(digits!),
+    }));
   const withUnit = figures.filter(({ unit }) => unit);
   return withUnit.length > 0 ? withUnit : figures;
 }
 
 export function inKg(amount: number, unit: WeightUnit): number {
   return roundHalfUp(amount * UNITS[unit].kg, 2);
+}
+
+export function stonesWithPounds({ amount, pounds }: WrittenWeight): number {
+  return pounds === undefined ? amount : Math.floor(amount) + pounds / STONE_POUNDS;
+}
+
+/** People write `14.11` for 14 st 11 lb, and programs for 14 st 1½ lb. One figure such as `14.79` settles it. */
+export function settleStones(stones: readonly WrittenWeight[]): AfterStones {
+  const broken = stones.filter(({ amount }) => amount % 1 !== 0);
+  if (!broken[0] || broken.some(({ pounds }) => pounds === undefined)) return 'decimals';
+  return ask({ about: 'stones', example: broken[0].amount, pounds: broken[0].pounds! });
 }
 
 /** The unit of bare figures, where only one makes a person's weight of them. Otherwise the driver is asked. */

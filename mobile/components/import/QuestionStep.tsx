@@ -1,5 +1,5 @@
 import type { Answers, ColumnsQuestion, ImportQuestion } from '@driver-health/core/import/outcome';
-import { inKg } from '@driver-health/core/import/weightUnits';
+import { inKg, stonesWithPounds } from '@driver-health/core/import/weightUnits';
 import type { ReactNode } from 'react';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +27,18 @@ function inWords(question: Choice): { heading: string; text: string; choices: [s
         `${UNIT_NAMES[unit]} · ${kgText(inKg(question.example, unit))}`,
         { unit },
       ]),
+    };
+  }
+  if (question.about === 'stones') {
+    const { example: amount, pounds } = question;
+    const withPounds = kgText(inKg(stonesWithPounds({ amount, pounds }), 'st'));
+    return {
+      heading: 'What follows the point?',
+      text: 'Stones are written in two ways. Your answer counts for every weight.',
+      choices: [
+        [`${Math.floor(amount)} st ${pounds} lb · ${withPounds}`, { afterStones: 'pounds' }],
+        [`${amount} stones · ${kgText(inKg(amount, 'st'))}`, { afterStones: 'decimals' }],
+      ],
     };
   }
   return {
