@@ -10,7 +10,7 @@ import type { DiaryState } from './state';
 import type { RemoveStep, SaveStep, Step } from './steps';
 import { refusedItems } from './views/outboxViews';
 import { Overlay } from './views/overlay';
-import { storedRecords } from './views/recordViews';
+import { storedRecords, storedWithIds } from './views/recordViews';
 
 type AnyRecord = RecordOf[Collection];
 
@@ -22,6 +22,7 @@ export class ChangePlan {
   private readonly refused = new Map<string, { record?: AnyRecord; code: string }>();
   /** A deleted id stays deleted, so a record that returns gets a new one. */
   private readonly returningIds = new Map<unknown, string>();
+  private readonly ids: ReadonlySet<unknown>;
 
   constructor(
     private readonly state: DiaryState,
@@ -30,6 +31,9 @@ export class ChangePlan {
     private readonly inForms: ReadonlyMap<string, DiaryRecord>,
     steps: readonly Step[],
   ) {
+    this.ids = new Set(
+      steps.flatMap((step) => ('remove' in step ? step.remove : step.isNew ? [] : step.save.id)),
+    );
     for (const { write, refusal } of refusedItems(state)) {
       if (isAboutRecord(write))
         this.refused.set(subjectOf(write), { record: write.record, code: refusal.code });
@@ -53,9 +57,13 @@ export class ChangePlan {
   }
 
   private viewOf(collection: Collection): Overlay<Collection> {
-    const { state, views } = this;
-    if (!views.has(collection))
-      views.set(collection, new Overlay(collection, storedRecords(state, collection), state.outbox));
+    const { state, views, ids } = this;
+    if (!views.has(collection)) {
+      // Only a weight can meet a record that no step names: the other one of its date.
+      const stored =
+        collection === 'weights' ? storedRecords(state, collection) : storedWithIds(state, collection, ids);
+      views.set(collection, new Overlay(collection, stored, state.outbox));
+    }
     return views.get(collection)!;
   }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { removing, saving } from '@/sync/steps';
+import { creating, removing, saving } from '@/sync/steps';
 import { block, duties, meal, weighing } from './support/entries';
 import { calls, driverWithPhone, heard } from './support/onFake';
 import { drain } from './support/Phone';
@@ -31,6 +31,20 @@ test('a change of several records shows in one update, and its Undo takes all of
   await phone.pass();
   expect(times(driver.records('time-blocks'))).toEqual(['06:00–10:00', '14:00–18:00']);
   expect([driver.records('time-blocks')[0].name ?? null, phone.state.outbox]).toEqual([null, []]);
+});
+
+test('a new record and a deletion in one change are sent and undone together', async () => {
+  const { driver, phone } = await withSplitDuty();
+  const undo = await phone.actions.apply([
+    ...removing('time-blocks', phone.records('time-blocks').slice(1)),
+    ...creating('time-blocks', [block('sleep', '2025-03-12T13:00', '2025-03-12T15:00')]),
+  ]);
+  await phone.pass();
+  expect(times(driver.records('time-blocks'))).toEqual(['06:00–10:00', '13:00–15:00']);
+
+  await undo();
+  await phone.pass();
+  expect(times(driver.records('time-blocks'))).toEqual(['06:00–10:00', '14:00–18:00']);
 });
 
 test('a change that cannot be stored changes nothing', async () => {

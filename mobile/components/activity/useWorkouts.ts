@@ -5,7 +5,7 @@ import { periodEnding, type PlainDate } from '@driver-health/core/time/dates';
 import { useEntryActions } from '@/components/entries/useEntryActions';
 import { useDiaryRange } from '@/context/DiaryContext';
 import { newId } from '@/storage/newId';
-import { saving } from '@/sync/steps';
+import { creating } from '@/sync/steps';
 import { kcalText } from '@/utils/format';
 
 export type Workout = Omit<Activity, 'id' | 'editedAt'>;
@@ -24,7 +24,7 @@ export function useLogWorkout({
 }): (workout: Workout) => Promise<boolean> {
   const { commit } = useEntryActions();
   return (workout) =>
-    commit(saving('activities', [{ ...workout, id: newId() }]), {
+    commit(creating('activities', [{ ...workout, id: newId() }]), {
       text: `Added ${workout.type}, ${kcalText(workout.kcal)}${elsewhere}`,
       stay,
     });

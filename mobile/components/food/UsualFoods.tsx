@@ -12,7 +12,7 @@ import { Txt } from '@/components/ui/Txt';
 import { CORNER, SPACE } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
 import { useRecords } from '@/context/DiaryContext';
-import { saving } from '@/sync/steps';
+import { creating } from '@/sync/steps';
 import { kcalText } from '@/utils/format';
 import { newLogs } from './newLogs';
 import { useMyFoods } from './useRoutine';
@@ -47,7 +47,7 @@ export function UsualFoods({ now, routine }: { now: Instant; routine: Routine })
   async function log({ key, helpings }: Usual): Promise<void> {
     if (tapped.includes(key)) return;
     const logs = newLogs(helpings, { meal: likelyMeal(now, routine), eatenAt: now }, mine);
-    if (!(await commit(saving('food-logs', logs), { text: addedText(logs), stay: true }))) return;
+    if (!(await commit(creating('food-logs', logs), { text: addedText(logs), stay: true }))) return;
     setShown(offers);
     setTapped((others) => [...others, key]);
   }

@@ -2,7 +2,7 @@ import { SITTING_MINUTES } from '@driver-health/core/meals/sittings';
 import { minutesFromTo, type Instant } from '@driver-health/core/time/instants';
 import { useState } from 'react';
 import { useEntryActions } from '@/components/entries/useEntryActions';
-import { removing, saving, type Step } from '@/sync/steps';
+import { creating, removing, type Step } from '@/sync/steps';
 import type { NewLog } from './newLogs';
 import { addedText } from './words';
 
@@ -29,7 +29,7 @@ export function useLot(now: Instant, elsewhere: string): Lot {
   const [addedAt, setAddedAt] = useState(now);
 
   async function add(more: readonly NewLog[], { close, learnt = [] }: Adding = {}): Promise<boolean> {
-    const steps = [...saving('food-logs', more), ...learnt];
+    const steps = [...creating('food-logs', more), ...learnt];
     if (close) {
       const text = `${addedText([...logs, ...more])}${elsewhere}`;
       return commit(steps, { text, alsoUndo: removing('food-logs', logs) });

@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
 import { newId } from '@/storage/newId';
-import { saving } from '@/sync/steps';
+import { creating } from '@/sync/steps';
 import { durationText, spanText } from '@/utils/format';
 import { CARD_TEXT_SCALE } from './blockLooks';
 
@@ -20,7 +20,7 @@ export function SleepOffer({ sleep }: { sleep: Span }): ReactNode {
   const { commit } = useEntryActions();
   const times = spanText(sleep);
   const confirm = (): Promise<boolean> =>
-    commit(saving('time-blocks', [{ ...sleep, id: newId(), kind: 'sleep' }]), {
+    commit(creating('time-blocks', [{ ...sleep, id: newId(), kind: 'sleep' }]), {
       text: `Sleep of ${durationText(spanMinutes(sleep))} saved`,
       stay: true,
     });

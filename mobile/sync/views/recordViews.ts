@@ -106,6 +106,16 @@ export function storedRecords<C extends Collection>(
   return distinct(rows.filter((record) => touchesRange(collection, record, range)));
 }
 
+export function storedWithIds<C extends Collection>(
+  { pageSets }: Pick<DiaryState, 'pageSets'>,
+  collection: C,
+  ids: ReadonlySet<unknown>,
+): RecordOf[C][] {
+  if (ids.size === 0) return [];
+  const pages = Object.values(pageSetOf(pageSets, collection) as PageSet<RecordOf[C]>);
+  return distinct(pages.flatMap(({ rows }) => rows.filter(({ id }) => ids.has(id))));
+}
+
 /** Whether the device has a collection that it holds whole. */
 export function collectionStatus({ pageSets, missed }: DiaryState, collection: WholeCollection): LoadStatus {
   const pages: Page[] = Object.values(pageSetOf(pageSets, collection));
