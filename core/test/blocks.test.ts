@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { copyOn, inSafeOrder } from '../src/shifts/blockCopies';
 import { blockConflict, crossesMidnight, spanMinutes, spanProblem } from '../src/shifts/blocks';
 import { clockChangeMinutes, partsProblem, spansOn, steppedClock } from '../src/shifts/blockTimes';
-import { minutesStartingIn, segmentOn } from '../src/shifts/blockWeek';
+import { minutesListedIn, segmentOn } from '../src/shifts/blockWeek';
 import { weekOf } from '../src/time/dates';
 import { at, sleep, times, work } from './blockSamples';
 
@@ -139,11 +139,18 @@ describe('overlaps', () => {
 describe('the week', () => {
   const night = work('03-21', '22:00-06:00');
 
-  test('a block counts whole in the week of its start', () => {
+  test('a shift counts whole in the week of its start', () => {
     const blocks = [...night, ...sleep('03-21', '08:00-15:00')];
-    expect(minutesStartingIn(weekOf('2027-03-21'), 'work', blocks)).toBe(480);
-    expect(minutesStartingIn(weekOf('2027-03-21'), 'sleep', blocks)).toBe(420);
-    expect(minutesStartingIn(weekOf('2027-03-22'), 'work', blocks)).toBe(0);
+    expect(minutesListedIn(weekOf('2027-03-21'), 'work', blocks)).toBe(480);
+    expect(minutesListedIn(weekOf('2027-03-21'), 'sleep', blocks)).toBe(420);
+    expect(minutesListedIn(weekOf('2027-03-22'), 'work', blocks)).toBe(0);
+  });
+
+  test('the totals add up what is listed: Sunday’s night with its break, and the sleep into Monday', () => {
+    const totals = (kind, blocks) =>
+      ['21', '22'].map((day) => minutesListedIn(weekOf(`2027-03-${day}`), kind, blocks));
+    expect(totals('work', work('03-21', '22:00-01:30 02:15-06:00'))).toEqual([435, 0]);
+    expect(totals('sleep', sleep('03-22', '23:00-07:00'))).toEqual([0, 480]);
   });
 
   test('a night is drawn on both of its dates, and on no other', () => {

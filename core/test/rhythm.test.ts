@@ -284,6 +284,18 @@ describe('kinds of day', () => {
     ]);
   });
 
+  test('lates that end after midnight do not hide the short sleep after nights', () => {
+    const { kinds, afterNights } = withBlocks(
+      february(11, 3).map((day) => work(day, '15:25-00:34')),
+      february(11, 4).map((day) => sleep(day, '01:30-10:00')),
+      february(16, 3).map((day) => work(day, '22:00-06:00')),
+      february(17, 3).map((day) => sleep(day, '07:00-12:00')),
+    );
+    expect(kinds.contrast).toEqual({ kind: 'night', measure: 'sleep', own: 5, otherwise: 8.5 });
+    expect(kinds.shortOfSleep).toEqual(['night']);
+    expect(afterNights.shifts).toBe(6);
+  });
+
   test('kcal are those of complete days, and can be the largest difference', () => {
     const eating = (days, kcal) => days.map((day) => meal(`${day} 12:00`, kcal));
     const { kinds } = rhythm({

@@ -51,7 +51,7 @@ test('Rhythm gives each figure with what it rests on', async () => {
   await openRhythm(driver);
 
   expect(card('Average sleep')).toHaveTextContent(/5\.0 h.*from 1 day\..*Low sleep/);
-  expect(card('Sleep after a night shift')).toHaveTextContent(/1 h 30 min.*from 1 of 1 night shift/);
+  expect(card('Sleep after a night shift')).toHaveTextContent(/1 h 30 min.*from 1 of 1 shift past midnight/);
   expect(card('Night eating')).toHaveTextContent(/30 %600 of 2000 kcal.*More than 25 %/);
   expect(card('Long shifts')).toHaveTextContent(/1 out of 3/);
   expect(card('Short rest')).toHaveTextContent(/7 h.*Mon 10 Mar, 23:00/);

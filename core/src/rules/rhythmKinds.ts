@@ -1,6 +1,6 @@
 import { meanOf, roundHalfUp, sumOf } from '../numbers';
 import type { TimeBlock } from '../records';
-import { DAY_KINDS, isNightDuty, kindOfDuty, type DayKind } from '../shifts/dayKinds';
+import { DAY_KINDS, kindOfDuty, type DayKind } from '../shifts/dayKinds';
 import { dutiesOf } from '../shifts/duties';
 import { dateOf, epochOf, type Instant } from '../time/instants';
 import { MIN_ANALYSIS_DAYS, type EnergyDay } from './energyPeriod';
@@ -45,13 +45,14 @@ function samplesOf(
 ): Sample[] {
   const allSleeps = sleepsUntil(blocks, now);
   const mornings = dutiesOf(blocks)
-    .filter(isNightDuty)
+    .filter((duty) => kindOfDuty(duty) === 'night')
     .map(({ end }) => dateOf(end));
 
   function sleepsFor({ date, duty, sleeps }: RhythmDay): TimeBlock[] {
     // The sleep after the last night belongs to that night, not to the day off.
     if (!duty) return mornings.includes(date) ? [] : sleeps;
-    if (!isNightDuty(duty)) return sleeps.filter(({ start }) => epochOf(start) < epochOf(duty.start));
+    if (kindOfDuty(duty) !== 'night')
+      return sleeps.filter(({ start }) => epochOf(start) < epochOf(duty.start));
     return allSleeps.filter(
       ({ end }) => dateOf(end) === dateOf(duty.end) && epochOf(end) > epochOf(duty.end),
     );

@@ -2,16 +2,19 @@ import type { BlockKind } from '../choices';
 import { sumOf } from '../numbers';
 import type { TimeBlock } from '../records';
 import { isInRange, type DateRange, type PlainDate } from '../time/dates';
-import { dateOf, DAY_MINUTES, minuteOn, type Instant } from '../time/instants';
+import { DAY_MINUTES, minuteOn, type Instant } from '../time/instants';
+import { entriesOfKind } from './blockPatterns';
 import { spanMinutes, type Span } from './blocks';
+import { dayOfSpan, extentOf } from './duties';
 
 export function totalMinutes(spans: readonly Span[]): number {
   return sumOf(spans, spanMinutes);
 }
 
-/** A block counts whole in the range of its start. */
-export function minutesStartingIn(range: DateRange, kind: BlockKind, blocks: readonly TimeBlock[]): number {
-  return totalMinutes(blocks.filter((block) => block.kind === kind && isInRange(dateOf(block.start), range)));
+/** Adds up what is listed: a duty with all its parts on the date of its sign-on, a sleep on that of waking. */
+export function minutesListedIn(range: DateRange, kind: BlockKind, blocks: readonly TimeBlock[]): number {
+  const isListed = (parts: readonly Span[]): boolean => isInRange(dayOfSpan(kind, extentOf(parts)), range);
+  return totalMinutes(entriesOfKind(blocks, kind).filter(isListed).flat());
 }
 
 /** A stretch of a day's 24-hour strip, from 0 at its start to 1 at its end. */

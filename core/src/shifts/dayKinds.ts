@@ -18,15 +18,23 @@ export const DAY_KIND_NAMES: Record<DayKind, string> = {
 const DEAD_OF_NIGHT = '03:00';
 const MORNING = '06:00';
 const EVENING = '21:00';
+const LATE_PAST_MIDNIGHT = { startsBefore: '20:00', endsBy: '02:00' };
 
 /** It ends from 00:00 to 06:00, or is under way from 03:00 until after 06:00. */
 export function isNightDuty({ start, end }: Span): boolean {
   return clockOf(end) <= MORNING || dateOf(start) < dateOf(end) || clockOf(start) <= DEAD_OF_NIGHT;
 }
 
+/** Set among the nights, the ordinary sleep after a 15:25–00:34 would hide their short ones. */
+function isLatePastMidnight({ start, end }: Span): boolean {
+  const { startsBefore, endsBy } = LATE_PAST_MIDNIGHT;
+  return dateOf(start) < dateOf(end) && clockOf(start) < startsBefore && clockOf(end) <= endsBy;
+}
+
 /** The kind of a whole duty, from sign-on to sign-off. No duty is a day off. */
 export function kindOfDuty(duty: Span | undefined): DayKind {
   if (!duty) return 'off';
+  if (isLatePastMidnight(duty)) return 'late';
   if (isNightDuty(duty)) return 'night';
   if (clockOf(duty.start) < MORNING) return 'early';
   return clockOf(duty.end) > EVENING ? 'late' : 'day';

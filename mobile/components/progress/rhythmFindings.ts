@@ -30,7 +30,7 @@ function afterNightsFinding({ afterNights: { shifts, withSleep, latest, mean, aw
   const average =
     mean === null
       ? ''
-      : ` On average ${durationText(mean)}, from ${withSleep} of ${countText(shifts, 'night shift')}.`;
+      : ` On average ${durationText(mean)}, from ${withSleep} of ${countText(shifts, 'shift')} past midnight.`;
   const night = awaited ? 'your night shift before last' : 'your latest night shift';
   return {
     title: 'Sleep after a night shift',

@@ -1,5 +1,5 @@
 import type { TimeBlock } from '@driver-health/core/records';
-import { minutesStartingIn } from '@driver-health/core/shifts/blockWeek';
+import { minutesListedIn } from '@driver-health/core/shifts/blockWeek';
 import { DAY_KIND_NAMES, DAY_KINDS, dutiesByDate, kindOfDuty } from '@driver-health/core/shifts/dayKinds';
 import { dutiesOf, type Duty } from '@driver-health/core/shifts/duties';
 import {
@@ -82,7 +82,7 @@ export function MonthGrid({ month, timeBlocks, today }: MonthGridProps): ReactNo
   const dates = datesIn(month);
   const weeks = weeksHolding(dates).map(datesIn);
   const kinds = dates.map((date) => kindOfDuty(duties.get(date)));
-  const worked = minutesStartingIn(month, 'work', timeBlocks);
+  const worked = minutesListedIn(month, 'work', timeBlocks);
 
   return (
     <Column>

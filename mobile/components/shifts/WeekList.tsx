@@ -70,7 +70,7 @@ export function WeekList({ week, timeBlocks, today, complete }: WeekListProps): 
       })}
       {complete && (
         <Txt variant="caption" centered>
-          A sleep is listed on the day you woke. The totals count each entry in the week in which it starts.
+          A shift counts to the day it starts, and a sleep to the day you woke.
         </Txt>
       )}
     </Column>

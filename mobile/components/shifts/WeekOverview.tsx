@@ -1,5 +1,5 @@
 import type { FoodLog, TimeBlock } from '@driver-health/core/records';
-import { minutesStartingIn } from '@driver-health/core/shifts/blockWeek';
+import { minutesListedIn } from '@driver-health/core/shifts/blockWeek';
 import { datesIn, isInRange, type DateRange } from '@driver-health/core/time/dates';
 import { dateOf, type Instant } from '@driver-health/core/time/instants';
 import type { ReactNode } from 'react';
@@ -22,7 +22,7 @@ interface WeekOverviewProps {
 export function WeekOverview({ week, timeBlocks, foodLogs, now }: WeekOverviewProps): ReactNode {
   const palette = usePalette();
   const totalText = (kind: TimeBlock['kind']): string => {
-    const minutes = minutesStartingIn(week, kind, timeBlocks);
+    const minutes = minutesListedIn(week, kind, timeBlocks);
     return minutes === 0 ? '0 h' : durationText(minutes);
   };
   return (
