@@ -35,6 +35,15 @@ describe('bedtime', () => {
     });
   });
 
+  test('after a first late or night does not read as advice to stay up', () => {
+    expect(hint(work('02-09', '16:12-01:10'), '02-09 01:20', work('02-08', '15:25-00:34')).isAmple).toBe(
+      true,
+    );
+    expect(hint(work('02-09', '22:00-06:00'), '02-09 06:20', work('02-08', '22:00-06:00')).isAmple).toBe(
+      true,
+    );
+  });
+
   test('before a late is the driver’s own once it is known', () => {
     const habit = [sleep('02-05', '02:30-10:30'), work('02-05', '15:00-23:00')];
     expect(hint(work('02-09', '15:00-23:00'), '02-08 20:00', ...habit)).toEqual({
@@ -97,6 +106,15 @@ describe('the likely sleep', () => {
     expect(likelySleep(sleep('02-08', '23:00-07:00'), at('02-09 09:00'), meals)).toEqual(
       span('02-09 02:00', '02-09 06:40'),
     );
+  });
+
+  test('after a late meal ends later too, unless a duty sets the alarm', () => {
+    const afterSupper = (...blocks) =>
+      likelySleep([...sleep('02-08', '23:00-07:00'), ...blocks], at('02-09 11:30'), [
+        meal('02-09 01:30', 400),
+      ]);
+    expect(afterSupper()).toEqual(span('02-09 02:00', '02-09 10:00'));
+    expect(afterSupper(...work('02-09', '09:00-17:00'))).toEqual(span('02-09 02:00', '02-09 08:00'));
   });
 
   test('is not offered once logged, nor from an empty diary', () => {

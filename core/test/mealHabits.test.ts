@@ -76,6 +76,13 @@ describe('the meal and its time', () => {
     expect(slots).toEqual(['lunch', 'breakfast', 'lunch', 'dinner', 'snack']);
   });
 
+  test('a first early has its breakfast before sign-on, and its lunch in the break', () => {
+    const early = [duty(16, '04:08', '12:15')];
+    expect(likelyMeal(at(16, '03:20'), routine(WEEK, early))).toBe('breakfast');
+    const fed = routine([...WEEK, ate(16, '03:20', 'breakfast', 'oats')], early);
+    expect(['07:00', '09:45'].map((clock) => likelyMeal(at(16, clock), fed))).toEqual(['snack', 'lunch']);
+  });
+
   test('a meal that is under way goes on, but a snack holds up no lunch', () => {
     const after = (meal) => likelyMeal(at(16, '12:30'), routine([...WEEK, ate(16, '12:20', meal, 'tea')]));
     expect([after('dinner'), after('snack')]).toEqual(['dinner', 'lunch']);

@@ -25,6 +25,9 @@ const NEAR_MINUTES = 60;
 const LATE_MINUTES = 180;
 const TYPICAL_OF_LAST = 7;
 
+/** On an early, breakfast comes before sign-on, and the meal in the break is lunch. */
+const EARLY_MORNING = { from: '02:00', until: '11:30', lunchAfterMinutes: 240 };
+
 const COMMON_HOURS: { meal: MealSlot; from: Clock; until: Clock }[] = [
   { meal: 'breakfast', from: '04:00', until: '10:30' },
   { meal: 'lunch', from: '11:30', until: '14:30' },
@@ -60,19 +63,28 @@ function onDaysLike(day: PlainDate, logs: readonly FoodLog[], { rules, kindOn }:
   return logs.filter((log) => kindOn(diaryDayOf(log.eatenAt, rules)) === kindOn(day));
 }
 
+function mealOfEarlyMorning(at: Instant, { logs, kindOn }: Routine): MealSlot | undefined {
+  const { from, until, lunchAfterMinutes } = EARLY_MORNING;
+  if (kindOn(dateOf(at)) !== 'early' || clockOf(at) < from || clockOf(at) >= until) return undefined;
+  const breakfast = logs.findLast((log) => log.meal === 'breakfast' && dateOf(log.eatenAt) === dateOf(at));
+  if (!breakfast) return 'breakfast';
+  return minutesFromTo(breakfast.eatenAt, at) >= lunchAfterMinutes ? 'lunch' : 'snack';
+}
+
 /** The meal under way, or else this driver's own for that time: a night worker may lunch at 02:00. */
 export function likelyMeal(at: Instant, routine: Routine): MealSlot {
   const clock = clockOf(at);
   const nearby = routine.logs.filter((log) => minutesApart(clockOf(log.eatenAt), clock) <= NEAR_MINUTES);
   const underWay = nearby.findLast((log) => Math.abs(minutesFromTo(log.eatenAt, at)) <= SITTING_MINUTES);
   if (underWay && underWay.meal !== 'snack') return underWay.meal;
-  const alike = onDaysLike(diaryDayOf(at, routine.rules), nearby, routine);
-  const [usual] = favourites(alike.length > 0 ? alike : nearby, dateOf(at), {
-    keyOf: (log) => log.meal,
-    timeOf: (log) => log.eatenAt,
-  });
+  const usualAmong = (logs: readonly FoodLog[]): MealSlot | undefined =>
+    favourites(logs, dateOf(at), { keyOf: (log) => log.meal, timeOf: (log) => log.eatenAt })[0]?.meal;
   return (
-    usual?.meal ?? COMMON_HOURS.find(({ from, until }) => clock >= from && clock < until)?.meal ?? 'snack'
+    usualAmong(onDaysLike(diaryDayOf(at, routine.rules), nearby, routine)) ??
+    mealOfEarlyMorning(at, routine) ??
+    usualAmong(nearby) ??
+    COMMON_HOURS.find(({ from, until }) => clock >= from && clock < until)?.meal ??
+    'snack'
   );
 }
 

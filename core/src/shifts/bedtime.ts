@@ -26,7 +26,7 @@ export interface BedtimeHint {
   bedtime: Instant | null;
   /** A full sleep, or as much of one as still fits in. */
   minutesLeft: number;
-  /** Any ordinary night will do, and naming the latest bedtime would read as advice to stay up. */
+  /** Any ordinary bedtime will do, and naming the latest bedtime would read as advice to stay up. */
   isAmple?: true;
 }
 
@@ -66,7 +66,8 @@ export function bedtimeBefore(duty: Span, blocks: readonly TimeBlock[], now: Ins
   if (hasSlept || (isDaytime && !followsLateWork(work)) || isNap({ start: now, end: alarm })) return null;
 
   const isInSmallHours = clockOf(bedtime) >= SMALL_HOURS.from && clockOf(bedtime) <= SMALL_HOURS.to;
-  if (isInSmallHours && alike.length === 0 && minutesFromTo(now, bedtime) > CLOSE_MINUTES) {
+  const isPastUsualHours = isInSmallHours || followsLateWork(work);
+  if (isPastUsualHours && alike.length === 0 && minutesFromTo(now, bedtime) > CLOSE_MINUTES) {
     return { bedtime, minutesLeft: FULL_SLEEP_MINUTES, isAmple: true };
   }
 

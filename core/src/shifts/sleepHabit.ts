@@ -72,15 +72,14 @@ function fitted(habit: Night, { signOff, signOn }: WorkAround): Night {
   return { bed, wake: toFiveMinutes(alarm) };
 }
 
-/** A night cut short by the meals in it, each at its nearer end. */
-function clearOf(meals: readonly number[], { bed, wake }: Night): Night {
+/** A meal in a night's first half puts the night off, as far as the next duty allows. A later one ends it. */
+function clearOf(meals: readonly number[], { bed, wake }: Night, { signOn = Infinity }: WorkAround): Night {
   const middle = (bed + wake) / 2;
   const late = meals.filter((minute) => minute >= bed && minute < middle);
-  const early = meals.filter((minute) => minute >= middle && minute < wake);
-  return {
-    bed: Math.max(bed, ...late.map((minute) => toFiveMinutes(minute + MEAL_TO_BED_MINUTES))),
-    wake: Math.min(wake, ...early.map(toFiveMinutes)),
-  };
+  const inBed = Math.max(bed, ...late.map((minute) => toFiveMinutes(minute + MEAL_TO_BED_MINUTES)));
+  const up = Math.max(wake, Math.min(wake + inBed - bed, toFiveMinutes(signOn - TRAVEL_MINUTES)));
+  const early = meals.filter((minute) => minute >= middle && minute < up);
+  return { bed: inBed, wake: Math.min(up, ...early.map(toFiveMinutes)) };
 }
 
 const spanOf = ({ day, parts }: DatedTimes): Span => spansOn('sleep', day, parts)[0]!;
@@ -97,7 +96,7 @@ export function usualSleep({ blocks, now, day: askedFor, meals = [] }: Occasion)
     const { signOn } = isRostered ? work : workAround(plusDays(day, -1));
     const habit = habitFor({ ...work, signOn }, [...nights.values()]);
     const mealMinutes = meals.map(({ eatenAt }) => minuteOn(day, eatenAt));
-    const night = clearOf(mealMinutes, fitted(habit, work));
+    const night = clearOf(mealMinutes, fitted(habit, work), work);
     const wake = Math.min(night.wake, upBy);
     const offer = { day, parts: [{ start: clockAtMinute(night.bed), end: clockAtMinute(wake) }] };
     const hasRoom = night.bed < wake && wake >= 0 && wake < DAY_MINUTES;

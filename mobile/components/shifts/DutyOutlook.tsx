@@ -35,8 +35,8 @@ function linesDuring({ end, parts }: Duty, now: Instant): Lines {
 }
 
 function bedtimeText({ bedtime, minutesLeft, isAmple }: BedtimeHint): string {
-  if (isAmple) return 'Time for a full night’s sleep';
   const sleep = `${briefDuration(minutesLeft)} of sleep`;
+  if (isAmple) return `Plenty of time for ${sleep}`;
   if (!bedtime) return `Bed now for ${sleep}`;
   return minutesLeft < FULL_SLEEP_MINUTES
     ? `Bedtime was ${clockOf(bedtime)} · ${sleep} left`
