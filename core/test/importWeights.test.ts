@@ -44,6 +44,11 @@ test('one figure that cannot be pounds makes decimals of all the stones', () => 
   expect(weightsIn('26.10.2026 14.36 st\n2.11.2026 14.11 st').map(({ kg }) => kg)).toEqual([91.19, 89.6]);
 });
 
+test('a unit typed on one line holds for like figures on the others', () => {
+  expect(weightsIn('26.10.2026 91,2 kg\n2.11.2026 90,65')).toEqual(BOTH);
+  expect(weightsIn('26.10.2026 91,2 kg\n2.11.2026 199,8').question.about).toBe('unit');
+});
+
 test('a unit that the file does not settle is asked', () => {
   const source = sample('weights/no-header.txt');
   expect(weightsIn(source).question).toEqual({ about: 'unit', example: 91.2, units: ['kg', 'lb'] });

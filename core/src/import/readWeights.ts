@@ -32,8 +32,7 @@ function converterFor(
   statedUnit: WeightUnit | undefined,
   answers: Answers,
 ): (weight: WrittenWeight) => number {
-  const bare = figures.flatMap(({ amount, unit }) => (unit ? [] : [amount]));
-  const usualUnit = statedUnit ?? answers.unit ?? settleUnit(bare);
+  const usualUnit = statedUnit ?? answers.unit ?? settleUnit(figures);
   const isInStones = ({ unit = usualUnit }: WrittenWeight): boolean => unit === 'st';
   const hasPounds = (answers.afterStones ?? settleStones(figures.filter(isInStones))) === 'pounds';
   return (weight) =>

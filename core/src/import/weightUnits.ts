@@ -20,6 +20,8 @@ const UNITS: Record<WeightUnit, { kg: number; words: RegExp }> = {
 };
 const UNIT_NAMES = Object.keys(UNITS) as WeightUnit[];
 
+const ALIKE_WITHIN = 0.1;
+
 const NUMBER = '\\d+(?:[.,]\\d+)?(?:e\\+?\\d+)?';
 const STONES_AND_POUNDS = new RegExp(`\\b(\\d{1,2}) ?(?:st(?:ones?)?[ .,:]*|[:'] ?)(${NUMBER})`, 'i');
 const AMOUNT = new RegExp(`(^-)?(${NUMBER}) ?([a-z%]*)`, 'gi');
@@ -68,10 +70,12 @@ export function settleStones(stones: readonly WrittenWeight[]): AfterStones {
   return ask({ about: 'stones', example: broken[0].amount, pounds: broken[0].pounds! });
 }
 
-/** The unit of bare figures, where only one makes a person's weight of them. Otherwise the driver is asked. */
-export function settleUnit(amounts: readonly number[]): WeightUnit {
-  const sorted = amounts.filter((amount) => amount > 0).sort((a, b) => a - b);
-  const example = sorted[sorted.length >> 1] ?? 0;
+/** The unit of bare figures: that of like ones beside them, or the only one that makes a person's weight of them. */
+export function settleUnit(figures: readonly WrittenWeight[]): WeightUnit {
+  const bare = figures.flatMap(({ amount, unit }) => (unit || amount <= 0 ? [] : [amount]));
+  const example = bare.sort((a, b) => a - b)[bare.length >> 1] ?? 0;
+  const alike = figures.find(({ amount, unit }) => unit && Math.abs(amount / example - 1) < ALIKE_WITHIN);
+  if (alike?.unit) return alike.unit;
   const units = UNIT_NAMES.filter((name) => isWithin(inKg(example, name), LIMITS.kg));
   const [unit = 'kg', rival] = units;
   // A figure that fits stones alone is as likely a BMI or a share of fat.
