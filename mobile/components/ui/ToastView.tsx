@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, CORNER, SHADOW, SPACE, TAB_BAR_HEIGHT, TARGET } from '@/constants/metrics';
 import { themedSheet } from '@/context/AppearanceContext';
+import { useOpenQuestion } from '@/context/DialogContext';
 import { useShownToast, useToaster, type ShownToast } from '@/context/ToasterContext';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -20,6 +21,8 @@ const LOOKS = {
 export function ToastView(): ReactNode {
   const styles = useStyles();
   const toast = useShownToast();
+  // A question would cover the toast, so its Undo waits for the answer.
+  const isAsking = useOpenQuestion() !== undefined;
   const { top, bottom } = useSafeAreaInsets();
   // A sheet's actions are at its foot, so there the toast covers the title alone.
   const place =
@@ -28,22 +31,24 @@ export function ToastView(): ReactNode {
       : { top: top + SPACE.xs, left: TARGET + SPACE.sm };
   return (
     <View role="status" style={[styles.perch, place]}>
-      {toast && <ToastCard key={toast.serial} toast={toast} />}
+      {toast && <ToastCard key={toast.serial} toast={toast} waits={isAsking} />}
     </View>
   );
 }
 
-function ToastCard({ toast: { text, note, action, tone = 'done' } }: { toast: ShownToast }): ReactNode {
+function ToastCard({ toast, waits }: { toast: ShownToast; waits: boolean }): ReactNode {
+  const { text, note, action, tone = 'done' } = toast;
   const styles = useStyles();
   const { dismiss } = useToaster();
   const spoken = note ? `${text}. ${note}` : text;
   const lingers = action !== undefined || tone === 'error';
 
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spoken);
+    if (waits) return undefined;
     const timer = setTimeout(dismiss, lingers ? 7000 : 3000);
     return () => clearTimeout(timer);
-  }, [dismiss, lingers, spoken]);
+  }, [dismiss, lingers, spoken, waits]);
 
   return (
     <View style={styles.card}>
