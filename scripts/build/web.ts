@@ -6,7 +6,6 @@ import { runExpo } from '../lib/expo';
 import { filesUnder } from '../lib/paths';
 import { ICON_LIST, trimFonts, writeFont } from './fonts';
 import { writeManifest } from './manifest';
-import { spreadSharedChunk } from './sharedChunk';
 import { writeWorker } from './worker';
 
 interface WebOptions {
@@ -38,7 +37,6 @@ export async function buildWeb(outDir: string, { quick, sourceMaps }: WebOptions
     ICON_LIST,
   });
   rmSync(join(outDir, 'metadata.json'));
-  spreadSharedChunk(outDir);
   addTags(outDir, writeManifest(outDir));
   addTags(
     outDir,

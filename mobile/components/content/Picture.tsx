@@ -1,7 +1,7 @@
 import { DRAWING_ASPECT, drawingAt } from '@driver-health/core/content/drawings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { SvgXml } from '@/components/ui/svg';
 import { CORNER } from '@/constants/metrics';
 import { themedSheet, usePalette } from '@/context/AppearanceContext';
 

@@ -1,1 +1,0 @@
-export { Circle, G, Line, Path, Svg, Text } from 'react-native-svg';

@@ -1,0 +1,1 @@
+export { Circle, G, Line, Path, Svg, SvgXml, Text } from 'react-native-svg';
