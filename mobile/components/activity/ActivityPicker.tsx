@@ -1,6 +1,6 @@
 import { readWorkout } from '@driver-health/core/activities/catalog';
 import { DEFAULT_MINUTES, workoutOffers, type WorkoutOffer } from '@driver-health/core/activities/usual';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EntryTimeLine } from '@/components/entries/EntryTimeFields';
 import { AddNowButton, ListHeading, SearchBox } from '@/components/entries/PickList';
 import type { EntryTime } from '@/components/entries/useEntryTime';
@@ -8,6 +8,7 @@ import { Sheet } from '@/components/navigation/Sheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyNote } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { useAfterFrame } from '@/utils/afterFrame';
 import { durationText, kcalText } from '@/utils/format';
 
 /** A screenful is drawn at once; the rest follows without holding up a tap. */
@@ -25,7 +26,7 @@ interface ActivityPickerProps {
 export function ActivityPicker({ usual, time, kcalOf, onOpen, onAdd }: ActivityPickerProps): ReactNode {
   const [text, setText] = useState('');
   const query = text.trim();
-  const settled = useDeferredValue(query, null) === query;
+  const settled = useAfterFrame<string | null>(query, null) === query;
 
   const search = readWorkout(query);
   const { familiar, others } = workoutOffers(usual, search);

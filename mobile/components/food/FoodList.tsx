@@ -10,6 +10,7 @@ import { useSheetExit } from '@/components/navigation/useSheetExit';
 import { Chip } from '@/components/ui/Chip';
 import { Spinner } from '@/components/ui/Notice';
 import { useRecords } from '@/context/DiaryContext';
+import { useAfterFirstFrame } from '@/utils/afterFrame';
 import { FoodResults } from './FoodResults';
 import { FoodSections } from './FoodSections';
 import type { HelpingStart } from './HelpingStep';
@@ -57,6 +58,7 @@ export function FoodList(props: FoodListProps): ReactNode {
   const named = lookup && query ? lookup.tables.findMeals(query, meals) : [];
   const box = useRef<TextInput>(null);
   const { finish } = useSheetExit();
+  const drawsAll = useAfterFirstFrame();
   // Nobody needs to tap Done, so the list may still be open at the next meal.
   const isForgotten = lot.isStale && text === '';
   useEffect(() => {
@@ -110,18 +112,20 @@ export function FoodList(props: FoodListProps): ReactNode {
       {/* Hidden, not removed: taking it down would cost the keystroke more than drawing the results. */}
       <View style={query !== '' && styles.hidden}>
         <MealAndTime when={when} />
-        <FoodSections
-          likely={likely}
-          routine={routine}
-          slot={when.meal}
-          day={when.time.day}
-          today={when.time.today}
-          added={lot.logs}
-          onOpen={onOpen}
-          onAdd={(helping) => onAdd([helping])}
-          onOpenMeal={onOpenMeal}
-          onAddMeal={addMeal}
-        />
+        {drawsAll && (
+          <FoodSections
+            likely={likely}
+            routine={routine}
+            slot={when.meal}
+            day={when.time.day}
+            today={when.time.today}
+            added={lot.logs}
+            onOpen={onOpen}
+            onAdd={(helping) => onAdd([helping])}
+            onOpenMeal={onOpenMeal}
+            onAddMeal={addMeal}
+          />
+        )}
       </View>
       {query !== '' && !lookup && <Spinner />}
       {query !== '' && lookup && (

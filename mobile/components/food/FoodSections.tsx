@@ -15,7 +15,6 @@ import { useSearchTables, type SearchTables } from '@/components/entries/useSear
 import { Chip } from '@/components/ui/Chip';
 import { useOwnFoods, useRecords } from '@/context/DiaryContext';
 import { dayText } from '@/utils/format';
-import { useAfterFirstFrame } from '@/utils/afterFrame';
 import { thisMinute } from '@/utils/useNow';
 import { MealRow, type MealHandlers, type MealSuggestion } from './MealRow';
 import { OwnEntryChips } from './OwnEntryChips';
@@ -44,8 +43,7 @@ export function FoodSections(props: FoodSectionsProps): ReactNode {
   const ownFoods = useOwnFoods();
   const pins = useRecords('pins');
   const meals = useLikelyMeals(likely);
-  const drawsAll = useAfterFirstFrame();
-  const earlier = drawsAll ? earlierMeals(slot, day, routine) : [];
+  const earlier = earlierMeals(slot, day, routine);
 
   const foodRow = (item: Helping | Food, index: number): ReactNode => (
     <ListedFood

@@ -72,6 +72,8 @@ function Offer(props: { usual: Usual; added: boolean; onLog(usual: Usual): unkno
   const { helpings, name = namesText(helpings) } = usual;
   const single = helpings.length === 1 ? helpings[0] : undefined;
   const kcal = kcalText(totalKcal(helpings));
+  // Cut short in one line, a meal's names would read like its first food, which is often on offer beside it.
+  const sides = usual.name === undefined ? helpings.slice(1) : [];
   return (
     <Touch
       aria-label={`Log ${name}, ${single ? `${amountText(single)}, ${kcal}` : totalText(helpings)}`}
@@ -81,11 +83,22 @@ function Offer(props: { usual: Usual; added: boolean; onLog(usual: Usual): unkno
       <Icon name={added ? 'checkmark-circle' : 'add-circle'} size={26} tone="accent" />
       <Fill>
         <Txt variant="label" numberOfLines={1} maxScale={1.3}>
-          {name}
+          {sides.length > 0 ? namesText(helpings.slice(0, 1)) : name}
         </Txt>
-        <Txt variant="caption" numberOfLines={1} maxScale={1.3}>
-          {added ? 'Added' : `${kcal} · ${single ? shortAmountText(single) : `${helpings.length} foods`}`}
-        </Txt>
+        {sides.length > 0 && !added ? (
+          <Inline gap="xs">
+            <Txt variant="label" numberOfLines={1} maxScale={1.3} style={styles.sides}>
+              {`+ ${namesText(sides)}`}
+            </Txt>
+            <Txt variant="caption" maxScale={1.3} style={styles.kcal}>
+              {kcal}
+            </Txt>
+          </Inline>
+        ) : (
+          <Txt variant="caption" numberOfLines={1} maxScale={1.3}>
+            {added ? 'Added' : `${kcal} · ${single ? shortAmountText(single) : `${helpings.length} foods`}`}
+          </Txt>
+        )}
       </Fill>
     </Touch>
   );
@@ -103,4 +116,6 @@ const useStyles = themedSheet((palette) => ({
     borderRadius: CORNER.control,
     backgroundColor: palette.wash,
   },
+  sides: { flexShrink: 1 },
+  kcal: { flexShrink: 0 },
 }));

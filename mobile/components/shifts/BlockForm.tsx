@@ -22,6 +22,7 @@ import { Labelled } from '@/components/ui/Labelled';
 import { Banner } from '@/components/ui/Notice';
 import { useTimeBlocks } from '@/context/DiaryContext';
 import { newId } from '@/storage/newId';
+import { useAfterFirstFrame } from '@/utils/afterFrame';
 import { countText, dateText, durationText } from '@/utils/format';
 import { BLOCK_LOOKS, entryName } from './blockLooks';
 import { BlockPreview } from './BlockPreview';
@@ -50,6 +51,7 @@ export function BlockForm({ kind, opening, today, stored }: BlockFormProps): Rea
   );
   const [copyDays, setCopyDays] = useState<PlainDate[]>([]);
   const [tried, setTried] = useState(false);
+  const drawsAll = useAfterFirstFrame();
   const isEdit = stored.length > 0;
   const isNewShift = kind === 'work' && !isEdit;
 
@@ -152,7 +154,9 @@ export function BlockForm({ kind, opening, today, stored }: BlockFormProps): Rea
         chosen={parts}
         onChoose={(pattern) => change({ pattern, texts: undefined, name: undefined, nap: undefined })}
       />
-      <CopyDays day={day} chosen={copyDays} copyTo={valid ? copyTo : undefined} onChange={setCopyDays} />
+      {drawsAll && (
+        <CopyDays day={day} chosen={copyDays} copyTo={valid ? copyTo : undefined} onChange={setCopyDays} />
+      )}
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ import {
   type PageSet,
   type WholeCollection,
 } from '../../storage/pages';
-import type { OutboxItem } from '../../storage/writes';
+import { subjectOf, type OutboxItem, type RecordWrite, type Removal } from '../../storage/writes';
 import { pageSetOf } from '../pageUpdates';
 import { sameValue } from '../sameValue';
 import type { DiaryState } from '../state';
@@ -62,6 +62,22 @@ export function withOutbox<C extends Collection>(
   return sorted(collection, records.filter(isWanted));
 }
 
+/** How many of these sorted records come before all that the writes touch, and so stay as they are. */
+function countUntouched<C extends Collection>(
+  collection: C,
+  stored: readonly RecordOf[C][],
+  writes: readonly (RecordWrite | Removal)[],
+): number {
+  const ids = new Set(writes.map(subjectOf));
+  const [earliest] = writes
+    .flatMap((write) => (write.kind === 'save' ? orderOf(collection, write.record as RecordOf[C]) : []))
+    .sort(compare);
+  const before =
+    stored.findLastIndex((record) => earliest === undefined || orderOf(collection, record) < earliest) + 1;
+  const firstNamed = stored.findIndex(({ id }) => ids.has(id));
+  return firstNamed < 0 ? before : Math.min(before, firstNamed);
+}
+
 interface View {
   stored: readonly object[];
   /** The waiting writes that `records` takes in. */
@@ -88,7 +104,11 @@ export function recordsIn<C extends Collection>(
   const stored =
     (known?.stored as RecordOf[C][]) ?? sorted(collection, storedRecords(state, collection, range));
   const isWanted = (record: RecordOf[C]): boolean => touchesRange(collection, record, range ?? {});
-  const records = writes.length > 0 ? withOutbox(collection, stored, state.outbox, isWanted) : stored;
+  const kept = countUntouched(collection, stored, writes);
+  const records =
+    writes.length > 0
+      ? [...stored.slice(0, kept), ...withOutbox(collection, stored.slice(kept), state.outbox, isWanted)]
+      : stored;
   views.set(key, { stored, writes, records });
   return records;
 }

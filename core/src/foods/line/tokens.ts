@@ -14,8 +14,9 @@ export interface Token {
 }
 
 const LETTER = String.raw`a-zA-ZÀ-ÖØ-öø-\u1fff\u3040-\udfff`;
+// Escaped, since one raw character past Latin-1 makes a browser hold the whole bundle at twice the size.
 const WORD = new RegExp(
-  String.raw`[${LETTER}][${LETTER}'’]*|\d+(?:[:.]\d\d)? ?[ap]m\b|\d+:\d\d|(?:\d+(?:[.,/]\d+)?|\B\.\d+)(?: ?%)?|[¼-¾⅐-⅞&+×,;:.!?()/\n•]| [-–] `,
+  String.raw`[${LETTER}][${LETTER}'\u2019]*|\d+(?:[:.]\d\d)? ?[ap]m\b|\d+:\d\d|(?:\d+(?:[.,/]\d+)?|\B\.\d+)(?: ?%)?|[¼-¾\u2150-\u215e&+×,;:.!?()/\n\u2022]| [-\u2013] `,
   'g',
 );
 const BREAKS = ',;:.!?()/\n• -  – ';
