@@ -39,7 +39,11 @@ interface Traits<R> {
 
 /** What a collection is. The compiler asks for a new one here, and in every other table by `Collection`. */
 const TRAITS: { [C in Collection]: Traits<RecordOf[C]> } = {
-  weights: { dates: ({ date }) => oneDay(date), order: ({ date }) => Date.parse(date) },
+  weights: {
+    dates: ({ date }) => oneDay(date),
+    order: ({ date }) => Date.parse(date),
+    linked: ['date', 'kg'],
+  },
   'food-logs': {
     dates: ({ eatenAt }) => oneDay(dateOf(eatenAt)),
     order: ({ eatenAt }) => epochOf(eatenAt),

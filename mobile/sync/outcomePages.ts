@@ -32,11 +32,11 @@ function newsOf<C extends Collection>(
 ): Map<string, RecordOf[C] | null> {
   const news = new Map<string, RecordOf[C] | null>();
   const deleted = deletionsOf(pageSets);
-  for (const { write, stored, refusal } of outcomes) {
+  for (const { write, stored, refusal, replaced } of outcomes) {
     if (!isAboutRecord(write) || write.collection !== collection) continue;
     // The record in the way is news to this device, and the form that fixes the write has to know it.
     const inTheWay = refusal?.conflict as RecordOf[C] | undefined;
-    if (write.kind === 'save' && write.replaces && (inTheWay || (stored && !refusal)))
+    if (write.kind === 'save' && write.replaces && (replaced || inTheWay || (stored && !refusal)))
       news.set(write.replaces.id, null);
     if (inTheWay && !deleted.has(inTheWay.id)) news.set(inTheWay.id, inTheWay);
     if (stored !== undefined) news.set(subjectOf(write), stored as RecordOf[C] | null);

@@ -88,6 +88,8 @@ test.each(Object.keys(WITHOUT))(
 const restore = { type: 'restore', forgetsSignIns: false };
 const resolve = (on, choice = 'fix') => ({ type: 'resolve', on, pick: 0, choice, date: '2025-02-28' });
 const weigh = { act: 'create', collection: 'weights', date: '2025-02-28', pick: 0 };
+const weighEarlier = { ...weigh, date: '2024-12-31' };
+const correctEarlier = { ...weighEarlier, act: 'edit' };
 const weighOnBoth = { type: 'collide', on: 0, parts: [weigh, weigh] };
 
 const RARE_SCHEDULES = {
@@ -108,6 +110,18 @@ const RARE_SCHEDULES = {
     weighOnBoth,
     { type: 'wait', on: 0, seconds: 1 },
     resolve(1),
+  ],
+  'a weight that was moved onto another while its kg clashed leaves no second one on that date': [
+    { type: 'change', on: 1, parts: [weigh] },
+    { ...weighOnBoth, parts: [weighEarlier, weighEarlier] },
+    { type: 'wait', on: 0, seconds: 1 },
+    { type: 'carry', on: 1, hops: 4 },
+    { ...weighOnBoth, parts: [correctEarlier, correctEarlier] },
+    { type: 'carry', on: 0, hops: 1 },
+    { type: 'change', on: 1, parts: [{ ...weigh, act: 'edit' }] },
+    resolve(1),
+    { type: 'change', on: 1, parts: [weigh] },
+    { type: 'change', on: 0, parts: [weighEarlier] },
   ],
 };
 

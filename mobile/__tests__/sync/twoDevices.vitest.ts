@@ -3,7 +3,7 @@ import { saving } from '@/sync/steps';
 import { misdatedRecords } from '@/sync/views/clockViews';
 import { profileOf } from '@/sync/views/profileViews';
 import { serverForFile } from '../../../server/test/support/hooks';
-import { activity, block, duties, meal } from './support/entries';
+import { activity, block, duties, meal, weighing } from './support/entries';
 import { heard } from './support/onFake';
 import { DAY_MS, driverWithTwoPhones, edit, shareThePhonesClock, sync } from './support/onServer';
 import { TODAY } from './support/Phone';
@@ -68,6 +68,15 @@ test.each([DAY_MS, 0, -DAY_MS])(
     expect(b.state.outbox).toEqual([]);
   },
 );
+
+test('a weight whose kg clash is not moved with the other device’s figure', async () => {
+  const { a, b, stored } = await driverWithTwoPhones(server, { weights: [weighing(80, '2025-03-01')] });
+  await edit(a, 'weights', { kg: 81 });
+  await edit(b, 'weights', { kg: 82, date: '2025-03-02' });
+  await sync(a, b);
+  expect((await stored('weights'))[0]).toMatchObject({ kg: 81, date: '2025-03-01' });
+  expect(b.outbox.refused).toMatchObject([{ refusal: { fields: ['kg', 'date'] } }]);
+});
 
 test('the same change on both devices is no question', async () => {
   const { a, b } = await withApple();

@@ -14,7 +14,8 @@ export function waitingWrites(collection: Collection, outbox: readonly NewItem[]
 export class Overlay<C extends Collection> {
   /** Null for a record that a write takes away. */
   private readonly byId = new Map<string, RecordOf[C] | null>();
-  private readonly weighingByDate = new Map<string, RecordOf[C]>();
+  /** Until the next refresh, a date can hold two. */
+  private readonly weighingsByDate = new Map<string, RecordOf[C][]>();
 
   constructor(
     private readonly collection: C,
@@ -37,10 +38,12 @@ export class Overlay<C extends Collection> {
     return this.byId.get(id) === null;
   }
 
-  /** The other record that leaves no room for this one: a weight of the same date. */
+  /** The other record that leaves no room for this one: the weight that is listed first on its date. */
   rivalOf(record: RecordOf[C]): RecordOf[C] | undefined {
-    const other = this.weighingByDate.get((record as Weighing).date);
-    return other && other.id !== record.id && this.get(other.id) === other ? other : undefined;
+    return this.weighingsByDate
+      .get((record as Weighing).date)
+      ?.filter((other) => other.id !== record.id && this.get(other.id) === other)
+      .sort((a, b) => (a.editedAt + a.id < b.editedAt + b.id ? -1 : 1))[0];
   }
 
   take(write: RecordWrite | Removal): void {
@@ -54,9 +57,7 @@ export class Overlay<C extends Collection> {
   private put(record: RecordOf[C]): void {
     this.byId.set(record.id, record);
     if (this.collection !== 'weights') return;
-    // Until the next refresh a date can hold two, and the driver is asked about the one that is listed first.
-    const rival = this.rivalOf(record);
-    if (!rival || record.editedAt + record.id < rival.editedAt + rival.id)
-      this.weighingByDate.set((record as Weighing).date, record);
+    const { date } = record as Weighing;
+    this.weighingsByDate.set(date, [...(this.weighingsByDate.get(date) ?? []), record]);
   }
 }
