@@ -100,8 +100,10 @@ export function AddPartsBar({ parts, onAdd }: { parts: readonly Part[]; onAdd: P
   return (
     <Inline>
       <Fill>
-        <Txt variant="strong">{totalText(ticked, ' · ')}</Txt>
-        {open > 0 && <Txt variant="caption" tone="caution">{`${open} still to check`}</Txt>}
+        <Txt variant="strong" maxScale={1.3}>
+          {totalText(ticked, ' · ')}
+        </Txt>
+        {open > 0 && <Txt variant="caption" tone="caution" maxScale={1.3}>{`${open} still to check`}</Txt>}
       </Fill>
       <Button
         flex={0.8}

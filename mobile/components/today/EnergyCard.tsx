@@ -9,6 +9,9 @@ import { kcalText } from '@/utils/format';
 import { EnergyRing } from './EnergyRing';
 import { NutrientBars } from './NutrientBars';
 
+/** Any larger, and the sums outshout the kcal left and fill a small screen. */
+const BESIDE_RING_SCALE = 1.5;
+
 interface EnergyCardProps {
   entries: DayEntries;
   target: number | null;
@@ -30,7 +33,9 @@ export function EnergyCard({ entries, target, emptyText }: EnergyCardProps): Rea
         {entries.foodLogs.length > 0 ? (
           <NutrientBars logs={entries.foodLogs} />
         ) : (
-          <Txt tone="quiet">{emptyText}</Txt>
+          <Txt tone="quiet" maxScale={BESIDE_RING_SCALE}>
+            {emptyText}
+          </Txt>
         )}
       </Column>
     </Card>
@@ -40,8 +45,12 @@ export function EnergyCard({ entries, target, emptyText }: EnergyCardProps): Rea
 function EnergyFigure({ label, kcal }: { label: string; kcal: number }): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}: ${kcalText(kcal)}`}>
-      <Txt variant="heading">{kcal}</Txt>
-      <Txt variant="caption">{label}</Txt>
+      <Txt variant="heading" maxScale={BESIDE_RING_SCALE}>
+        {kcal}
+      </Txt>
+      <Txt variant="caption" maxScale={BESIDE_RING_SCALE}>
+        {label}
+      </Txt>
     </View>
   );
 }

@@ -60,7 +60,8 @@ const DISH_KINDS: readonly DishKind[] = [
   {
     ...SWEET,
     dishes: `yoghurt cake sponge tart juice milkshake jam doughnut flapjack scone sorbet mousse cordial ice-cream pancake
-      crepe waffle porridge oatmeal overnight-oats brownie protein-shake protein-bar greek-yoghurt frappuccino pastry`,
+      crepe waffle porridge oatmeal overnight-oats brownie protein-shake protein-bar greek-yoghurt frappuccino pastry
+      banana-bread zucchini-bread`,
   },
   { ...SWEET, dishes: 'bar', plain: 'cereal bar' },
   { ...SWEET, dishes: 'sauce compote', plain: 'fruit compote' },
