@@ -259,6 +259,17 @@ describe('kinds of day', () => {
     expect(kinds.shortOfSleep).toEqual(['early']);
   });
 
+  test('a sleep with a waking before midnight counts whole, before its early and in the mean', () => {
+    const broken = february(10, 3).flatMap((day, index) => [
+      sleep(day, '19:30-23:30'),
+      sleep(february(11, 3)[index], '00:15-03:15'),
+      work(february(11, 3)[index], '04:30-12:30'),
+    ]);
+    const { sleep: mean, kinds } = withBlocks(broken);
+    expect(mean).toEqual({ hours: 7, days: 3, low: false });
+    expect(kinds.rows[0]).toMatchObject({ kind: 'early', sleep: { hours: 7 } });
+  });
+
   test('two days of a kind are in the table, but make no sentence', () => {
     const { kinds } = withBlocks(earlies.slice(2), daysOff);
     expect(kinds).toMatchObject({

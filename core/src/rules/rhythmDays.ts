@@ -1,9 +1,9 @@
 import type { TimeBlock } from '../records';
 import type { Span } from '../shifts/blocks';
 import { dutiesByDate } from '../shifts/dayKinds';
-import { blocksOfKind, dayOfSpan, type Duty } from '../shifts/duties';
+import { blocksOfKind, type Duty } from '../shifts/duties';
 import { periodEnding, type DateRange, type PlainDate } from '../time/dates';
-import { dateOf, epochOf, type Instant } from '../time/instants';
+import { dateOf, epochOf, minutesFromTo, type Instant } from '../time/instants';
 import type { DayEntries } from './dayTotals';
 import type { DayRules } from './diaryDay';
 import { entriesByDay } from './energyPeriod';
@@ -13,6 +13,7 @@ export const RHYTHM = {
   lowSleepHours: 6,
   enoughSleepHours: 7,
   onlyNapsBelowMinutes: 90,
+  wakingInSleepMinutes: 120,
   sleepAfterNightHours: 24,
   lateToBedHours: 2,
   nightEatingFrom: '22:00',
@@ -40,15 +41,25 @@ export function sleepsUntil(blocks: readonly TimeBlock[], now: Instant): TimeBlo
   return blocksOfKind(blocks, 'sleep').filter((sleep) => isOver(sleep, now));
 }
 
+/** The wake date of each sleep. One that goes on after a short waking has that of its last piece. */
+function wakeDates(sleeps: readonly TimeBlock[]): PlainDate[] {
+  return sleeps.reduceRight<PlainDate[]>((later, { end }, index) => {
+    const next = sleeps[index + 1];
+    const goesOn = next && minutesFromTo(end, next.start) <= RHYTHM.wakingInSleepMinutes;
+    return [goesOn ? later[0]! : dateOf(end), ...later];
+  }, []);
+}
+
 /** The dates of the period that have data. A plan is no data. */
 export function rhythmDays(diary: DayEntries & DayRules, now: Instant): RhythmDay[] {
   const duties = dutiesByDate(diary.timeBlocks);
   const sleeps = sleepsUntil(diary.timeBlocks, now);
+  const wokeOn = wakeDates(sleeps);
   return entriesByDay(rhythmPeriod(now), diary)
     .map(({ date, foodLogs, activities }) => ({
       date,
       duty: duties.get(date),
-      sleeps: sleeps.filter((sleep) => dayOfSpan('sleep', sleep) === date),
+      sleeps: sleeps.filter((_, index) => wokeOn[index] === date),
       foodLogs: foodLogs.filter((log) => isOver({ end: log.eatenAt }, now)),
       activities: activities.filter((activity) => isOver({ end: activity.doneAt }, now)),
     }))
