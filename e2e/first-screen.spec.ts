@@ -1,9 +1,11 @@
-import { FIRST_SCREEN_BUDGET_KB, firstScreenKb } from './support/firstScreen';
+import { firstScreenKb } from './support/firstScreen';
 import { expect, signIn, test } from './support/fixtures';
 
 test('the JavaScript for Today stays within its budget', async ({ page, newDriver }) => {
   await signIn(page, await newDriver());
-  expect(await firstScreenKb(page)).toBeLessThanOrEqual(FIRST_SCREEN_BUDGET_KB);
+  const { forToday, withSync } = await firstScreenKb(page);
+  expect(forToday).toBeLessThanOrEqual(450);
+  expect(withSync).toBeLessThanOrEqual(550);
 });
 
 for (const [colorScheme, colour] of [

@@ -40,7 +40,10 @@ test.describe('at 02:00 in a night shift', () => {
     await tap(page, 'Add shift');
     await fillTimes(page, '22.00', '6');
     await saveButton(page).click();
+    await expect(page.getByRole('button', { name: 'Keep on one day' })).toBeVisible();
+    await page.clock.runFor(20_000);
     await tap(page, 'Keep on one day');
+    await expect(page.getByRole('button', { name: 'Undo' }), 'it waited for the answer').toBeVisible();
     await expectBlocks(driver, ['work 11T22:00 12T06:00']);
     await expect.poll(async () => (await driver.api.get('/profile')).nightShiftAsOneDay).toBe(true);
   });

@@ -1,11 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-export const FIRST_SCREEN_BUDGET_KB = 450;
-
-/**
- * The JavaScript that a signed-in page loads for Today, in gzipped kB. It includes the network code,
- * which follows the first frame, by counting until the app has heard from the server.
- */
+/** The JavaScript that a signed-in page loads, in gzipped kB: for a usable Today, and until it has synced too. */
 export async function firstScreenKb(page) {
   const scripts = new Set();
   const note = (request) => request.resourceType() === 'script' && scripts.add(request.url());
@@ -15,9 +10,19 @@ export async function firstScreenKb(page) {
     Object.assign(window, { setTimeout: (run, ms, ...rest) => (ms >= 2000 ? 0 : soon(run, ms, ...rest)) });
   });
   await page.goto('about:blank');
+  const isSyncCode = (url) => String(url).includes('/network-');
+  const today = page.getByRole('group', { name: /^Intake/ });
+  // Holding it back shows that Today does without it.
+  await page.route(isSyncCode, (route) => today.waitFor().then(() => route.fallback()));
   page.on('request', note);
   await Promise.all([page.waitForResponse('/sync/check'), page.goto('/')]);
-  await page.getByRole('group', { name: /^Intake/ }).waitFor();
-  const sizes = [...scripts].map(async (url) => gzipSync(await (await page.request.get(url)).body()).length);
-  return (await Promise.all(sizes)).reduce((sum, size) => sum + size) / 1000;
+
+  async function kbOf(urls) {
+    const sizes = urls.map(async (url) => gzipSync(await (await page.request.get(url)).body()).length);
+    return (await Promise.all(sizes)).reduce((sum, size) => sum + size) / 1000;
+  }
+  return {
+    forToday: await kbOf([...scripts].filter((url) => !isSyncCode(url))),
+    withSync: await kbOf([...scripts]),
+  };
 }

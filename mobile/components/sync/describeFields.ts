@@ -1,3 +1,4 @@
+import { unitOf } from '@driver-health/core/foods/drinks';
 import type { ProfileFields } from '@driver-health/core/records';
 import { clockOf, dateOf, type Instant } from '@driver-health/core/time/instants';
 import { countText, dateText, durationText, kcalText, kgText } from '@/utils/format';
@@ -8,7 +9,7 @@ const nutrient = (name: string) => (grams: number | null) =>
   `${name} ${grams === null ? 'unknown' : `${grams} g`}`;
 
 /** Words for a field's value. Null leaves the field out, as with ids. */
-const WORDS: Record<string, (value: never) => string | null> = {
+const WORDS: Record<string, (value: never, version: { foodId?: string | null }) => string | null> = {
   kg: kgText,
   kcal: kcalText,
   minutes: durationText,
@@ -19,7 +20,7 @@ const WORDS: Record<string, (value: never) => string | null> = {
   doneAt: timeText,
   start: (time: Instant) => `from ${timeText(time)}`,
   end: (time: Instant) => `until ${timeText(time)}`,
-  grams: (grams: number | null) => (grams === null ? null : `${grams} g`),
+  grams: (grams: number | null, { foodId = null }) => (grams === null ? null : `${grams} ${unitOf(foodId)}`),
   cookedGrams: (grams: number | null) => (grams === null ? null : `${grams} g cooked`),
   servings: (count: number | null) => (count === null ? null : countText(count, 'serving')),
   kcalPer100g: (kcal: number | null) => (kcal === null ? null : `${kcal} kcal per 100 g`),
@@ -51,7 +52,7 @@ export function describeFields(version: object, fields: readonly string[]): stri
   const telling = fields.includes('kcal') ? fields.filter((field) => field !== 'portions') : fields;
   const words = telling.map((field) => {
     const value = (version as Record<string, unknown>)[field] ?? null;
-    if (WORDS[field]) return WORDS[field](value as never);
+    if (WORDS[field]) return WORDS[field](value as never, version);
     return typeof value === 'string' && !field.endsWith('Id') ? value : null;
   });
   return words.filter(Boolean).join(', ') || 'nothing entered';
