@@ -1,5 +1,5 @@
 import { touchesRange, type Collection, type RecordOf } from '@driver-health/core/collections';
-import type { Profile } from '@driver-health/core/records';
+import type { Edits, Profile } from '@driver-health/core/records';
 import type { ProfileChange } from '@driver-health/core/schemas/profile';
 import { isAhead } from '@driver-health/core/sync/edits';
 import type { PlainDate } from '@driver-health/core/time/dates';
@@ -87,7 +87,8 @@ export async function giveProfileBack(
   if (refusal) {
     const fields = refusal.fields ?? Object.keys(profile.edits ?? {});
     const change = { ...(pickFields(profile, fields) as ProfileChange), changedOn: today };
-    await copy.enqueue(() => [{ write: { kind: 'profile', change, givenBack: true }, refusal }]);
+    const edits = pickFields(profile.edits ?? {}, fields) as Edits;
+    await copy.enqueue(() => [{ write: { kind: 'profile', change, edits, givenBack: true }, refusal }]);
   }
   return stored as Profile | undefined;
 }

@@ -103,6 +103,15 @@ const RARE_SCHEDULES = {
     restore,
     { type: 'change', on: 0, parts: [weigh] },
   ],
+  'a profile that is given back and sent again overwrites no unseen change': [
+    { type: 'changeProfile', on: 1, pick: 0 },
+    { type: 'carry', on: 1, hops: 1 },
+    restore,
+    { type: 'changeProfile', on: 0, pick: 0 },
+    { type: 'carry', on: 0, hops: 1 },
+    resolve(1),
+    { type: 'refresh', on: 0 },
+  ],
   'of two weights cached for one date, only the one that the driver was asked about is replaced': [
     weighOnBoth,
     resolve(0),
