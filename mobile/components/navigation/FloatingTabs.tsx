@@ -10,7 +10,7 @@ import { useHasUnreadIssue } from '@/context/ContentContext';
 import { Capsule } from './Capsule';
 
 const TABS = {
-  index: { label: 'Today', icon: 'today-outline', currentIcon: 'today' },
+  '(today)/index': { label: 'Today', icon: 'today-outline', currentIcon: 'today' },
   progress: { label: 'Progress', icon: 'stats-chart-outline', currentIcon: 'stats-chart' },
   editor: { label: 'Editor', icon: 'create-outline', currentIcon: 'create' },
   coach: { label: 'Coach', icon: 'body-outline', currentIcon: 'body' },

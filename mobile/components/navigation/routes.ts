@@ -26,7 +26,8 @@ export const SCREENS = {
 };
 
 export const TAB_SCREENS = {
-  driver: ['index', 'progress'],
+  // A plain `index` shares its layout's path. The router breaks that tie with a collator, which is slow to load.
+  driver: ['(today)/index', 'progress'],
   editor: ['editor'],
   anyone: ['coach', 'company', 'settings'],
 };
