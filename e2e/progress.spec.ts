@@ -43,7 +43,7 @@ test('three 7-hour nights give no sleep warning', async ({ page, driver }) => {
   await expect(page.getByTestId('Average sleep')).toContainText(/from 3 days.*7\.0 h/);
   await expect(page.getByText('Low sleep')).toHaveCount(0);
   await page.getByRole('button', { name: /^Shift & Sleep/ }).click();
-  await expect(page.getByLabel('Sleep: 14 h')).toBeVisible();
+  await expect(page.getByLabel('Sleep: 21 h')).toBeVisible();
 });
 
 test('Energy charts and judges the days with food, over 7 or 30 days', async ({ page, newDriver }) => {

@@ -147,7 +147,11 @@ test.describe('at 07:00', () => {
   test("a late duty is today's, with yesterday one tap away", async ({ page, driver }) => {
     await tap(page, 'Add shift');
     await field(page, 'Start').click();
-    await page.keyboard.type('1612-25:10', { delay: 30 });
+    for (const key of '1612-25:10') {
+      // A field selects its text on a timer, which the set clock would run only some keys later.
+      await page.clock.runFor(30);
+      await page.keyboard.type(key, { delay: 30 });
+    }
     await expect(page.getByText('Wed 12 Mar, 16:12 to Thu 13 Mar, 01:10')).toBeVisible();
     await tap(page, 'Starts Tue 11 Mar', 'radio');
     await saveButton(page).click();

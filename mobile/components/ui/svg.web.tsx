@@ -12,5 +12,9 @@ interface SvgXmlProps {
 
 export function SvgXml({ xml, color, ...size }: SvgXmlProps): ReactNode {
   const coloured = xml.replaceAll('currentColor', color);
-  return <img alt="" src={`data:image/svg+xml,${encodeURIComponent(coloured)}`} {...size} />;
+  return (
+    <svg {...size}>
+      <image href={`data:image/svg+xml,${encodeURIComponent(coloured)}`} {...size} />
+    </svg>
+  );
 }
