@@ -1,12 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { lazyModule, useLazyModule } from '@/utils/lazyModule';
-
-/** Its animation library is larger than the rest of the app. */
-const BREATHING = lazyModule(() => import('@/components/coach/BreathingRun'));
+import { BreathingRun } from '@/components/coach/BreathingRun';
 
 export default function BreatheRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const breathing = useLazyModule(BREATHING);
-  return breathing && <breathing.BreathingRun id={id} />;
+  return <BreathingRun id={useLocalSearchParams<{ id?: string }>().id} />;
 }

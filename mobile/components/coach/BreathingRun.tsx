@@ -7,11 +7,13 @@ import { usePublished } from '@/components/content/usePublished';
 import { Sheet } from '@/components/navigation/Sheet';
 import { Column } from '@/components/ui/Layout';
 import { Txt } from '@/components/ui/Txt';
-import { BreathingDisc } from './BreathingDisc';
+import { lazyModule, useLazyModule } from '@/utils/lazyModule';
 import { TimerPanel } from './TimerPanel';
 import { useCountdown } from './useCountdown';
 
 const TITLE = 'Guided breathing';
+/** Its animation library is half the size of the app. */
+const DISC = lazyModule(() => import('./BreathingDisc'));
 
 export function BreathingRun({ id }: { id: string | undefined }): ReactNode {
   const { status, items } = usePublished('stress');
@@ -21,6 +23,7 @@ export function BreathingRun({ id }: { id: string | undefined }): ReactNode {
 }
 
 function Breathing({ id, title, seconds }: { id: string; title: string; seconds: number }): ReactNode {
+  const disc = useLazyModule(DISC);
   const setMark = useMarking(id);
   const timer = useCountdown(id, seconds, () => void setMark('completedAt', true));
   return (
@@ -29,7 +32,7 @@ function Breathing({ id, title, seconds }: { id: string; title: string; seconds:
         <Txt variant="heading" role="heading" aria-level={2} centered>
           {title}
         </Txt>
-        <BreathingDisc timer={timer} />
+        {disc && <disc.BreathingDisc timer={timer} />}
         <Txt tone="quiet" centered>
           {`In for ${BREATH_SECONDS.in} seconds, out for ${BREATH_SECONDS.out}. If you feel dizzy, stop and breathe as usual.`}
         </Txt>
