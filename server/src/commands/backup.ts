@@ -1,10 +1,30 @@
+import { once } from 'node:events';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { Worker } from 'node:worker_threads';
 import { countAccounts, existingSqlitePath, flushToDisk, OWNER_ONLY, withFile } from '../db/sqliteFile';
 import { OperatorError, reasonOf } from '../operatorError';
 import type { Settings } from '../settings';
 
+const FLUSH_SCRIPT = `
+  const { fsyncSync, openSync } = require('node:fs');
+  const { parentPort, workerData } = require('node:worker_threads');
+  setInterval(fsyncSync, 2, openSync(workerData, 'r+'));
+  parentPort.postMessage('flushing');`;
+
+/** One flush of the whole copy would hold up the server's own, so another thread flushes it as it grows. */
+async function copyGently(live: string, copy: string): Promise<void> {
+  const flusher = new Worker(FLUSH_SCRIPT, { eval: true, execArgv: [], workerData: copy });
+  try {
+    await once(flusher, 'message');
+    withFile(live, (connection) => connection.prepare('vacuum into ?').run(copy));
+  } finally {
+    // A failure of the disk shows again in the last flush.
+    await flusher.on('error', () => undefined).terminate();
+  }
+}
+
 /** Takes a consistent copy while the server runs. It gets its name only once it is whole. */
-export function runBackup({ databaseUrl, dataDir }: Settings, file: string): void {
+export async function runBackup({ databaseUrl, dataDir }: Settings, file: string): Promise<void> {
   if (databaseUrl) throw new OperatorError('DATABASE_URL is set. For PostgreSQL, use pg_dump.');
   const live = existingSqlitePath(dataDir);
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
@@ -12,7 +32,7 @@ export function runBackup({ databaseUrl, dataDir }: Settings, file: string): voi
   const partial = `${file}.partial`;
   try {
     writeFileSync(partial, '', { mode: OWNER_ONLY.file });
-    withFile(live, (connection) => connection.prepare('vacuum into ?').run(partial));
+    await copyGently(live, partial);
     const accounts = countAccounts(partial);
     flushToDisk(partial);
     renameSync(partial, file);
