@@ -26,7 +26,7 @@ export interface BedtimeHint {
   bedtime: Instant | null;
   /** A full sleep, or as much of one as still fits in. */
   minutesLeft: number;
-  /** Any ordinary bedtime will do, and naming the latest bedtime would read as advice to stay up. */
+  /** Any ordinary bedtime will do, and naming the latest would read as advice to stay up. */
   isAmple?: true;
 }
 
