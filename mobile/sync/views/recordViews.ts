@@ -68,6 +68,7 @@ function countUntouched<C extends Collection>(
   stored: readonly RecordOf[C][],
   writes: readonly (RecordWrite | Removal)[],
 ): number {
+  if (writes.length === 0) return stored.length;
   const ids = new Set(writes.map(subjectOf));
   const [earliest] = writes
     .flatMap((write) => (write.kind === 'save' ? orderOf(collection, write.record as RecordOf[C]) : []))
