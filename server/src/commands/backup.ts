@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { Worker } from 'node:worker_threads';
-import { countAccounts, existingSqlitePath, flushToDisk, OWNER_ONLY, withFile } from '../db/sqliteFile';
+import { countAccounts, existingSqlitePath, OWNER_ONLY, withFile } from '../db/sqliteFile';
 import { OperatorError, reasonOf } from '../operatorError';
 import type { Settings } from '../settings';
 
@@ -13,12 +13,15 @@ const FLUSH_SCRIPT = `
 
 /** One flush of the whole copy would hold up the server's own, so another thread flushes it as it grows. */
 async function copyGently(live: string, copy: string): Promise<void> {
+  // A disk error reaches only the handles that were open before it, so this one makes the last flush.
+  const handle = openSync(copy, 'r+');
   const flusher = new Worker(FLUSH_SCRIPT, { eval: true, execArgv: [], workerData: copy });
   try {
     await once(flusher, 'message');
     withFile(live, (connection) => connection.prepare('vacuum into ?').run(copy));
+    fsyncSync(handle);
   } finally {
-    // A failure of the disk shows again in the last flush.
+    closeSync(handle);
     await flusher.on('error', () => undefined).terminate();
   }
 }
@@ -34,7 +37,6 @@ export async function runBackup({ databaseUrl, dataDir }: Settings, file: string
     writeFileSync(partial, '', { mode: OWNER_ONLY.file });
     await copyGently(live, partial);
     const accounts = countAccounts(partial);
-    flushToDisk(partial);
     renameSync(partial, file);
     console.log(`Backed up to ${file}. Accounts in it: ${accounts}.`);
   } catch (error) {
